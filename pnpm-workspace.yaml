@@ -1,0 +1,11 @@
+packages:
+  - domain
+  - backend
+  - frontend
+  - e2e
+  - bench
+  - tooling
+saveExact: true
+confirmModulesPurge: false
+onlyBuiltDependencies:
+  - esbuild
