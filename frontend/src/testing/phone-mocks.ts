@@ -1,0 +1,45 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  getRandomBytes: (count) =>
+    new Uint8Array(require('node:crypto').randomBytes(count)),
+}));
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en', languageTag: 'en-GB' }];
+  const calendars = [{ timeZone: 'Europe/Madrid', uses24hourClock: true }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+jest.mock('expo-network', () => {
+  const state = { isConnected: true, isInternetReachable: true };
+  return {
+    getNetworkStateAsync: async () => state,
+    addNetworkStateListener: () => ({ remove() {} }),
+  };
+});
