@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import {
+  idField,
+  instantField,
+  keptIfAbsent,
+  orNull,
+  phoneField,
+  textField,
+  timeZoneField,
+} from '../input/fields';
+import { limits } from '../input/limits';
+import { localeOf } from '../input/wording';
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email());
+
+export const passwordField = z.string().min(8).max(128);
+
+export const policyNumberField = textField(40).toUpperCase();
+
+const localeField = z.string().max(35).transform(localeOf);
+
+export const signUpInput = z.object({
+  name: textField(limits.name),
+  email: emailField,
+  password: passwordField,
+  phone: phoneField,
+  policyNumber: orNull(policyNumberField),
+  locale: localeField.prefault('en'),
+  timeZone: timeZoneField.default('UTC'),
+});
+
+export const signInInput = z.object({
+  email: emailField,
+  password: z.string().min(1).max(128),
+});
+
+export const magicLinkInput = z.object({ email: emailField });
+
+export const magicLinkVerifyInput = z.object({ token: textField(200) });
+
+export const profileInput = z.object({
+  name: textField(limits.name).optional(),
+  phone: phoneField.optional(),
+  policyNumber: keptIfAbsent(policyNumberField),
+  locale: localeField.optional(),
+  timeZone: timeZoneField.optional(),
+  emailAlerts: z.boolean().optional(),
+});
+
+export const passwordInput = z.object({
+  /** Not needed while the account has no password. */
+  currentPassword: z.string().max(128).optional(),
+  newPassword: passwordField,
+});
+
+export const deviceTokenInput = z.object({
+  platform: z.enum(['ios', 'android', 'web']),
+  token: textField(200),
+});
+
+export const activityInput = z.object({
+  /** When the app was opened; now, if left out. */
+  at: orNull(instantField),
+  /** A background fetch shows that the phone connected, and nothing more. */
+  foreground: z.boolean().default(true),
+});
+
+export const accountDeletionInput = z.object({
+  /** By circle id, the member who takes over each circle the user runs. */
+  successors: z.record(idField, idField).default({}),
+});

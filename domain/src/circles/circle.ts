@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idField, textField } from '../input/fields';
+import { limits } from '../input/limits';
+
+export const INVITE_CODE_LENGTH = 6;
+export const PAIRING_CODE_LENGTH = 10;
+
+export const circleSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** The admin's user id. */
+  adminId: z.string(),
+  /** Only the admin is sent the code. */
+  inviteCode: z.string().optional(),
+  inviteExpiresAt: z.string().optional(),
+  version: z.number(),
+  createdAt: z.string(),
+});
+export type Circle = z.infer<typeof circleSchema>;
+
+export const circleInput = z.object({ name: textField(limits.name) });
+
+export const circleChangeInput = z.object({
+  name: textField(limits.name).optional(),
+  /** Hands the circle over to this member. */
+  adminMemberId: idField.optional(),
+});
+
+/** An invite or pairing code, read without case, spaces or dashes. */
+export const codeInput = z.object({
+  code: textField(40).overwrite((code) =>
+    code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase(),
+  ),
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { alertKinds } from '../alerts/alert';
+
+/** Kinds that wait in the inbox without a notification. */
+export const quietInboxKinds = [
+  'note',
+  'medicationChange',
+  'appointment',
+  'memberJoined',
+  'memberLeft',
+] as const;
+
+export const inboxKinds = [
+  'reminder',
+  ...alertKinds,
+  'request',
+  'policy',
+  ...quietInboxKinds,
+] as const;
+export type InboxKind = (typeof inboxKinds)[number];
+
+/** Names are looked up by id, so none outlives a deleted account. */
+export const inboxItemSchema = z.object({
+  id: z.string(),
+  kind: z.enum(inboxKinds),
+  circleId: z.string().nullable(),
+  /** The member it is about. */
+  memberId: z.string().nullable(),
+  /** The reminder, alert, request or other record that it opens. */
+  subjectId: z.string().nullable(),
+  /** The user who caused it. */
+  actorId: z.string().nullable(),
+  /** A person's own words: a reminder, or a coordinator's reason. */
+  text: z.string().nullable(),
+  /** Facts for the wording, such as a round's time or a request's status. */
+  facts: z.record(z.string(), z.string()),
+  createdAt: z.string(),
+  receivedAt: z.string().nullable(),
+  seenAt: z.string().nullable(),
+});
+export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+export const inboxReceiptInput = z.object({
+  /** `denied`: it arrived, but the phone could show no notification. */
+  receipt: z.enum(['received', 'seen', 'denied']),
+});

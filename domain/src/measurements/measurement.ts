@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { decimalField, idField, instantField, orNull } from '../input/fields';
+import { storedSchema } from '../records/stored';
+
+export const measurementTypes = [
+  'bloodPressure',
+  'glucose',
+  'temperature',
+  'heartRate',
+  'oxygen',
+  'weight',
+] as const;
+export type MeasurementType = (typeof measurementTypes)[number];
+
+/** A reading, with its values and unit as they were typed. */
+export const measurementSchema = storedSchema.extend({
+  memberId: z.string(),
+  type: z.enum(measurementTypes),
+  value1: z.number(),
+  value2: z.number().nullable(),
+  unit: z.string(),
+  takenAt: z.string(),
+  /** By the limits that held when it was entered or corrected. */
+  flagged: z.boolean(),
+  enteredBy: z.string(),
+  updatedAt: z.string(),
+});
+export type Measurement = z.infer<typeof measurementSchema>;
+
+export const measurementInput = z.object({
+  memberId: idField,
+  type: z.enum(measurementTypes),
+  value1: decimalField,
+  value2: orNull(decimalField),
+  unit: z.string().trim().min(1).max(20),
+  takenAt: instantField,
+  /** The time of the action, which decides whose correction wins. */
+  updatedAt: orNull(instantField),
+});

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import {
+  dateField,
+  idField,
+  instantField,
+  orNull,
+  textField,
+  timeField,
+} from '../input/fields';
+import { limits } from '../input/limits';
+import { storedSchema } from '../records/stored';
+
+const entryStatuses = ['taken', 'skipped', 'undone'] as const;
+
+/** What one person recorded. Entries are only ever added. */
+export const doseEntrySchema = storedSchema.extend({
+  medicationId: z.string(),
+  memberId: z.string(),
+  date: z.string(),
+  /** Null for an as-needed medicine, whose every entry is a dose of its own. */
+  time: z.string().nullable(),
+  status: z.enum(entryStatuses),
+  /** The name and amount that the person saw. */
+  name: z.string(),
+  dose: z.string(),
+  reason: z.string().nullable(),
+  /** The entry that the person had seen; for an undo, the one it cancels. */
+  replaces: z.string().nullable(),
+  /** It was made against a schedule or an amount that had been changed. */
+  mismatch: z.boolean(),
+  recordedBy: z.string(),
+  recordedAt: z.string(),
+});
+export type DoseEntry = z.infer<typeof doseEntrySchema>;
+
+export const doseEntryInput = z.object({
+  medicationId: idField,
+  date: dateField,
+  time: orNull(timeField),
+  status: z.enum(entryStatuses),
+  recordedAt: orNull(instantField),
+  replaces: orNull(idField),
+  name: orNull(textField(limits.name)),
+  dose: orNull(textField(limits.name)),
+  reason: orNull(textField(limits.shortText)),
+});
+export type DoseEntryInput = z.output<typeof doseEntryInput>;
+
+/** Worked out from the schedule, the entries and the clock; never stored. */
+export const doseSchema = z.object({
+  id: z.string(),
+  medicationId: z.string(),
+  memberId: z.string(),
+  name: z.string(),
+  dose: z.string(),
+  instructions: z.string().nullable(),
+  date: z.string(),
+  /** For an as-needed dose, the relative's time when it was recorded. */
+  time: z.string(),
+  scheduledAt: z.string(),
+  asNeeded: z.boolean(),
+  status: z.enum(['pending', 'taken', 'skipped', 'missed']),
+  recordedBy: z.string().nullable(),
+  recordedAt: z.string().nullable(),
+  /** The entry that decides the status. */
+  entryId: z.string().nullable(),
+  /** Every entry, oldest first, undone and corrected ones too. */
+  entries: z.array(doseEntrySchema),
+  /** Two people recorded it without seeing each other's entry. */
+  conflict: z.enum(['takenTwice', 'disagree']).nullable(),
+  /** The entries in that conflict. */
+  conflicting: z.array(doseEntrySchema),
+  mismatch: z.boolean(),
+  /** Its time had passed when the medicine was entered, so nobody is alerted. */
+  predatesMedicine: z.boolean(),
+});
+export type Dose = z.infer<typeof doseSchema>;

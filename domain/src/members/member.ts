@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import {
+  decimalField,
+  keptIfAbsent,
+  orNull,
+  phoneField,
+  textField,
+  timeZoneField,
+  versionField,
+} from '../input/fields';
+import { limits } from '../input/limits';
+import { because } from '../input/parse-input';
+import { storedSchema } from '../records/stored';
+
+const contactSchema = z.object({
+  name: textField(limits.name),
+  phone: phoneField,
+});
+
+export const ownLimitsInput = z
+  .object({
+    heartRateLow: orNull(decimalField.pipe(z.number().min(20).max(250))),
+    heartRateHigh: orNull(decimalField.pipe(z.number().min(20).max(250))),
+    oxygenLow: orNull(decimalField.pipe(z.number().min(50).max(100))),
+  })
+  .refine(
+    ({ heartRateLow, heartRateHigh }) =>
+      (heartRateLow ?? 0) < (heartRateHigh ?? Infinity),
+    {
+      path: ['heartRateHigh'],
+      ...because({
+        en: 'The upper limit must be above the lower one.',
+        es: 'El límite superior debe ser mayor que el inferior.',
+      }),
+    },
+  );
+
+export const memberSchema = storedSchema.extend({
+  userId: z.string().nullable(),
+  /** How the person signs in, if they do. */
+  access: z.enum(['none', 'paired', 'account']),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  isCaredFor: z.boolean(),
+  /** While nobody looked after this member, nothing was due. */
+  uncaredSpans: z.array(
+    z.object({ from: z.string(), to: z.string().nullable() }),
+  ),
+  livesAlone: z.boolean(),
+  livesAloneSince: z.string().nullable(),
+  /** The zone last chosen; `pastZones` says from when it counts. */
+  timeZone: z.string(),
+  pastZones: z.array(z.object({ until: z.string(), timeZone: z.string() })),
+  allergies: z.string().nullable(),
+  conditions: z.string().nullable(),
+  contacts: z.array(contactSchema),
+  /** Flag limits that the relative's doctor gave. */
+  ownLimits: z
+    .object({
+      heartRateLow: z.number().nullable(),
+      heartRateHigh: z.number().nullable(),
+      oxygenLow: z.number().nullable(),
+      setBy: z.string(),
+      setAt: z.string(),
+    })
+    .nullable(),
+  lastActivityAt: z.string().nullable(),
+  lastConnectedAt: z.string().nullable(),
+  /** Activity raises `version` too, and must not make an open form stale. */
+  editedVersion: z.number(),
+  createdAt: z.string(),
+  /** A member who left is kept, so that what they wrote keeps its author. */
+  leftAt: z.string().nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** A field that is left out keeps its value. */
+export const memberInput = z.object({
+  displayName: textField(limits.name),
+  isCaredFor: z.boolean().optional(),
+  livesAlone: z.boolean().optional(),
+  timeZone: timeZoneField.optional(),
+  phone: keptIfAbsent(phoneField),
+  allergies: keptIfAbsent(textField(limits.longText)),
+  conditions: keptIfAbsent(textField(limits.longText)),
+  contacts: z.array(contactSchema).max(limits.contactsPerMember).optional(),
+  ownLimits: ownLimitsInput.nullish(),
+  version: versionField.optional(),
+});

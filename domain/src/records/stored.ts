@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+/** What every record of a circle carries. */
+export const storedSchema = z.object({
+  id: z.string(),
+  circleId: z.string(),
+  /** The circle's version when the record was last written. */
+  version: z.number(),
+});
+export type Stored = z.infer<typeof storedSchema>;
+
+export type Draft<Item extends Stored> = Omit<Item, keyof Stored>;

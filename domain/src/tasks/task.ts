@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import {
+  dateField,
+  idField,
+  instantField,
+  orNull,
+  textField,
+  timeField,
+  versionField,
+  weekdaysField,
+} from '../input/fields';
+import { limits } from '../input/limits';
+import { storedSchema } from '../records/stored';
+
+export const recurrences = ['none', 'daily', 'weekly'] as const;
+
+const planSchema = z.object({
+  title: z.string(),
+  recurrence: z.enum(recurrences),
+  weekdays: z.array(z.number()).nullable(),
+  dueTime: z.string().nullable(),
+  /** A one-off task's day, or the first day of a recurring one. */
+  date: z.string().nullable(),
+  /** The members who do it; several take turns, in this order. */
+  assigneeIds: z.array(z.string()),
+});
+export type TaskPlan = z.infer<typeof planSchema>;
+
+export const taskSchema = storedSchema.extend({
+  ...planSchema.shape,
+  memberId: z.string(),
+  /** The relative's date when the task was added. */
+  createdOn: z.string(),
+  /** The date from which the top-level plan counts. */
+  planFrom: z.string(),
+  /** What earlier days showed, oldest first; `until` is included. */
+  pastPlans: z.array(planSchema.extend({ until: z.string() })),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+export const taskInput = z.object({
+  memberId: idField,
+  title: textField(limits.title),
+  recurrence: z.enum(recurrences),
+  weekdays: orNull(weekdaysField),
+  dueTime: orNull(timeField),
+  date: orNull(dateField),
+  assigneeIds: z.array(idField).max(limits.membersPerCircle).default([]),
+  version: versionField.optional(),
+});
+
+/** A tick, or its undoing. */
+export const completionSchema = storedSchema.extend({
+  taskId: z.string(),
+  memberId: z.string(),
+  date: z.string(),
+  done: z.boolean(),
+  doneBy: z.string(),
+  doneAt: z.string(),
+  oneOff: z.boolean(),
+});
+export type Completion = z.infer<typeof completionSchema>;
+
+export const completionInput = z.object({
+  done: z.boolean(),
+  doneAt: orNull(instantField),
+});
+
+export function completionId(taskId: string, date: string): string {
+  return `${taskId}:${date}`;
+}
+
+export function completionKey(id: string): { taskId: string; date: string } {
+  const [taskId = '', ...date] = id.split(':');
+  return { taskId, date: date.join(':') };
+}
