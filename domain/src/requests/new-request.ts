@@ -1,0 +1,133 @@
+import type { User } from '../accounts/user';
+import { forbidden, invalid, Refusal } from '../input/refusal';
+import { worded } from '../input/wording';
+import type { Member } from '../members/member';
+import { formatEuros } from '../services/money';
+import { priceOf } from '../services/price';
+import type { CatalogueEntry } from '../services/service';
+import { toIso } from '../time/instants';
+import { brokenRequestRules, minHoursOf } from './request-rules';
+import type { RequestInput, ServiceRequest } from './service-request';
+
+export function findService<Entry extends CatalogueEntry>(
+  services: Entry[],
+  serviceId: string,
+): Entry {
+  const service = services.find(({ id }) => id === serviceId);
+  if (service) return service;
+  throw invalid('serviceId', 'unknownService', {
+    en: 'This service is not in the catalogue.',
+    es: 'Este servicio no está en el catálogo.',
+  });
+}
+
+function answersTo(
+  service: CatalogueEntry,
+  chosen: RequestInput['answers'],
+): ServiceRequest['answers'] {
+  const answers = service.questions.flatMap(({ id, label, options }) =>
+    options
+      .filter((option) => option.id === chosen[id])
+      .map((option) => ({
+        questionId: id,
+        optionId: option.id,
+        question: label,
+        answer: option.label,
+      })),
+  );
+  if (answers.length === Object.keys(chosen).length) return answers;
+  throw invalid('answers', 'unknownAnswer', {
+    en: "An answer doesn't match this service's questions.",
+    es: 'Una respuesta no corresponde a las preguntas de este servicio.',
+  });
+}
+
+function priceChanged(priceQuoted: number | null): Refusal {
+  const total = worded((locale) => formatEuros(priceQuoted ?? 0, locale));
+  return new Refusal({
+    status: 409,
+    code: 'priceChanged',
+    current: { priceQuoted },
+    text:
+      priceQuoted === null
+        ? {
+            en: 'The price is now on request. Send again to go ahead.',
+            es: 'El precio es ahora a consultar. Envía de nuevo para continuar.',
+          }
+        : {
+            en: `The total has changed to ${total.en}. Send again to go ahead.`,
+            es: `El total ha cambiado a ${total.es}. Envía de nuevo para continuar.`,
+          },
+  });
+}
+
+type Person = Pick<Member, 'id' | 'userId' | 'timeZone' | 'leftAt'>;
+
+/** Checks and prices a request. `members` are those of the circle it names. */
+export function newRequest({
+  id,
+  input,
+  service,
+  requester,
+  members,
+  now,
+}: {
+  id: string;
+  input: RequestInput;
+  service: CatalogueEntry;
+  requester: Pick<User, 'id' | 'customerStatus'>;
+  members: Person[];
+  now: number;
+}): ServiceRequest {
+  const present = members.filter(({ leftAt }) => !leftAt);
+  const self = present.find(({ userId }) => userId === requester.id);
+  if (!self) throw forbidden();
+  const beneficiaryId = input.beneficiaryMemberId ?? self.id;
+  const beneficiary = present.find((member) => member.id === beneficiaryId);
+  if (!beneficiary) {
+    throw invalid('beneficiaryMemberId', 'notInCircle', {
+      en: 'This person is not in your circle.',
+      es: 'Esta persona no está en tu círculo.',
+    });
+  }
+
+  const { timeZone } = beneficiary;
+  const broken = brokenRequestRules({ input, service, timeZone, now });
+  if (broken[0]) {
+    const fields = Object.fromEntries(broken.map((r) => [r.field, r.text]));
+    throw new Refusal({ ...broken[0], status: 422, fields });
+  }
+
+  const { priceShown, ...asked } = input;
+  const answers = answersTo(service, input.answers);
+  const hours = minHoursOf(service) === null ? null : input.hours;
+  const { customerStatus } = requester;
+  const price = priceOf({ prices: service, customerStatus, hours });
+  const priceQuoted = price?.total ?? null;
+  if (priceShown != null && priceShown !== priceQuoted) {
+    throw priceChanged(priceQuoted);
+  }
+
+  return {
+    ...asked,
+    id,
+    serviceName: service.wording.name,
+    requesterId: requester.id,
+    beneficiaryMemberId: beneficiary === self ? null : beneficiary.id,
+    timeZone,
+    hours,
+    durationMinutes: hours ? hours * 60 : service.durationMinutes,
+    answers,
+    priceCustomer: service.priceCustomer,
+    priceStandard: service.priceStandard,
+    priceQuoted,
+    status: 'pending',
+    proposedStart: null,
+    confirmedStart: null,
+    professionalName: null,
+    declineReason: null,
+    cancelCause: null,
+    version: 1,
+    createdAt: toIso(now),
+  };
+}

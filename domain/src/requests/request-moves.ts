@@ -1,0 +1,156 @@
+import type { User } from '../accounts/user';
+import { parseInput } from '../input/parse-input';
+import { forbidden, invalid, movedOn, Refusal } from '../input/refusal';
+import { HOUR } from '../time/instants';
+import { closingTime, visitStart } from './request-times';
+import {
+  type RequestAction,
+  requestActionInputs,
+  type RequestStatus,
+  type ServiceRequest,
+} from './service-request';
+
+export const CANCEL_NOTICE_HOURS = 24;
+
+type Party = 'requester' | 'coordinator';
+type Actor = Pick<User, 'id' | 'role'>;
+type Move = { by: Party[]; from: RequestStatus[]; to: RequestStatus };
+
+/** Every status move. The last three are nobody's action. */
+const moves = {
+  confirm: { by: ['coordinator'], from: ['pending'], to: 'confirmed' },
+  propose: {
+    by: ['coordinator'],
+    from: ['pending', 'proposed', 'confirmed'],
+    to: 'proposed',
+  },
+  decline: { by: ['coordinator'], from: ['pending'], to: 'declined' },
+  accept: { by: ['requester'], from: ['proposed'], to: 'confirmed' },
+  cancel: {
+    by: ['requester', 'coordinator'],
+    from: ['pending', 'proposed', 'confirmed'],
+    to: 'cancelled',
+  },
+  complete: { by: [], from: ['confirmed'], to: 'completed' },
+  lapse: { by: [], from: ['pending', 'proposed'], to: 'cancelled' },
+  withdraw: {
+    by: [],
+    from: ['pending', 'proposed', 'confirmed'],
+    to: 'cancelled',
+  },
+} satisfies Record<string, Move>;
+
+function moved(
+  request: ServiceRequest,
+  name: keyof typeof moves,
+  changes?: Partial<ServiceRequest>,
+): ServiceRequest {
+  const { from, to }: Move = moves[name];
+  if (!from.includes(request.status)) return request;
+  return { ...request, ...changes, status: to, version: request.version + 1 };
+}
+
+/** The request as the clock leaves it; the same object if nothing is due. */
+export function requestAt(
+  request: ServiceRequest,
+  now: number,
+): ServiceRequest {
+  if (now < (closingTime(request) ?? Infinity)) return request;
+  const completed = moved(request, 'complete');
+  return moved(completed, 'lapse', { cancelCause: 'timePassed' });
+}
+
+/** Cancels a request whose beneficiary has left the circle. */
+export function withdrawRequest(request: ServiceRequest): ServiceRequest {
+  return moved(request, 'withdraw', { cancelCause: 'memberLeft' });
+}
+
+function requestMovedOn(): Refusal {
+  return movedOn('requestMovedOn', {
+    en: 'This request has changed since you opened it. Check it again.',
+    es: 'Esta solicitud ha cambiado desde que la abriste. Revísala de nuevo.',
+  });
+}
+
+type Attempt = {
+  request: ServiceRequest;
+  action: RequestAction;
+  actor: Actor;
+  now: number;
+};
+
+/** Why an action can't be taken now, or null if it can. */
+export function actionRefusal(attempt: Attempt): Refusal | null {
+  const { request, action, actor, now } = attempt;
+  const { by, from }: Move = moves[action];
+  const asCoordinator =
+    actor.role === 'coordinator' && by.includes('coordinator');
+  const asRequester =
+    actor.id === request.requesterId && by.includes('requester');
+  if (!asCoordinator && !asRequester) return forbidden();
+  if (!from.includes(requestAt(request, now).status)) return requestMovedOn();
+
+  const isClose = visitStart(request) - now <= CANCEL_NOTICE_HOURS * HOUR;
+  if (request.status !== 'confirmed' || asCoordinator || !isClose) return null;
+  return new Refusal({
+    status: 422,
+    code: 'tooLateToCancel',
+    text: {
+      en: `A confirmed visit can only be cancelled more than ${CANCEL_NOTICE_HOURS} hours ahead.`,
+      es: `Una visita confirmada solo se puede cancelar con más de ${CANCEL_NOTICE_HOURS} horas de antelación.`,
+    },
+  });
+}
+
+function requireAhead(field: string, start: string, now: number): void {
+  if (Date.parse(start) > now) return;
+  throw invalid(field, 'timePassed', {
+    en: 'Choose a time that is still ahead.',
+    es: 'Elige una hora que aún no haya pasado.',
+  });
+}
+
+function changesOf(
+  { request, action, actor, now }: Attempt,
+  body: unknown,
+): Partial<ServiceRequest> {
+  switch (action) {
+    case 'confirm': {
+      const input = parseInput(requestActionInputs.confirm, body);
+      requireAhead('confirmedStart', input.confirmedStart, now);
+      return input;
+    }
+    case 'propose': {
+      const input = parseInput(requestActionInputs.propose, body);
+      requireAhead('proposedStart', input.proposedStart, now);
+      const professionalName =
+        input.professionalName ?? request.professionalName;
+      return { ...input, professionalName, confirmedStart: null };
+    }
+    case 'decline':
+      return parseInput(requestActionInputs.decline, body);
+    case 'accept': {
+      const { proposedStart } = request;
+      const seen = parseInput(requestActionInputs.accept, body).proposedStart;
+      if (seen && seen !== proposedStart) throw requestMovedOn();
+      return { confirmedStart: proposedStart };
+    }
+    case 'cancel': {
+      const isOwn = actor.id === request.requesterId;
+      return { cancelCause: isOwn ? 'requester' : 'coordinator' };
+    }
+  }
+}
+
+/** The request after a person's action, or a refusal. */
+export function actOnRequest({
+  body,
+  ...attempt
+}: Attempt & { body: unknown }): ServiceRequest {
+  const refusal = actionRefusal(attempt);
+  if (refusal) throw refusal;
+  const { request, action } = attempt;
+  const { version } = parseInput(requestActionInputs.cancel, body);
+  if ((version ?? request.version) !== request.version) throw requestMovedOn();
+  return moved(request, action, changesOf(attempt, body));
+}

@@ -1,0 +1,47 @@
+import type { CalendarEvent } from '../calendar/calendar-event';
+import type { Locale } from '../input/wording';
+import type { Draft } from '../records/stored';
+import type { ServiceCategory } from '../services/service';
+import { toIso } from '../time/instants';
+import { visitEnd, visitStart } from './request-times';
+import type { ServiceRequest } from './service-request';
+
+const plainTitle = { en: 'Professional visit', es: 'Visita profesional' };
+
+// Anything else, a service no longer in the catalogue too, may be about health.
+const household: ServiceCategory[] = ['homeCare', 'homeMaintenance'];
+
+function joined(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** What the family's calendar shows of a confirmed request. */
+export function visitOf({
+  request,
+  category,
+  memberId,
+  locale,
+}: {
+  request: ServiceRequest;
+  category: ServiceCategory | undefined;
+  /** The beneficiary's membership, the requester's own included. */
+  memberId: string | null;
+  locale: Locale;
+}): Draft<CalendarEvent> {
+  const isPrivate =
+    request.beneficiaryMemberId === null &&
+    !household.some((open) => open === category);
+  return {
+    kind: 'professionalVisit',
+    title: isPrivate
+      ? plainTitle[locale]
+      : joined(request.serviceName[locale], request.professionalName),
+    location: isPrivate ? null : joined(request.address, request.hospitalRoom),
+    start: toIso(visitStart(request)),
+    end: toIso(visitEnd(request)),
+    memberId,
+    companionId: null,
+    bookingId: request.id,
+    createdBy: request.requesterId,
+  };
+}

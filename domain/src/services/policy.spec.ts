@@ -1,0 +1,45 @@
+import { parseInput } from '../input/parse-input';
+import { refusalOf } from '../testing/sample-request';
+import { decidePolicy, policyDecisionInput, policyStanding } from './policy';
+
+function decide(body, holder = {}) {
+  return decidePolicy({
+    holder: {
+      userId: 'ana',
+      policyNumber: 'POL-1',
+      customerStatus: 'pending',
+      ...holder,
+    },
+    decision: parseInput(policyDecisionInput, body),
+    coordinatorId: 'coordinator',
+  });
+}
+
+const verify = { customerStatus: 'verified', policyNumber: ' pol-1 ' };
+
+test('a verified policy stands as verified, and forgets an old refusal', () => {
+  const policy = decide({ ...verify, reason: 'x' }, { customerStatus: 'none' });
+  expect(policy).toEqual({ customerStatus: 'verified', policyRefusal: null });
+  expect(policyStanding(policy)).toBe('verified');
+});
+
+test('a refusal keeps its reason', () => {
+  const policy = decide({ customerStatus: 'none', reason: 'It has lapsed' });
+  expect(policy.policyRefusal).toBe('It has lapsed');
+  expect(policyStanding(policy)).toBe('refused');
+});
+
+test.each([
+  ['a refusal with no reason', { customerStatus: 'none' }, {}, 422],
+  ["the coordinator's own policy", verify, { userId: 'coordinator' }, 403],
+  ['a number changed since', verify, { policyNumber: 'POL-2' }, 409],
+  [
+    'a removed number',
+    { customerStatus: 'verified' },
+    { policyNumber: null },
+    409,
+  ],
+  ['a second verification', verify, { customerStatus: 'verified' }, 409],
+])('%s is refused', (_, body, holder, status) => {
+  expect(refusalOf(() => decide(body, holder)).status).toBe(status);
+});

@@ -1,0 +1,59 @@
+import { catalogue } from '../testing/sample-request';
+import { serviceFinder } from './search';
+
+const finder = serviceFinder(catalogue);
+const find = (query) => finder(query).map(({ id }) => id);
+
+test.each([
+  ['swallowing', 'speech-therapy'],
+  ['my father chokes on his food', 'speech-therapy'],
+  ['mi madre se atraganta al comer', 'speech-therapy'],
+  ['swalowing', 'speech-therapy'],
+  ['uñas', 'podiatry'],
+  ['UNAS', 'podiatry'],
+  ['un\u0303as', 'podiatry'],
+  ['una uña encarnada', 'podiatry'],
+  ['no puede cortarse las uñas', 'podiatry'],
+  ["he can't cut his toenails", 'podiatry'],
+  ['podologia', 'podiatry'],
+  ['podiatrsit', 'podiatry'],
+  ['her feet hurt', 'podiatry'],
+  ['dentadura', 'dental-services'],
+  ['  Dentures ', 'dental-services'],
+  ['le duele una muela', 'dental-services'],
+  ['duelo', 'psychology'],
+  ['mum is very sad since dad died', 'psychology'],
+  ['sicologo', 'psychology'],
+  ['psy', 'psychology'],
+  ['no puede vestirse', 'occupational-therapy'],
+  ['le duele la espalda', 'home-physiotherapy'],
+  ['she broke her hip', 'home-rehabilitation'],
+  ['company in hospital', 'hourly-care'],
+  ['the tap is dripping', 'handyman'],
+  ['bañera', 'bathtub-to-shower'],
+])('"%s" finds %s first', (query, id) => {
+  expect(find(query)[0]).toBe(id);
+});
+
+test.each(catalogue)('$id is found first by its name in each language', (s) => {
+  expect(find(s.wording.name.en)[0]).toBe(s.id);
+  expect(find(s.wording.name.es)[0]).toBe(s.id);
+});
+
+test('a known word is not read as a typo of another', () => {
+  expect(find('duelo')).toEqual(['psychology']);
+  expect(find('my father chokes on his food')).toEqual(['speech-therapy']);
+});
+
+test('a need that several services meet finds them all', () => {
+  expect(find('stroke').sort()).toEqual([
+    'home-rehabilitation',
+    'speech-therapy',
+  ]);
+  expect(find('home')).toContain('home-cleaning');
+});
+
+test.each(['xylophone', '.*', 'z'.repeat(100_000)])(
+  'nonsense finds nothing (%#)',
+  (query) => expect(find(query)).toEqual([]),
+);
