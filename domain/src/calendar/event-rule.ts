@@ -1,0 +1,87 @@
+import type { z } from 'zod';
+import { forbidden, invalid } from '../input/refusal';
+import {
+  alreadyHas,
+  dayOf,
+  requireAuthor,
+  requireFresh,
+  requireMember,
+  type RecordRule,
+  type RuleContext,
+} from '../records/record-rule';
+import { dateInZone } from '../time/zoned';
+import { eventInput, isAllDay, type CalendarEvent } from './calendar-event';
+
+type Input = z.output<typeof eventInput>;
+
+function checkedSpan(
+  input: Input,
+  timeZone: string,
+): Pick<CalendarEvent, 'start' | 'end'> {
+  const asDate = (start: string): string =>
+    isAllDay({ start }) ? start : dateInZone(Date.parse(start), timeZone);
+  const { start, end } =
+    input.kind === 'annotation'
+      ? { start: asDate(input.start), end: input.end && asDate(input.end) }
+      : input;
+  if (
+    end &&
+    (end < start || isAllDay({ start: end }) !== isAllDay({ start }))
+  ) {
+    throw invalid('end', 'endBeforeStart', {
+      en: 'The end must come after the start, with a time only if that has one.',
+      es: 'El fin debe ir después del inicio, y llevar hora solo si este la lleva.',
+    });
+  }
+  return { start, end };
+}
+
+function requireOwnEvent(event: CalendarEvent, context: RuleContext): void {
+  if (event.bookingId) {
+    throw forbidden({
+      en: 'A booked visit changes only through its request.',
+      es: 'Una visita reservada solo se cambia desde su solicitud.',
+    });
+  }
+  requireAuthor(context, event.createdBy);
+}
+
+export const eventRule: RecordRule<CalendarEvent, Input> = {
+  input: eventInput,
+  needsReview: true,
+  lastDay: ({ start, end }) => dayOf(end ?? start),
+
+  put({ input, existing }, context) {
+    const { actor } = context;
+    const { kind, title, location, memberId } = input;
+    const { companionId = existing?.companionId ?? null } = input;
+    for (const [field, id] of [
+      ['memberId', memberId],
+      ['companionId', companionId],
+    ] as const) {
+      if (id && id !== existing?.[field]) requireMember(context, id, field);
+    }
+    const span = checkedSpan(input, actor.timeZone);
+    const details = { kind, title, location, memberId, ...span };
+    if (!existing) {
+      const createdBy = context.userId;
+      return { ...details, companionId, bookingId: null, createdBy };
+    }
+
+    if (alreadyHas(existing, { ...details, companionId })) return existing;
+    requireFresh(input.version, existing);
+    // Any member may say "I'll go along", and take that back.
+    const volunteers =
+      alreadyHas(existing, details) &&
+      (companionId ?? existing.companionId) === actor.id;
+    if (!volunteers || existing.bookingId) requireOwnEvent(existing, context);
+    return { ...existing, ...details, companionId };
+  },
+
+  remove(existing, context) {
+    if (!context.isAdmin || existing.bookingId) {
+      requireOwnEvent(existing, context);
+    }
+    return null;
+  },
+};

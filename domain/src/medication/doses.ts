@@ -1,0 +1,177 @@
+import { compareText, groupBy } from '../lists';
+import type { Member } from '../members/member';
+import {
+  isPaused,
+  localInstant,
+  localTime,
+  pausesOf,
+} from '../members/member-time';
+import type { CircleRecords } from '../records/kinds';
+import { datesFrom, shiftDate } from '../time/dates';
+import { HOUR, toIso, type Span } from '../time/instants';
+import type { Dose, DoseEntry } from './dose-entry';
+import {
+  byTimeOfAction,
+  outcomeOf,
+  seenBy,
+  standingEntries,
+  type Outcome,
+} from './dose-outcome';
+import type { Medication } from './medication';
+import { MISSED_AFTER, revisionAt, slotsOn } from './schedule';
+
+export type DoseRecords = Pick<
+  CircleRecords,
+  'medications' | 'doses' | 'absences'
+>;
+
+type Course = {
+  medication: Medication;
+  member: Member;
+  /** The medicine's entries, oldest first. */
+  entries: DoseEntry[];
+  now: number;
+};
+
+function toDose(
+  { medication, entries, now }: Course,
+  slot: { date: string; time: string; at: number },
+  { deciding, conflict, conflicting }: Outcome,
+  revision = revisionAt(medication, slot.at),
+): Dose {
+  const { date, time, at } = slot;
+  const asNeeded = deciding?.time === null;
+  const unrecorded = now >= at + MISSED_AFTER ? 'missed' : 'pending';
+  const recorded = deciding?.status === 'taken' ? 'taken' : 'skipped';
+  const scheduledAt = toIso(at);
+  return {
+    id: asNeeded ? deciding.id : `${medication.id}:${date}:${time}`,
+    medicationId: medication.id,
+    memberId: medication.memberId,
+    name: (deciding ?? revision).name,
+    dose: (deciding ?? revision).dose,
+    instructions: revision.instructions,
+    date,
+    time,
+    scheduledAt,
+    asNeeded,
+    status: deciding ? recorded : unrecorded,
+    recordedBy: deciding?.recordedBy ?? null,
+    recordedAt: deciding?.recordedAt ?? null,
+    entryId: deciding?.id ?? null,
+    entries,
+    conflict,
+    conflicting,
+    mismatch: [deciding, ...conflicting].some((entry) => entry?.mismatch),
+    predatesMedicine: scheduledAt < medication.revisions[0].changedAt,
+  };
+}
+
+/** A day's planned doses, and any that was recorded outside the plan. */
+function timedDoses(course: Course, date: string, pauses: Span[]): Dose[] {
+  const { medication, member } = course;
+  const byTime = groupBy(course.entries, ({ time }) => time ?? '');
+  const slots = slotsOn({ medication, member, date });
+  const times = new Set([...slots.map(({ time }) => time), ...byTime.keys()]);
+  times.delete('');
+
+  return [...times].flatMap((time) => {
+    const entries = byTime.get(time) ?? [];
+    const outcome = outcomeOf(entries);
+    const slot = slots.find((planned) => planned.time === time);
+    const isDue = slot && !isPaused(pauses, slot.at);
+    if (!isDue && !outcome.deciding) return [];
+    const at = slot?.at ?? localInstant(member, { date, time });
+    return toDose(
+      { ...course, entries },
+      { date, time, at },
+      outcome,
+      slot?.revision,
+    );
+  });
+}
+
+function asNeededDoses(course: Course): Dose[] {
+  const { entries, member } = course;
+  const taken = standingEntries(entries).filter(({ time }) => time === null);
+  const saw = (a: DoseEntry, b: DoseEntry): boolean =>
+    seenBy([a], entries).has(b.id);
+
+  return taken.map((entry) => {
+    const at = Date.parse(entry.recordedAt);
+    const blind = taken.filter(
+      (other) =>
+        other.recordedBy !== entry.recordedBy &&
+        Math.abs(Date.parse(other.recordedAt) - at) <= HOUR &&
+        !saw(entry, other) &&
+        !saw(other, entry),
+    );
+    const isTwice = blind.length > 0;
+    return toDose(
+      { ...course, entries: [entry] },
+      { date: entry.date, time: localTime(member, at), at },
+      {
+        deciding: entry,
+        conflict: isTwice ? 'takenTwice' : null,
+        conflicting: isTwice ? [entry, ...blind].sort(byTimeOfAction) : [],
+      },
+    );
+  });
+}
+
+/** A relative's doses over their own dates, both included, in order of time. */
+export function dosesBetween({
+  records,
+  member,
+  from,
+  to,
+  now,
+  medicationId,
+}: {
+  records: DoseRecords;
+  member: Member;
+  from: string;
+  to: string;
+  now: number;
+  medicationId?: string;
+}): Dose[] {
+  // Two as-needed entries within an hour can fall either side of midnight.
+  const [before, after] = [shiftDate(from, -1), shiftDate(to, 1)];
+  const nearby = Object.values(records.doses).filter(
+    ({ memberId, date }) =>
+      memberId === member.id && date >= before && date <= after,
+  );
+  const byMedication = groupBy(
+    nearby.sort(byTimeOfAction),
+    (entry) => entry.medicationId,
+  );
+  const pauses = pausesOf(member, records.absences);
+  const dates = datesFrom(from, to);
+
+  return Object.values(records.medications)
+    .filter(({ memberId }) => memberId === member.id)
+    .filter(({ id }) => !medicationId || id === medicationId)
+    .flatMap((medication) => {
+      const entries = byMedication.get(medication.id) ?? [];
+      const course = { medication, member, entries, now };
+      const byDate = groupBy(entries, ({ date }) => date);
+      return [
+        ...dates.flatMap((date) =>
+          timedDoses(
+            { ...course, entries: byDate.get(date) ?? [] },
+            date,
+            pauses,
+          ),
+        ),
+        ...asNeededDoses(course).filter(
+          ({ date }) => date >= from && date <= to,
+        ),
+      ];
+    })
+    .sort(
+      (a, b) =>
+        compareText(a.scheduledAt, b.scheduledAt) ||
+        compareText(a.name.toLowerCase(), b.name.toLowerCase()) ||
+        compareText(a.id, b.id),
+    );
+}

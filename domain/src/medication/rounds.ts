@@ -1,0 +1,77 @@
+import { groupBy } from '../lists';
+import type { Member } from '../members/member';
+import { localDate } from '../members/member-time';
+import { shiftDate } from '../time/dates';
+import { DAY } from '../time/instants';
+import type { Dose } from './dose-entry';
+import { ASK_IF_EARLIER_THAN } from './dose-entry-rule';
+import { dosesBetween, type DoseRecords } from './doses';
+import { MISSED_AFTER } from './schedule';
+
+/** How long a missed dose stays flagged, unless somebody records it. */
+export const MISSED_FLAG_LASTS = DAY;
+
+/** The doses that a relative takes together. */
+export type Round = {
+  id: string;
+  memberId: string;
+  date: string;
+  time: string;
+  at: number;
+  doses: Dose[];
+  /** Those that nobody has recorded. */
+  open: Dose[];
+  state: 'ahead' | 'due' | 'missed' | 'recorded';
+};
+
+function stateOf(open: Dose[], at: number, now: number): Round['state'] {
+  if (open.length === 0) return 'recorded';
+  if (now >= at + MISSED_AFTER) return 'missed';
+  return now >= at ? 'due' : 'ahead';
+}
+
+/** Groups one relative's scheduled doses, which come in order of time. */
+export function roundsOf(doses: Dose[], now: number): Round[] {
+  const groups = groupBy(
+    doses.filter(({ asNeeded }) => !asNeeded),
+    ({ memberId, date, time }) => `${memberId}:${date}:${time}`,
+  );
+  return [...groups].map(([id, together]) => {
+    const [{ memberId, date, time, scheduledAt }] = together;
+    const at = Date.parse(scheduledAt);
+    const open = together.filter(({ entryId }) => !entryId);
+    const state = stateOf(open, at, now);
+    return { id, memberId, date, time, at, doses: together, open, state };
+  });
+}
+
+/**
+ * Today's rounds, with earlier ones that are still open and flagged, and
+ * tomorrow's that are about to be due.
+ */
+export function currentRounds({
+  records,
+  member,
+  now,
+}: {
+  records: DoseRecords;
+  member: Member;
+  now: number;
+}): Round[] {
+  const today = localDate(member, now);
+  const [from, to] = [shiftDate(today, -2), shiftDate(today, 1)];
+  const doses = dosesBetween({ records, member, from, to, now });
+
+  return roundsOf(doses, now).filter((round) => {
+    if (round.date >= today) {
+      return round.date === today || round.at - now <= ASK_IF_EARLIER_THAN;
+    }
+    // One that was just recorded stays too, so that it can be undone.
+    const isFresh = round.doses.some(
+      ({ recordedAt }) =>
+        recordedAt && now - Date.parse(recordedAt) < MISSED_AFTER,
+    );
+    const isRecent = now < round.at + MISSED_AFTER + MISSED_FLAG_LASTS;
+    return isRecent && (round.open.length > 0 || isFresh);
+  });
+}

@@ -1,0 +1,37 @@
+import type { z } from 'zod';
+import { limits } from '../input/limits';
+import { invalid } from '../input/refusal';
+import {
+  alreadyHas,
+  requireFresh,
+  requireOwner,
+  type RecordRule,
+} from '../records/record-rule';
+import { toIso } from '../time/instants';
+import { absenceInput, type Absence } from './absence';
+
+export const absenceRule: RecordRule<Absence, z.output<typeof absenceInput>> = {
+  input: absenceInput,
+  mostPerCircle: limits.absencesPerCircle,
+  needsReview: true,
+  lastDay: () => null,
+  remove: () => null,
+
+  put({ input, existing }, context) {
+    requireOwner(context, input, existing);
+    const { memberId, reason, to } = input;
+    const from = input.from ?? existing?.from ?? toIso(context.now);
+    if (to && to < from) {
+      throw invalid('to', 'endBeforeStart', {
+        en: "The return can't be before the start.",
+        es: 'La vuelta no puede ser anterior al inicio.',
+      });
+    }
+    const createdBy = existing?.createdBy ?? context.userId;
+    const absence = { memberId, reason, from, to, createdBy };
+    if (existing && !alreadyHas(existing, absence)) {
+      requireFresh(input.version, existing);
+    }
+    return absence;
+  },
+};

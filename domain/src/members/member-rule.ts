@@ -1,0 +1,113 @@
+import type { z } from 'zod';
+import { limits } from '../input/limits';
+import { movedOn } from '../input/refusal';
+import {
+  alreadyHas,
+  deletedRefusal,
+  requireAdmin,
+  requireFresh,
+  type RecordRule,
+  type RuleContext,
+} from '../records/record-rule';
+import type { Draft } from '../records/stored';
+import { toIso } from '../time/instants';
+import { memberInput, type Member } from './member';
+import { withZone } from './member-time';
+import { departed, newMember, withCare } from './membership';
+
+type Input = z.output<typeof memberInput>;
+
+function ownLimitsAfter(
+  { ownLimits: before }: Draft<Member>,
+  { ownLimits: wanted }: Input,
+  { userId, now }: RuleContext,
+): Member['ownLimits'] {
+  if (wanted === undefined) return before;
+  if (!wanted || Object.values(wanted).every((limit) => limit === null)) {
+    return null;
+  }
+  if (before && alreadyHas(before, wanted)) return before;
+  return { ...wanted, setBy: userId, setAt: toIso(now) };
+}
+
+function edited(
+  member: Draft<Member>,
+  input: Input,
+  context: RuleContext,
+): Draft<Member> {
+  const { now } = context;
+  const {
+    displayName,
+    isCaredFor = member.isCaredFor,
+    livesAlone = member.livesAlone,
+    timeZone = member.timeZone,
+    phone = member.phone,
+    allergies = member.allergies,
+    conditions = member.conditions,
+    contacts = member.contacts,
+  } = input;
+  return {
+    ...withCare(member, isCaredFor, now),
+    ...withZone(member, timeZone, now),
+    displayName,
+    livesAlone,
+    livesAloneSince: livesAlone ? (member.livesAloneSince ?? toIso(now)) : null,
+    phone,
+    allergies,
+    conditions,
+    contacts,
+    ownLimits: ownLimitsAfter(member, input, context),
+  };
+}
+
+/** Anyone keeps a relative's care details; the rest is the admin's, or one's own. */
+function requireMayEdit(
+  before: Member,
+  after: Draft<Member>,
+  context: RuleContext,
+): void {
+  const { isCaredFor, livesAlone, displayName, timeZone, phone } = after;
+  const isSelf = before.id === context.actor.id;
+  const onlyCareDetails =
+    before.isCaredFor && alreadyHas(before, { displayName, timeZone, phone });
+  const sameRole = alreadyHas(before, { isCaredFor, livesAlone });
+  if (!sameRole || !(isSelf || onlyCareDetails)) requireAdmin(context);
+}
+
+export const memberRule: RecordRule<Member, Input> = {
+  input: memberInput,
+  mostPerCircle: limits.membersPerCircle,
+  needsReview: true,
+  lastDay: () => null,
+
+  put({ input, existing }, context) {
+    const editedVersion = context.circle.version + 1;
+    if (!existing) {
+      requireAdmin(context);
+      const member = newMember({
+        displayName: input.displayName,
+        timeZone: input.timeZone ?? context.actor.timeZone,
+        now: context.now,
+      });
+      return { ...edited(member, input, context), editedVersion };
+    }
+    if (existing.leftAt) throw deletedRefusal();
+    const member = edited(existing, input, context);
+    requireMayEdit(existing, member, context);
+    if (alreadyHas(existing, member)) return existing;
+    requireFresh(input.version, existing);
+    return { ...member, editedVersion };
+  },
+
+  remove(existing, context) {
+    if (existing.id !== context.actor.id) requireAdmin(context);
+    if (existing.leftAt) return existing;
+    if (existing.userId === context.circle.adminId) {
+      throw movedOn('handOverFirst', {
+        en: 'Hand the circle over to someone else before you leave.',
+        es: 'Cede el círculo a otra persona antes de salir.',
+      });
+    }
+    return departed(existing, context.now);
+  },
+};

@@ -1,0 +1,91 @@
+import { shiftDate } from '../time/dates';
+import { spanCovers, type Span } from '../time/instants';
+import { dateInZone, instantOfWallTime, timeInZone } from '../time/zoned';
+import type { Absence } from './absence';
+import type { Member } from './member';
+
+type Zoned = Pick<Member, 'timeZone' | 'pastZones'>;
+
+export function zoneOn(member: Zoned, date: string): string {
+  const past = member.pastZones.find(({ until }) => date <= until);
+  return (past ?? member).timeZone;
+}
+
+/** The member's own date at an instant. It never runs backwards. */
+export function localDate(member: Zoned, instant: number): string {
+  let earliest = '';
+  for (const { until, timeZone } of member.pastZones) {
+    const date = dateInZone(instant, timeZone);
+    if (date <= until) return date < earliest ? earliest : date;
+    earliest = shiftDate(until, 1);
+  }
+  const date = dateInZone(instant, member.timeZone);
+  return date < earliest ? earliest : date;
+}
+
+export function zoneAt(member: Zoned, instant: number): string {
+  return zoneOn(member, localDate(member, instant));
+}
+
+export function localTime(member: Zoned, instant: number): string {
+  return timeInZone(instant, zoneAt(member, instant));
+}
+
+/** The instant of a time on one of the member's days. */
+export function localInstant(
+  member: Zoned,
+  { date, time }: { date: string; time: string },
+): number {
+  return instantOfWallTime({ date, time, timeZone: zoneOn(member, date) });
+}
+
+export function endOfLocalDay(member: Zoned, date: string): number {
+  return instantOfWallTime({
+    date: shiftDate(date, 1),
+    time: '00:00',
+    timeZone: zoneOn(member, date),
+  });
+}
+
+/** A new zone counts from tomorrow, and earlier days keep theirs. */
+export function withZone(member: Zoned, timeZone: string, now: number): Zoned {
+  const { pastZones } = member;
+  if (timeZone === member.timeZone) return { timeZone, pastZones };
+  const today = localDate(member, now);
+  return {
+    timeZone,
+    pastZones: [
+      ...pastZones.filter(({ until }) => until < today),
+      { until: today, timeZone: zoneOn(member, today) },
+    ],
+  };
+}
+
+/** The times when nothing is due for this member. */
+export function pausesOf(
+  member: Member,
+  absences: Record<string, Absence>,
+): Span[] {
+  return [
+    ...member.uncaredSpans,
+    ...Object.values(absences).filter(({ memberId }) => memberId === member.id),
+  ];
+}
+
+export function isPaused(pauses: Span[], instant: number): boolean {
+  return pauses.some((span) => spanCovers(span, instant));
+}
+
+export function absenceAt({
+  absences,
+  memberId,
+  now,
+}: {
+  absences: Record<string, Absence>;
+  memberId: string;
+  now: number;
+}): Absence | undefined {
+  return Object.values(absences).find(
+    (absence) => absence.memberId === memberId && spanCovers(absence, now),
+  );
+}

@@ -1,0 +1,91 @@
+import { compareText } from '../lists';
+import type { CircleRecords } from '../records/kinds';
+import type { Draft } from '../records/stored';
+import { toIso } from '../time/instants';
+import type { Member } from './member';
+
+type Members = Pick<CircleRecords, 'members'>;
+
+/** Those who have not left, in the order in which they came. */
+export function currentMembers({ members }: Members): Member[] {
+  return Object.values(members)
+    .filter(({ leftAt }) => !leftAt)
+    .sort(
+      (a, b) =>
+        compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
+    );
+}
+
+export function relativesOf(records: Members): Member[] {
+  return currentMembers(records).filter(({ isCaredFor }) => isCaredFor);
+}
+
+/** A user's current membership, or else the one that they left. */
+export function memberOfUser(
+  { members }: Members,
+  userId: string,
+): Member | undefined {
+  const theirs = Object.values(members).filter((m) => m.userId === userId);
+  return theirs.find(({ leftAt }) => !leftAt) ?? theirs[0];
+}
+
+export function newMember({
+  now,
+  ...known
+}: Pick<Member, 'displayName' | 'timeZone'> &
+  Partial<Pick<Member, 'userId' | 'access' | 'phone'>> & {
+    now: number;
+  }): Draft<Member> {
+  return {
+    userId: null,
+    access: 'none',
+    phone: null,
+    isCaredFor: false,
+    uncaredSpans: [{ from: toIso(now), to: null }],
+    livesAlone: false,
+    livesAloneSince: null,
+    pastZones: [],
+    allergies: null,
+    conditions: null,
+    contacts: [],
+    ownLimits: null,
+    lastActivityAt: null,
+    lastConnectedAt: null,
+    editedVersion: 0,
+    createdAt: toIso(now),
+    leftAt: null,
+    ...known,
+  };
+}
+
+export function withCare<Item extends Draft<Member>>(
+  member: Item,
+  isCaredFor: boolean,
+  now: number,
+): Item {
+  if (isCaredFor === member.isCaredFor) return member;
+  const at = toIso(now);
+  const uncaredSpans = isCaredFor
+    ? member.uncaredSpans
+        .map(({ from, to }) => ({ from, to: to ?? at }))
+        .filter(({ from, to }) => from < to)
+    : [...member.uncaredSpans, { from: at, to: null }];
+  return { ...member, isCaredFor, uncaredSpans };
+}
+
+export function departed(member: Member, now: number): Member {
+  return { ...withCare(member, false, now), leftAt: toIso(now) };
+}
+
+/** The member's phone was in touch; `actedAt` is when they did something. */
+export function withActivity(
+  member: Member,
+  { actedAt, now }: { actedAt: string | null; now: number },
+): Member {
+  const moved = actedAt !== null && actedAt > (member.lastActivityAt ?? '');
+  return {
+    ...member,
+    lastActivityAt: moved ? actedAt : member.lastActivityAt,
+    lastConnectedAt: toIso(now),
+  };
+}

@@ -1,0 +1,60 @@
+import type { z } from 'zod';
+import { invalid, movedOn } from '../input/refusal';
+import {
+  alreadyHas,
+  dayOf,
+  requireAuthor,
+  requireMember,
+  type RecordRule,
+} from '../records/record-rule';
+import { CLOCK_TOLERANCE, toIso } from '../time/instants';
+import { reminderInput, type Reminder } from './reminder';
+
+function requireScheduled({ status }: Reminder): void {
+  if (status === 'scheduled') return;
+  throw movedOn('reminderGone', {
+    en: 'This reminder has already been sent or cancelled.',
+    es: 'Este recordatorio ya se ha enviado o cancelado.',
+  });
+}
+
+export const reminderRule: RecordRule<
+  Reminder,
+  z.output<typeof reminderInput>
+> = {
+  input: reminderInput,
+  needsReview: true,
+  lastDay: ({ status, sendAt }) =>
+    status === 'scheduled' ? null : dayOf(sendAt),
+
+  put({ input, existing }, context) {
+    const { toMemberId, text } = input;
+    const sendAt = input.sendAt ?? existing?.sendAt ?? toIso(context.now);
+    const wanted = { toMemberId, text, sendAt };
+    if (existing) {
+      requireAuthor(context, existing.fromUserId);
+      if (alreadyHas(existing, wanted)) return existing;
+      requireScheduled(existing);
+    }
+    requireMember(context, toMemberId, 'toMemberId');
+    if (Date.parse(sendAt) < context.now - CLOCK_TOLERANCE) {
+      throw invalid('sendAt', 'inPast', {
+        en: 'That time has passed.',
+        es: 'Esa hora ya ha pasado.',
+      });
+    }
+    return {
+      ...wanted,
+      fromUserId: context.userId,
+      status: 'scheduled',
+      receivedAt: null,
+      seenAt: null,
+    };
+  },
+
+  remove(existing, context) {
+    if (!context.isAdmin) requireAuthor(context, existing.fromUserId);
+    if (existing.status !== 'cancelled') requireScheduled(existing);
+    return { ...existing, status: 'cancelled' };
+  },
+};

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { dateField, idField } from '../input/fields';
+import { invalid } from '../input/refusal';
+import { localDate } from '../members/member-time';
+import { losesTo } from '../records/last-write';
+import { requireMember, type RecordRule } from '../records/record-rule';
+import { actionTime, CLOCK_TOLERANCE } from '../time/instants';
+import { completionInput, completionKey, type Completion } from './task';
+
+const keySchema = z.object({ taskId: idField, date: dateField });
+
+export const completionRule: RecordRule<
+  Completion,
+  z.output<typeof completionInput>
+> = {
+  input: completionInput,
+  id: z
+    .string()
+    .toLowerCase()
+    .refine((id) => keySchema.safeParse(completionKey(id)).success),
+  queued: true,
+  needsReview: false,
+  refersTo: (_input, id) => [completionKey(id).taskId],
+  lastDay: ({ oneOff, date }) => (oneOff ? null : date),
+  actedAt: ({ doneAt }) => doneAt,
+
+  put({ id, input: { done, doneAt }, existing }, context) {
+    const { records, userId, now } = context;
+    const { taskId, date } = completionKey(id);
+    const task = records.tasks[taskId];
+    if (!task) {
+      throw invalid('taskId', 'unknownTask', {
+        en: 'This task is no longer in the circle.',
+        es: 'Esta tarea ya no está en el círculo.',
+      });
+    }
+    const member = requireMember(context, task.memberId, 'taskId');
+    const oneOff = task.recurrence === 'none';
+    if (!oneOff && date > localDate(member, now + CLOCK_TOLERANCE)) {
+      throw invalid('date', 'inFuture', {
+        en: "This task can't be ticked before its day.",
+        es: 'Esta tarea no se puede marcar antes de su día.',
+      });
+    }
+    const edit = { values: { done }, claimedAt: doneAt, now };
+    if (existing && losesTo({ record: existing, at: existing.doneAt }, edit)) {
+      return existing;
+    }
+    return {
+      taskId,
+      memberId: member.id,
+      date,
+      done,
+      doneBy: userId,
+      doneAt: actionTime(doneAt, now),
+      oneOff,
+    };
+  },
+};

@@ -1,0 +1,72 @@
+import type { z } from 'zod';
+import { limits } from '../input/limits';
+import { invalid } from '../input/refusal';
+import { localDate } from '../members/member-time';
+import {
+  alreadyHas,
+  requireFresh,
+  requireMember,
+  requireOwner,
+  type RecordRule,
+} from '../records/record-rule';
+import { shiftDate } from '../time/dates';
+import { taskInput, type Task, type TaskPlan } from './task';
+
+type Input = z.output<typeof taskInput>;
+
+export function planOf(source: TaskPlan): TaskPlan {
+  const { title, recurrence, weekdays, dueTime, date, assigneeIds } = source;
+  return { title, recurrence, weekdays, dueTime, date, assigneeIds };
+}
+
+function checkedPlan(input: Input, defaultDate: string): TaskPlan {
+  const { recurrence, weekdays, date } = input;
+  if (recurrence === 'weekly' && !weekdays?.length) {
+    throw invalid('weekdays', 'noWeekdays', {
+      en: 'Choose at least one day.',
+      es: 'Elige al menos un día.',
+    });
+  }
+  return planOf({
+    ...input,
+    weekdays: recurrence === 'weekly' ? weekdays : null,
+    date: recurrence === 'none' ? (date ?? defaultDate) : date,
+    assigneeIds: [...new Set(input.assigneeIds)],
+  });
+}
+
+export const taskRule: RecordRule<Task, Input> = {
+  input: taskInput,
+  mostPerCircle: limits.tasksPerCircle,
+  needsReview: false,
+  lastDay: () => null,
+  remove: () => null,
+
+  put({ input, existing }, context) {
+    const member = requireOwner(context, input, existing);
+    const today = localDate(member, context.now);
+    const oneOffDate = existing?.recurrence === 'none' ? existing.date : null;
+    const plan = checkedPlan(input, oneOffDate ?? today);
+    for (const id of plan.assigneeIds) {
+      if (!existing?.assigneeIds.includes(id)) {
+        requireMember(context, id, 'assigneeIds');
+      }
+    }
+    const task = { ...plan, memberId: member.id, planFrom: today };
+    if (!existing) return { ...task, createdOn: today, pastPlans: [] };
+
+    if (alreadyHas(existing, plan)) return existing;
+    requireFresh(input.version, existing);
+    const ended =
+      existing.planFrom < today
+        ? [{ ...planOf(existing), until: shiftDate(today, -1) }]
+        : [];
+    return {
+      ...task,
+      createdOn: existing.createdOn,
+      pastPlans: [...existing.pastPlans, ...ended].slice(
+        -limits.revisionsPerRecord,
+      ),
+    };
+  },
+};
