@@ -9,3 +9,6 @@ saveExact: true
 confirmModulesPurge: false
 onlyBuiltDependencies:
   - esbuild
+ignoredBuiltDependencies:
+  - '@scarf/scarf'
+  - bcrypt

@@ -1,0 +1,36 @@
+import type { Locale } from '@family-care/domain';
+import type { Mail } from '../platform/mailer';
+
+const wording = {
+  en: {
+    subject: 'Your link to sign in to Family Care',
+    browser: 'Open this link to sign in to Family Care:',
+    phone: 'If you have the app on your phone, use this one instead:',
+    closing:
+      "It works once, for 10 minutes. If you didn't ask for it, ignore this message.",
+  },
+  es: {
+    subject: 'Tu enlace para entrar en Family Care',
+    browser: 'Abre este enlace para entrar en Family Care:',
+    phone: 'Si tienes la aplicación en el teléfono, usa este otro:',
+    closing:
+      'Sirve una sola vez, durante 10 minutos. Si no lo has pedido, ignora este mensaje.',
+  },
+};
+
+type Link = { to: string; locale: Locale; base: string; token: string };
+
+/**
+ * The token is in the fragment, which browsers never send to a server. The
+ * account's name is left out: anyone can sign up with another's address.
+ */
+export function magicLinkMail({ to, locale, base, token }: Link): Mail {
+  const { subject, browser, phone, closing } = wording[locale];
+  const path = `app/magic-link#token=${token}`;
+  const paragraphs = [
+    `${browser}\n${base}/${path}`,
+    `${phone}\nfamilycare://${path}`,
+    closing,
+  ];
+  return { to, subject, text: paragraphs.join('\n\n') };
+}

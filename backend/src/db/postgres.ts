@@ -1,0 +1,37 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Pool } from 'pg';
+import type { Connection } from './database';
+import { migrationsFolder } from './migrations-folder';
+
+export async function openPostgres(url: string): Promise<Connection> {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // A dropped connection fails its own query and is replaced. Unheard, its
+  // error event would end the process.
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db: drizzle(pool), pool, close: () => pool.end() };
+}
+
+/** Processes that start together take turns. The lock ends with its connection. */
+async function migrateAlone(pool: Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    client.release(true);
+  }
+}
+
+function ignore(): void {}

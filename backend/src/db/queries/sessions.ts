@@ -1,0 +1,131 @@
+import { toIso } from '@family-care/domain';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { fingerprint, randomToken } from '../../platform/secrets';
+import type { Db } from '../database';
+import { prepared } from '../prepared';
+import {
+  deviceTokens,
+  sessions,
+  users,
+  type UserRow,
+} from '../schema/accounts';
+import { circles, memberships } from '../schema/circles';
+
+export type Caller = Pick<UserRow, 'role' | 'customerStatus'> & {
+  userId: string;
+  sessionId: string;
+  /** A relative signed in by a pairing code, with no account of her own. */
+  isPaired: boolean;
+};
+
+/** A caller's place in one circle, as it stood when the request came in. */
+export type CircleAccess = {
+  circleId: string;
+  memberId: string;
+  version: number;
+  adminId: string;
+};
+
+type NoCircle = { [Field in keyof CircleAccess]: null };
+
+const callerBySession = prepared((db) =>
+  db
+    .select({
+      userId: users.id,
+      sessionId: sessions.id,
+      role: users.role,
+      customerStatus: users.customerStatus,
+      isPaired: sql<boolean>`${users.email} is null`,
+      circleId: memberships.circleId,
+      memberId: memberships.memberId,
+      version: circles.version,
+      adminId: circles.adminId,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.userId, sessions.userId),
+        eq(memberships.circleId, sql.placeholder('circleId')),
+      ),
+    )
+    .leftJoin(circles, eq(circles.id, memberships.circleId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('caller_by_session'),
+);
+
+/** Whose token this is and, if they belong to that circle, their place in it. */
+export async function findCaller(
+  db: Db,
+  { token, circleId = null }: { token: string; circleId?: string | null },
+): Promise<(Caller & (CircleAccess | NoCircle)) | undefined> {
+  const [row] = await callerBySession(db).execute({
+    sessionId: fingerprint(token),
+    circleId,
+  });
+  return row as (Caller & (CircleAccess | NoCircle)) | undefined;
+}
+
+/** Returns the new session's token, which is stored nowhere. */
+export async function startSession(
+  db: Db,
+  {
+    userId,
+    now,
+    mayResetUntil,
+  }: { userId: string; now: number; mayResetUntil?: string },
+): Promise<string> {
+  const token = randomToken();
+  await db.insert(sessions).values({
+    id: fingerprint(token),
+    userId,
+    mayResetUntil,
+    createdAt: toIso(now),
+  });
+  return token;
+}
+
+export async function findSession(
+  db: Db,
+  id: string,
+): Promise<typeof sessions.$inferSelect | undefined> {
+  const [row] = await db.select().from(sessions).where(eq(sessions.id, id));
+  return row;
+}
+
+export async function spendPasswordReset(db: Db, id: string): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ mayResetUntil: null })
+    .where(eq(sessions.id, id));
+}
+
+export async function endSession(db: Db, id: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+/** Follow it, after the commit, with `LiveHints.dropUser`. */
+export async function endSessionsOf(
+  db: Db,
+  { userId, except }: { userId: string; except?: string },
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        except ? ne(sessions.id, except) : undefined,
+      ),
+    );
+}
+
+export async function saveDeviceToken(
+  db: Db,
+  device: typeof deviceTokens.$inferInsert,
+): Promise<void> {
+  await db
+    .insert(deviceTokens)
+    .values(device)
+    .onConflictDoUpdate({ target: deviceTokens.sessionId, set: device });
+}

@@ -1,0 +1,47 @@
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { users } from './accounts';
+
+/** A family. Every change to its records raises its version. */
+export const circles = pgTable(
+  'circles',
+  {
+    id: uuid('id').primaryKey(),
+    name: text('name').notNull(),
+    inviteCode: text('invite_code').notNull().unique(),
+    inviteExpiresAt: instant('invite_expires_at').notNull(),
+    adminId: uuid('admin_id')
+      .notNull()
+      .references(() => users.id),
+    version: integer('version').notNull().default(0),
+    nextReviewAt: instant('next_review_at'),
+    reviewedVersion: integer('reviewed_version').notNull().default(0),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [index('circles_by_next_review').on(table.nextReviewAt)],
+);
+
+/** The access index: one row for each current member who has a user. */
+export const memberships = pgTable(
+  'memberships',
+  {
+    circleId: uuid('circle_id')
+      .notNull()
+      .references(() => circles.id, { onDelete: 'cascade' }),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    memberId: text('member_id').notNull().unique(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.circleId] }),
+    index('memberships_by_circle').on(table.circleId),
+  ],
+);

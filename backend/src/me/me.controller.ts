@@ -1,0 +1,55 @@
+import {
+  deviceTokenInput,
+  passwordInput,
+  profileInput,
+  userSchema,
+  type User,
+} from '@family-care/domain';
+import { Controller, Get, HttpCode, Patch, Put } from '@nestjs/common';
+import type { z } from 'zod';
+import { Allow } from '../access/allow';
+import { Acting, type Caller } from '../access/caller';
+import { Input, Replies } from '../http/schemas';
+import { MeService } from './me.service';
+
+@Controller('me')
+export class MeController {
+  constructor(private readonly me: MeService) {}
+
+  @Get()
+  @Allow('signedIn')
+  @Replies(userSchema)
+  read(@Acting() caller: Caller): Promise<User> {
+    return this.me.read(caller);
+  }
+
+  @Patch()
+  @Allow('signedIn')
+  @Replies(userSchema)
+  update(
+    @Acting() caller: Caller,
+    @Input(profileInput) input: z.output<typeof profileInput>,
+  ): Promise<User> {
+    return this.me.update(caller, input);
+  }
+
+  @Put('password')
+  @Allow('account')
+  @Replies(userSchema)
+  changePassword(
+    @Acting() caller: Caller,
+    @Input(passwordInput) input: z.output<typeof passwordInput>,
+  ): Promise<User> {
+    return this.me.changePassword(caller, input);
+  }
+
+  @Put('device-token')
+  @HttpCode(204)
+  @Allow('signedIn')
+  registerDevice(
+    @Acting() caller: Caller,
+    @Input(deviceTokenInput) input: z.output<typeof deviceTokenInput>,
+  ): Promise<void> {
+    return this.me.registerDevice(caller, input);
+  }
+}

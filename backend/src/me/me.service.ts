@@ -1,0 +1,115 @@
+import {
+  invalid,
+  toIso,
+  type deviceTokenInput,
+  type passwordInput,
+  type profileInput,
+  type User,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { z } from 'zod';
+import { signedOut, type Caller } from '../access/caller';
+import { GuessLimiter } from '../access/guess-limiter';
+import { passwordChangeLimits } from '../auth/auth-limits';
+import { hashNewPassword, matchesPassword } from '../auth/passwords';
+import { Database } from '../db/database';
+import {
+  endSessionsOf,
+  findSession,
+  saveDeviceToken,
+  spendPasswordReset,
+} from '../db/queries/sessions';
+import {
+  findUser,
+  lockUser,
+  toUser,
+  updateProfile,
+  updateUser,
+} from '../db/queries/users';
+import type { UserRow } from '../db/schema/accounts';
+import { Clock } from '../platform/clock';
+import { LiveHints } from '../platform/live-hints';
+
+const wrongPassword = invalid('currentPassword', 'wrongPassword', {
+  en: 'This is not your current password.',
+  es: 'Esta no es tu contraseña actual.',
+});
+
+@Injectable()
+export class MeService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly guesses: GuessLimiter,
+    private readonly hints: LiveHints,
+  ) {}
+
+  async read({ userId }: Caller): Promise<User> {
+    return unlessDeleted(await findUser(this.database.db, userId));
+  }
+
+  async update(
+    { userId }: Caller,
+    profile: z.output<typeof profileInput>,
+  ): Promise<User> {
+    return unlessDeleted(
+      await updateProfile(this.database.db, userId, profile),
+    );
+  }
+
+  /** Ends every session of the user but the one that asks. */
+  async changePassword(
+    caller: Caller,
+    { currentPassword, newPassword }: z.output<typeof passwordInput>,
+  ): Promise<User> {
+    const { userId, sessionId } = caller;
+    await this.checkCurrentPassword(caller, currentPassword);
+    const passwordHash = await hashNewPassword({
+      password: newPassword,
+      field: 'newPassword',
+    });
+    const user = await this.database.db.transaction(async (tx) => {
+      await lockUser(tx, userId);
+      // Another change may have ended this session while the hash was made.
+      if (!(await findSession(tx, sessionId))) throw signedOut();
+      await endSessionsOf(tx, { userId, except: sessionId });
+      await spendPasswordReset(tx, sessionId);
+      return updateUser(tx, userId, { passwordHash });
+    });
+    this.hints.dropUser(userId);
+    return unlessDeleted(user);
+  }
+
+  registerDevice(
+    { userId, sessionId }: Caller,
+    device: z.output<typeof deviceTokenInput>,
+  ): Promise<void> {
+    const updatedAt = toIso(this.clock.now());
+    return saveDeviceToken(this.database.db, {
+      ...device,
+      userId,
+      sessionId,
+      updatedAt,
+    });
+  }
+
+  /** Not asked of an account that has none, nor just after a magic link. */
+  private async checkCurrentPassword(
+    { userId, sessionId }: Caller,
+    password = '',
+  ): Promise<void> {
+    const { db } = this.database;
+    const hash = (await findUser(db, userId))?.passwordHash;
+    const resetUntil = (await findSession(db, sessionId))?.mayResetUntil;
+    if (!hash || (resetUntil && this.clock.now() < Date.parse(resetUntil)))
+      return;
+    await this.guesses.attempt(passwordChangeLimits(sessionId), async () => {
+      if (!(await matchesPassword({ password, hash }))) throw wrongPassword;
+    });
+  }
+}
+
+function unlessDeleted(row: UserRow | undefined): User {
+  if (!row) throw signedOut();
+  return toUser(row);
+}

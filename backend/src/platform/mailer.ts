@@ -1,0 +1,58 @@
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTransport } from 'nodemailer';
+import { Settings } from '../settings';
+import { Clock } from './clock';
+import { Log } from './log';
+
+export type Mail = { to: string; subject: string; text: string };
+
+/** Sends through `SMTP_URL`, or else writes to `mail/` in the data directory. */
+@Injectable()
+export class Mailer {
+  private readonly underWay = new Set<Promise<void>>();
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly clock: Clock,
+    private readonly log: Log,
+  ) {}
+
+  /**
+   * Composes and sends in the background, so that no reply waits for the mail
+   * server or shows by its timing whether there was anything to send.
+   */
+  sendLater(compose: () => Promise<Mail | undefined>): void {
+    const sending = new Promise((resolve) => setImmediate(resolve))
+      .then(compose)
+      .then((mail) => mail && this.send(mail))
+      .catch((err: unknown) => this.log.error({ err }, 'A mail was not sent'))
+      .finally(() => this.underWay.delete(sending));
+    this.underWay.add(sending);
+  }
+
+  async settled(): Promise<void> {
+    await Promise.all(this.underWay);
+  }
+
+  private async send(mail: Mail): Promise<void> {
+    const { SMTP_URL, MAIL_FROM } = this.settings;
+    if (!SMTP_URL) return this.writeToFolder(mail);
+    await createTransport(SMTP_URL).sendMail({
+      ...mail,
+      from: MAIL_FROM,
+      to: { name: '', address: mail.to },
+    });
+  }
+
+  /** Plain text rather than MIME, whose encoding would break the links. */
+  private async writeToFolder({ to, subject, text }: Mail): Promise<void> {
+    const folder = join(this.settings.DATA_DIR, 'mail');
+    const file = join(folder, `${this.clock.now()}-${randomUUID()}.txt`);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await writeFile(file, `To: ${to}\nSubject: ${subject}\n\n${text}\n`);
+    this.log.info({ file }, 'SMTP_URL is not set, so a mail went to a file');
+  }
+}

@@ -1,0 +1,76 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const path = z.string().transform((value) => resolve(value));
+
+/** Express takes either a number of hops or a list of addresses and ranges. */
+const trustedProxies = z.union([
+  z.string().regex(/^\d$/).transform(Number),
+  z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([
+          z.enum(['loopback', 'linklocal', 'uniquelocal']),
+          z.ipv4(),
+          z.ipv6(),
+          z.cidrv4(),
+          z.cidrv6(),
+        ]),
+      ),
+    ),
+]);
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: path.prefault('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().includes('@').default('Family Care <care@localhost>'),
+  TRUST_PROXY: trustedProxies.prefault('loopback'),
+  OPERATOR_PHONE: z
+    .string()
+    .regex(/^\+?[\d ().-]{3,30}$/, 'Expected a phone number')
+    .optional(),
+  CATALOGUE_FILE: path.optional(),
+  WEB_DIR: path.prefault(resolve(__dirname, 'web')),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
+
+/** The operator's settings, validated. Also the token to inject them by. */
+export class Settings {
+  declare PORT: number;
+  declare HOST: string;
+  declare DATA_DIR: string;
+  declare DATABASE_URL?: string;
+  declare PUBLIC_URL?: string;
+  declare SMTP_URL?: string;
+  declare MAIL_FROM: string;
+  declare TRUST_PROXY: number | string[];
+  declare OPERATOR_PHONE?: string;
+  declare CATALOGUE_FILE?: string;
+  declare WEB_DIR: string;
+  declare LOG_LEVEL: string;
+}
+
+export type Environment = Record<string, string | undefined>;
+
+/** A blank value counts as unset, as in a copy of `.env.example`. */
+export function readSettings(environment: Environment): Settings {
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}
