@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { MeModule } from './me/me.module';
+import { ServicesModule } from './services/services.module';
 
 @Module({
   imports: [
     // One line for each feature.
     AuthModule,
     MeModule,
+    ServicesModule,
   ],
 })
 export class AppModule {}

@@ -35,7 +35,8 @@ export const serviceRequestSchema = z.object({
   serviceId: z.string(),
   /** Kept as it was asked for, like the answers: the catalogue may change. */
   serviceName: wordingSchema,
-  requesterId: z.string(),
+  /** Null, with the personal details blanked, once that account is deleted. */
+  requesterId: z.string().nullable(),
   circleId: z.string(),
   /** Null when the request is for the requester. */
   beneficiaryMemberId: z.string().nullable(),
@@ -75,7 +76,7 @@ export type ServiceRequest = z.infer<typeof serviceRequestSchema>;
 
 /** A request with the names and the phone that are needed to serve it. */
 export const namedRequestSchema = serviceRequestSchema.extend({
-  requesterName: z.string(),
+  requesterName: z.string().nullable(),
   requesterPhone: z.string().nullable(),
   beneficiaryName: z.string().nullable(),
 });

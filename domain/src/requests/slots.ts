@@ -3,9 +3,9 @@ import { HOUR } from '../time/instants';
 import { dateInZone, instantOfWallTime } from '../time/zoned';
 
 export const slots = ['morning', 'afternoon', 'evening'] as const;
-export type Slot = (typeof slots)[number];
+export type VisitSlot = (typeof slots)[number];
 
-export const slotTimes: Record<Slot, { start: string; end: string }> = {
+export const slotTimes: Record<VisitSlot, { start: string; end: string }> = {
   morning: { start: '08:00', end: '14:00' },
   afternoon: { start: '14:00', end: '20:00' },
   evening: { start: '20:00', end: '23:00' },
@@ -14,7 +14,7 @@ export const slotTimes: Record<Slot, { start: string; end: string }> = {
 export const NOTICE_HOURS = 48;
 
 /** A slot on a date, in the beneficiary's zone. */
-export type DatedSlot = { date: string; slot: Slot; timeZone: string };
+export type DatedSlot = { date: string; slot: VisitSlot; timeZone: string };
 
 export function slotStart({ date, slot, timeZone }: DatedSlot): number {
   return instantOfWallTime({ date, time: slotTimes[slot].start, timeZone });
@@ -36,7 +36,7 @@ export function earliestSlot({
 }: {
   now: number;
   timeZone: string;
-  among?: readonly Slot[];
+  among?: readonly VisitSlot[];
 }): DatedSlot {
   const date = dateInZone(now + NOTICE_HOURS * HOUR, timeZone);
   const slot = among.find((candidate) =>

@@ -42,6 +42,6 @@ export function visitOf({
     memberId,
     companionId: null,
     bookingId: request.id,
-    createdBy: request.requesterId,
+    createdBy: request.requesterId ?? '',
   };
 }

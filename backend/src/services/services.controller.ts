@@ -1,0 +1,67 @@
+import {
+  findService,
+  localeOf,
+  operatorContactSchema,
+  priceChangeSchema,
+  pricesInput,
+  serviceSchema,
+  type OperatorContact,
+  type PriceChange,
+  type Service,
+} from '@family-care/domain';
+import { Controller, Get, Headers, Param, Put } from '@nestjs/common';
+import type { z } from 'zod';
+import { Allow } from '../access/allow';
+import { Acting, type Caller } from '../access/caller';
+import { Input, Replies } from '../http/schemas';
+import { Settings } from '../settings';
+import { ServicesService } from './services.service';
+
+@Controller('requests')
+export class ServicesController {
+  constructor(
+    private readonly services: ServicesService,
+    private readonly settings: Settings,
+  ) {}
+
+  @Get('services')
+  @Allow('guest')
+  @Replies(serviceSchema.array())
+  list(
+    @Acting() caller: Caller | undefined,
+    @Headers() headers: Record<string, string>,
+  ): Promise<Service[]> {
+    return this.services.list({
+      locale: localeOf(headers['accept-language']),
+      customerStatus: caller?.customerStatus,
+    });
+  }
+
+  @Put('services/:serviceId')
+  @Allow('coordinator')
+  @Replies(serviceSchema)
+  async setPrices(
+    @Acting() caller: Caller,
+    @Headers() headers: Record<string, string>,
+    @Param('serviceId') serviceId: string,
+    @Input(pricesInput) prices: z.output<typeof pricesInput>,
+  ): Promise<Service> {
+    const changedBy = caller.userId;
+    await this.services.setPrices({ ...prices, serviceId, changedBy });
+    return findService(await this.list(caller, headers), serviceId);
+  }
+
+  @Get('services/:serviceId/price-changes')
+  @Allow('coordinator')
+  @Replies(priceChangeSchema.array())
+  priceChanges(@Param('serviceId') serviceId: string): Promise<PriceChange[]> {
+    return this.services.priceChanges(serviceId);
+  }
+
+  @Get('contact')
+  @Allow('anyone')
+  @Replies(operatorContactSchema)
+  contact(): OperatorContact {
+    return { phone: this.settings.OPERATOR_PHONE ?? null };
+  }
+}

@@ -1,0 +1,93 @@
+import {
+  findService,
+  invalid,
+  isPriced,
+  movedOn,
+  priceOf,
+  toIso,
+  type CatalogueEntry,
+  type CustomerStatus,
+  type Locale,
+  type PriceChange,
+  type pricesInput,
+  type Service,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { z } from 'zod';
+import { Database, type Db } from '../db/database';
+import {
+  currentPrices,
+  insertPriceChange,
+  listPriceChanges,
+} from '../db/queries/prices';
+import { Clock } from '../platform/clock';
+import { Settings } from '../settings';
+import { loadCatalogue } from './catalogue';
+
+type PricedEntry = CatalogueEntry & Pick<Service, 'samplePrice'>;
+
+@Injectable()
+export class ServicesService {
+  readonly catalogue: CatalogueEntry[];
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    settings: Settings,
+  ) {
+    this.catalogue = loadCatalogue(settings.CATALOGUE_FILE);
+  }
+
+  /** The catalogue, with coordinators' prices laid over the file's. */
+  async priced(db: Db): Promise<PricedEntry[]> {
+    const prices = await currentPrices(db);
+    return this.catalogue.map((entry) => ({
+      ...entry,
+      ...(isPriced(entry) && prices.get(entry.id)),
+      samplePrice: isPriced(entry) && !prices.has(entry.id),
+    }));
+  }
+
+  async list({
+    locale,
+    customerStatus,
+  }: {
+    locale: Locale;
+    customerStatus: CustomerStatus | undefined;
+  }): Promise<Service[]> {
+    return (await this.priced(this.database.db)).map((entry) => ({
+      ...entry,
+      name: entry.wording.name[locale],
+      description: entry.wording.description[locale],
+      unit: entry.wording.unit[locale],
+      price: priceOf({ prices: entry, customerStatus })?.unitPrice ?? null,
+    }));
+  }
+
+  async setPrices(
+    change: z.output<typeof pricesInput> & {
+      serviceId: string;
+      changedBy: string;
+    },
+  ): Promise<void> {
+    if (!isPriced(findService(this.catalogue, change.serviceId))) {
+      throw invalid('priceStandard', 'onRequest', {
+        en: 'This service is on request, so it has no prices.',
+        es: 'Este servicio es a consultar, así que no tiene precios.',
+      });
+    }
+    const changedAt = toIso(this.clock.now());
+    if (await insertPriceChange(this.database.db, { ...change, changedAt })) {
+      return;
+    }
+    throw movedOn('pricesChanged', {
+      en: 'Another coordinator has just changed these prices.',
+      es: 'Otra persona de coordinación acaba de cambiar estos precios.',
+    });
+  }
+
+  priceChanges(serviceId: string): Promise<PriceChange[]> {
+    const { id } = findService(this.catalogue, serviceId);
+    return listPriceChanges(this.database.db, id);
+  }
+}
