@@ -1,6 +1,7 @@
 export * from './accounts/account-inputs';
 export * from './accounts/user';
 export * from './alerts/alert';
+export * from './alerts/silence';
 export * from './calendar/calendar-event';
 export * from './circles/circle';
 export * from './inbox/inbox-item';

@@ -1,0 +1,43 @@
+import type { Member } from '../members/member';
+import { isPaused, pausesOf } from '../members/member-time';
+import type { CircleRecords } from '../records/kinds';
+import { DAY } from '../time/instants';
+
+export const SILENCE_LIMIT = DAY;
+
+export type Silence = {
+  /** The last sign of life, check-in or return home. */
+  since: number;
+  /** How many times the limit has been passed. From 1 on, the family is warned. */
+  days: number;
+};
+
+type Watch = {
+  records: Pick<CircleRecords, 'absences' | 'checkIns'>;
+  member: Member;
+  now: number;
+};
+
+/** How long a relative has been quiet; null unless they are at home alone. */
+export function quietSpell({ records, member, now }: Watch): Silence | null {
+  const pauses = pausesOf(member, records.absences);
+  const lastSign = member.lastActivityAt ?? member.livesAloneSince;
+  const isWatched = member.isCaredFor && member.livesAlone;
+  if (!isWatched || !lastSign || isPaused(pauses, now)) return null;
+
+  const checkIns = Object.values(records.checkIns)
+    .filter(({ memberId }) => memberId === member.id)
+    .map(({ recordedAt }) => Date.parse(recordedAt));
+  const returns = pauses
+    .map(({ to }) => Date.parse(to ?? ''))
+    .filter((at) => at <= now);
+  const since = Math.max(Date.parse(lastSign), ...checkIns, ...returns);
+  const days = Math.max(0, Math.ceil((now - since) / SILENCE_LIMIT) - 1);
+  return { since, days };
+}
+
+/** The living-alone warning: over 24 hours without a sign, or else null. */
+export function silenceOf(watch: Watch): Silence | null {
+  const spell = quietSpell(watch);
+  return spell && spell.days > 0 ? spell : null;
+}
