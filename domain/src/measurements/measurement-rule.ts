@@ -3,8 +3,9 @@ import { invalid } from '../input/refusal';
 import { losesTo } from '../records/last-write';
 import { dayOf, requireOwner, type RecordRule } from '../records/record-rule';
 import { actionTime, CLOCK_TOLERANCE } from '../time/instants';
+import { isFlagged } from './flags';
 import { measurementInput, type Measurement } from './measurement';
-import { checkedReading, isFlagged } from './ranges';
+import { checkedReading } from './ranges';
 
 export const measurementRule: RecordRule<
   Measurement,

@@ -20,7 +20,7 @@ export const measurementSchema = storedSchema.extend({
   value2: z.number().nullable(),
   unit: z.string(),
   takenAt: z.string(),
-  /** By the limits that held when it was entered or corrected. */
+  /** By the limits that held when it was written. Screens use today's limits. */
   flagged: z.boolean(),
   enteredBy: z.string(),
   updatedAt: z.string(),

@@ -1,7 +1,6 @@
 import { foldText } from '../input/fields';
 import { invalid, type Refusal } from '../input/refusal';
 import { worded } from '../input/wording';
-import type { Member } from '../members/member';
 import type { Measurement, MeasurementType } from './measurement';
 
 export type Reading = Pick<Measurement, 'type' | 'value1' | 'value2' | 'unit'>;
@@ -52,47 +51,14 @@ export function fromBaseUnit(unit: string, value: number): number {
   return value / factor + zero;
 }
 
-/** In the base unit. A reading is flagged below, above, or from a limit on. */
-export type FlagLimits = {
-  below?: number;
-  above?: number;
-  from?: number;
-  /** For the diastolic pressure. */
-  secondFrom?: number;
-};
-
-export function flagLimits(
-  type: MeasurementType,
-  own: Member['ownLimits'],
-): FlagLimits {
-  switch (type) {
-    case 'temperature':
-      return { from: 38 };
-    case 'glucose':
-      return { below: 70, above: 180 };
-    case 'bloodPressure':
-      return { below: 90, from: 140, secondFrom: 90 };
-    case 'heartRate':
-      return {
-        below: own?.heartRateLow ?? 50,
-        above: own?.heartRateHigh ?? 100,
-      };
-    case 'oxygen':
-      return { below: own?.oxygenLow ?? 94 };
-    case 'weight':
-      return {};
-  }
+/** One of a reading's values in another unit of its type, to a tenth. */
+export function inUnit(reading: Reading, value: number, unit: string): number {
+  if (unit === reading.unit) return value;
+  return toTenth(fromBaseUnit(unit, inBaseUnit(reading, value)));
 }
 
-export function isFlagged(reading: Reading, own: Member['ownLimits']): boolean {
-  const { below, above, from, secondFrom } = flagLimits(reading.type, own);
-  const value = inBaseUnit(reading, reading.value1);
-  return (
-    value < (below ?? -Infinity) ||
-    value > (above ?? Infinity) ||
-    value >= (from ?? Infinity) ||
-    (reading.value2 ?? 0) >= (secondFrom ?? Infinity)
-  );
+export function toTenth(value: number): number {
+  return Math.round(value * 10) / 10;
 }
 
 function outOfRange(field: string, range: Range, unit: string): Refusal {

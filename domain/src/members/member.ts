@@ -10,6 +10,7 @@ import {
 } from '../input/fields';
 import { limits } from '../input/limits';
 import { because } from '../input/parse-input';
+import { usualLimits } from '../measurements/flags';
 import { storedSchema } from '../records/stored';
 
 const contactSchema = z.object({
@@ -24,8 +25,10 @@ export const ownLimitsInput = z
     oxygenLow: orNull(decimalField.pipe(z.number().min(50).max(100))),
   })
   .refine(
+    // One left blank is the usual limit, which the other must not cross.
     ({ heartRateLow, heartRateHigh }) =>
-      (heartRateLow ?? 0) < (heartRateHigh ?? Infinity),
+      (heartRateLow ?? usualLimits.heartRateLow) <
+      (heartRateHigh ?? usualLimits.heartRateHigh),
     {
       path: ['heartRateHigh'],
       ...because({
