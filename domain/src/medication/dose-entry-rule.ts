@@ -36,13 +36,16 @@ type Recording = {
   medication: Medication;
   member: Member;
   actedAt: number;
+  now: number;
 };
 
 type Placement = {
   date: string;
   time: string | null;
+  /** What an up-to-date phone showed at the time of the action. */
   revision: MedicationRevision;
-  isPlanned: boolean;
+  /** What the plan gives for this dose now; undefined if it has no such dose. */
+  planned: MedicationRevision | undefined;
 };
 
 function requireTimely(scheduledAt: number, actedAt: number): void {
@@ -62,7 +65,7 @@ function requireTimely(scheduledAt: number, actedAt: number): void {
 }
 
 function placeAsNeeded(recording: Recording): Placement {
-  const { input, medication, member, actedAt } = recording;
+  const { input, medication, member, actedAt, now } = recording;
   if (input.status === 'skipped') {
     throw invalid('status', 'nothingToSkip', {
       en: "A medicine taken as needed can't be skipped.",
@@ -75,7 +78,8 @@ function placeAsNeeded(recording: Recording): Placement {
     !medication.deletedAt &&
     runsOn(revision, date) &&
     (scheduleOn(medication, date) ?? revision).asNeeded;
-  return { date, time: null, revision, isPlanned };
+  const planned = isPlanned ? revisionAt(medication, now) : undefined;
+  return { date, time: null, revision, planned };
 }
 
 /** Any dose that a phone could once have shown is accepted. */
@@ -94,8 +98,8 @@ function place(recording: Recording): Placement {
     const slots = slotsOn({ medication, member, date });
     const latest = lastChangeable(member, { date, at });
     const revision = revisionAt(medication, Math.min(actedAt, latest));
-    const isPlanned = slots.some((slot) => slot.time === time);
-    return { date, time, revision, isPlanned };
+    const planned = slots.find((slot) => slot.time === time)?.revision;
+    return { date, time, revision, planned };
   }
   const mayBeAsNeeded =
     time === null
@@ -122,7 +126,7 @@ function placeUndo(
   }
   const { date, time } = cancelled ?? input;
   const revision = revisionAt(medication, actedAt);
-  return { date, time, revision, isPlanned: true };
+  return { date, time, revision, planned: revision };
 }
 
 export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
@@ -156,12 +160,13 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
     const member = requireMember(context, medication.memberId, 'medicationId');
     const recordedAt = actionTime(input.recordedAt, now);
     const actedAt = Date.parse(recordedAt);
-    const recording = { input, medication, member, actedAt };
-    const { date, time, revision, isPlanned } =
+    const recording = { input, medication, member, actedAt, now };
+    const { date, time, revision, planned } =
       status === 'undone'
         ? placeUndo(recording, records.doses[replaces ?? ''])
         : place(recording);
     const dose = input.dose ?? revision.dose;
+    const fits = planned && [planned.dose, revision.dose].includes(dose);
     return {
       medicationId,
       memberId: member.id,
@@ -172,7 +177,7 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
       dose,
       reason,
       replaces: replaces === id ? null : replaces,
-      mismatch: status !== 'undone' && (!isPlanned || dose !== revision.dose),
+      mismatch: status !== 'undone' && !fits,
       recordedBy: userId,
       recordedAt,
     };

@@ -12,15 +12,13 @@ export function formatEuros(cents: number, locale: Locale): string {
   }).format(cents / 100);
 }
 
-export const centsField = z
-  .int()
-  .refine(
-    (cents) => cents > 0 && cents <= MOST_CENTS,
-    because({
-      en: 'Enter a price above zero, up to €100,000.',
-      es: 'Escribe un precio mayor que cero, hasta 100.000 €.',
-    }),
-  );
+export const centsField = z.int().refine(
+  (cents) => cents > 0 && cents <= MOST_CENTS,
+  because({
+    en: 'Enter a price above zero, up to €100,000.',
+    es: 'Escribe un precio mayor que cero, hasta 100.000 €.',
+  }),
+);
 
 /** Euros as typed, to cents. "1.090" is refused: it may mean either amount. */
 export const eurosField = z

@@ -1,0 +1,57 @@
+import type { Member } from '../members/member';
+import { localDate } from '../members/member-time';
+import { HISTORY_DAYS } from '../records/cache-window';
+import { shiftDate } from '../time/dates';
+import { DAY } from '../time/instants';
+import type { Dose } from './dose-entry';
+import { dosesBetween, type DoseRecords } from './doses';
+import { roundsOf, type Round } from './rounds';
+
+type Course = {
+  records: DoseRecords;
+  member: Member;
+  medicationId?: string;
+  now: number;
+};
+
+/** The first open round that is not yet missed, within so many days. */
+export function nextRound(course: Course, days: number): Round | undefined {
+  const today = localDate(course.member, course.now);
+  // Nearly always it is today's or tomorrow's, so those are tried first.
+  for (const ahead of [1, days]) {
+    const span = { from: shiftDate(today, -1), to: shiftDate(today, ahead) };
+    const round = roundsOf(
+      dosesBetween({ ...course, ...span }),
+      course.now,
+    ).find(({ state }) => state === 'due' || state === 'ahead');
+    if (round) return round;
+  }
+  return undefined;
+}
+
+/** When a dose was taken, as nearly as its entry tells. */
+export function takenAt({ scheduledAt, recordedAt }: Dose): number {
+  const [scheduled, recorded] = [scheduledAt, recordedAt ?? scheduledAt];
+  return Date.parse(recorded) - Date.parse(scheduled) > DAY / 2
+    ? Date.parse(scheduled)
+    : Date.parse(recorded);
+}
+
+/** A medicine's last taken dose, and how many were taken in 24 hours. */
+export function recentUse(course: Course & { medicationId: string }): {
+  last: Dose | undefined;
+  inLastDay: number;
+} {
+  const today = localDate(course.member, course.now);
+  const span = {
+    from: shiftDate(today, -HISTORY_DAYS),
+    to: shiftDate(today, 1),
+  };
+  const taken = dosesBetween({ ...course, ...span })
+    .filter(({ status }) => status === 'taken')
+    .sort((a, b) => takenAt(a) - takenAt(b));
+  return {
+    last: taken.at(-1),
+    inLastDay: taken.filter((dose) => course.now - takenAt(dose) < DAY).length,
+  };
+}
