@@ -24,13 +24,16 @@ function checkedSpan(
     input.kind === 'annotation'
       ? { start: asDate(input.start), end: input.end && asDate(input.end) }
       : input;
-  if (
-    end &&
-    (end < start || isAllDay({ start: end }) !== isAllDay({ start }))
-  ) {
+  if (end && isAllDay({ start: end }) !== isAllDay({ start })) {
+    throw invalid('end', 'mixedEnd', {
+      en: 'Give the end a time only if the start has one.',
+      es: 'El fin debe llevar hora solo si el inicio la lleva.',
+    });
+  }
+  if (end && end < start) {
     throw invalid('end', 'endBeforeStart', {
-      en: 'The end must come after the start, with a time only if that has one.',
-      es: 'El fin debe ir después del inicio, y llevar hora solo si este la lleva.',
+      en: "The end can't come before the start.",
+      es: 'El fin no puede ser anterior al inicio.',
     });
   }
   return { start, end };
@@ -61,7 +64,8 @@ export const eventRule: RecordRule<CalendarEvent, Input> = {
     ] as const) {
       if (id && id !== existing?.[field]) requireMember(context, id, field);
     }
-    const span = checkedSpan(input, actor.timeZone);
+    const about = (memberId && context.records.members[memberId]) || actor;
+    const span = checkedSpan(input, about.timeZone);
     const details = { kind, title, location, memberId, ...span };
     if (!existing) {
       const createdBy = context.userId;

@@ -6,6 +6,7 @@ import { losesTo } from '../records/last-write';
 import { requireMember, type RecordRule } from '../records/record-rule';
 import { actionTime, CLOCK_TOLERANCE } from '../time/instants';
 import { completionInput, completionKey, type Completion } from './task';
+import { planOn } from './task-plan';
 
 const keySchema = z.object({ taskId: idField, date: dateField });
 
@@ -35,14 +36,14 @@ export const completionRule: RecordRule<
       });
     }
     const member = requireMember(context, task.memberId, 'taskId');
-    const oneOff = task.recurrence === 'none';
+    const oneOff = planOn(task, date).recurrence === 'none';
     if (!oneOff && date > localDate(member, now + CLOCK_TOLERANCE)) {
       throw invalid('date', 'inFuture', {
         en: "This task can't be ticked before its day.",
         es: 'Esta tarea no se puede marcar antes de su día.',
       });
     }
-    const edit = { values: { done }, claimedAt: doneAt, now };
+    const edit = { values: { done, oneOff }, claimedAt: doneAt, now };
     if (existing && losesTo({ record: existing, at: existing.doneAt }, edit)) {
       return existing;
     }

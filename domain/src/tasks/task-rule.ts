@@ -11,13 +11,9 @@ import {
 } from '../records/record-rule';
 import { shiftDate } from '../time/dates';
 import { taskInput, type Task, type TaskPlan } from './task';
+import { planOf } from './task-plan';
 
 type Input = z.output<typeof taskInput>;
-
-export function planOf(source: TaskPlan): TaskPlan {
-  const { title, recurrence, weekdays, dueTime, date, assigneeIds } = source;
-  return { title, recurrence, weekdays, dueTime, date, assigneeIds };
-}
 
 function checkedPlan(input: Input, defaultDate: string): TaskPlan {
   const { recurrence, weekdays, date } = input;

@@ -1,0 +1,14 @@
+export type Viewer = { userId: string; isAdmin: boolean };
+
+export type Rights = { mayEdit: boolean; mayDelete: boolean };
+
+/** Authors edit and delete their own notes and events; the admin deletes any. */
+export function rightsOver(
+  record: { authorId: string } | { createdBy: string; bookingId: unknown },
+  { userId, isAdmin }: Viewer,
+): Rights {
+  const isNote = 'authorId' in record;
+  if (!isNote && record.bookingId) return { mayEdit: false, mayDelete: false };
+  const isOwn = (isNote ? record.authorId : record.createdBy) === userId;
+  return { mayEdit: isOwn, mayDelete: isOwn || isAdmin };
+}

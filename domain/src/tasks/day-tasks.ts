@@ -1,0 +1,171 @@
+import { compareText } from '../lists';
+import type { Member } from '../members/member';
+import {
+  endOfLocalDay,
+  isPaused,
+  localDate,
+  localInstant,
+  pausesOf,
+} from '../members/member-time';
+import type { CircleRecords } from '../records/kinds';
+import { shiftDate } from '../time/dates';
+import { toIso } from '../time/instants';
+import { completionId, type Completion, type Task } from './task';
+import { firstDayOf, nextDayOf, planOn } from './task-plan';
+import { turnsOn } from './turns';
+
+/** A task as it stands on one of the relative's days. */
+export type DayTask = Pick<
+  Task,
+  'memberId' | 'title' | 'recurrence' | 'weekdays' | 'dueTime'
+> & {
+  /** The id of the completion that ticks it. */
+  id: string;
+  taskId: string;
+  date: string;
+  /** Before `date`, for a one-off task that was carried over. */
+  dueDate: string;
+  dueAt: string | null;
+  /** The member who does it, then those whose turns follow. */
+  turns: string[];
+  done: boolean;
+  /** The latest tick or undo. */
+  completion: Completion | null;
+  overdue: boolean;
+};
+
+type Subject = {
+  records: Pick<
+    CircleRecords,
+    'members' | 'absences' | 'tasks' | 'completions'
+  >;
+  member: Member;
+  now: number;
+};
+
+type Agenda = Subject & {
+  tasks: Task[];
+  /** By task: a one-off task has one tick, whatever day it was made on. */
+  oneOffTicks: Map<string, Completion>;
+};
+
+function agendaOf(subject: Subject): Agenda {
+  const { records, member } = subject;
+  const oldestFirst = Object.values(records.completions)
+    .filter(({ oneOff }) => oneOff)
+    .sort((a, b) => compareText(a.doneAt, b.doneAt) || a.version - b.version);
+  return {
+    ...subject,
+    tasks: Object.values(records.tasks).filter((t) => t.memberId === member.id),
+    oneOffTicks: new Map(oldestFirst.map((tick) => [tick.taskId, tick])),
+  };
+}
+
+function toDayTask(agenda: Agenda, task: Task, date: string): DayTask {
+  const { records, member, now } = agenda;
+  const { title, recurrence, weekdays, dueTime, ...plan } = planOn(task, date);
+  const id = completionId(task.id, date);
+  const oneOff = recurrence === 'none';
+  const completion =
+    (oneOff ? agenda.oneOffTicks.get(task.id) : records.completions[id]) ??
+    null;
+  const dueDate = (oneOff && plan.date) || date;
+  const deadline = dueTime
+    ? localInstant(member, { date: dueDate, time: dueTime })
+    : endOfLocalDay(member, dueDate);
+  const done = completion?.done ?? false;
+  return {
+    id,
+    taskId: task.id,
+    memberId: member.id,
+    title,
+    recurrence,
+    weekdays,
+    dueTime,
+    date,
+    dueDate,
+    dueAt: dueTime && toIso(deadline),
+    turns: turnsOn({ task, relative: member, members: records.members, date }),
+    done,
+    completion,
+    overdue: !done && now > deadline,
+  };
+}
+
+/** A one-off task stays on the list up to the day on which it is ticked. */
+function isFinishedBefore(agenda: Agenda, task: Task, date: string): boolean {
+  const plan = planOn(task, date);
+  const tick = agenda.oneOffTicks.get(task.id);
+  if (plan.recurrence !== 'none' || !tick?.done) return false;
+  const doneOn = localDate(agenda.member, Date.parse(tick.doneAt));
+  return doneOn < date && firstDayOf(task, plan) < date;
+}
+
+function isListed(agenda: Agenda, task: Task, date: string): boolean {
+  if (isFinishedBefore(agenda, task, date)) return false;
+  // A tick stays in sight even if an edit has since moved the task's days.
+  const tick = agenda.records.completions[completionId(task.id, date)];
+  if (tick?.done && !tick.oneOff) return true;
+  return nextDayOf(task, planOn(task, date), date) === date;
+}
+
+/** The moment at which a pause would excuse a task. */
+function momentOf({ member, now }: Agenda, task: DayTask): number {
+  const { date, dueAt, recurrence } = task;
+  if (dueAt && recurrence !== 'none') return Date.parse(dueAt);
+  const dayStart = localInstant(member, { date, time: '00:00' });
+  const earliest = Math.max(dayStart, dueAt ? Date.parse(dueAt) : 0);
+  return Math.min(Math.max(now, earliest), endOfLocalDay(member, date) - 1);
+}
+
+function byTimeDue(a: DayTask, b: DayTask): number {
+  return (
+    compareText(a.dueDate, b.dueDate) ||
+    compareText(a.dueTime ?? '24:00', b.dueTime ?? '24:00') ||
+    compareText(a.title.toLowerCase(), b.title.toLowerCase()) ||
+    compareText(a.id, b.id)
+  );
+}
+
+function dueOn(agenda: Agenda, date: string): DayTask[] {
+  const pauses = pausesOf(agenda.member, agenda.records.absences);
+  return agenda.tasks
+    .filter((task) => isListed(agenda, task, date))
+    .map((task) => toDayTask(agenda, task, date))
+    .filter((task) => task.done || !isPaused(pauses, momentOf(agenda, task)))
+    .sort(byTimeDue);
+}
+
+/** A relative's tasks on one of their dates, today unless told, in due order. */
+export function tasksOn({
+  date,
+  ...subject
+}: Subject & { date?: string }): DayTask[] {
+  const { member, now } = subject;
+  return dueOn(agendaOf(subject), date ?? localDate(member, now));
+}
+
+/** Each unfinished task that is not on today's list, on its next day. */
+export function upcomingTasks(subject: Subject): DayTask[] {
+  const agenda = agendaOf(subject);
+  const today = localDate(subject.member, subject.now);
+  const tomorrow = shiftDate(today, 1);
+  const listed = new Set(dueOn(agenda, today).map(({ taskId }) => taskId));
+  return agenda.tasks
+    .filter((task) => !listed.has(task.id))
+    .filter((task) => !isFinishedBefore(agenda, task, tomorrow))
+    .map((task) => toDayTask(agenda, task, nextDayOf(task, task, tomorrow)))
+    .sort(byTimeDue);
+}
+
+export function taskProgress(tasks: DayTask[]): {
+  done: number;
+  total: number;
+} {
+  return { done: tasks.filter(({ done }) => done).length, total: tasks.length };
+}
+
+/** The member whose job it is: the relative's own, unless somebody is named. */
+export function doerOf({ turns, memberId }: DayTask): string {
+  return turns[0] ?? memberId;
+}

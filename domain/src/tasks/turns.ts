@@ -1,0 +1,57 @@
+import { compareText } from '../lists';
+import type { Member } from '../members/member';
+import { localDate } from '../members/member-time';
+import { alreadyHas } from '../records/record-rule';
+import { shiftDate } from '../time/dates';
+import type { Task } from './task';
+import { firstDayOf, planOn, timesBetween } from './task-plan';
+
+/** Turns start again when the people or the days change, and only then. */
+function turnsBegin(task: Task, date: string): string {
+  const plan = planOn(task, date);
+  const { recurrence, weekdays, assigneeIds } = plan;
+  const lastOther = task.pastPlans.findLast(
+    (past) =>
+      past.until < date &&
+      !alreadyHas(past, { recurrence, weekdays, assigneeIds }),
+  );
+  const firstDay = firstDayOf(task, plan);
+  return lastOther && lastOther.until >= firstDay
+    ? shiftDate(lastOther.until, 1)
+    : firstDay;
+}
+
+/**
+ * Who does a task on a date, followed by those whose turns come after. Somebody
+ * who leaves the circle drops out, and the others keep their order.
+ */
+export function turnsOn({
+  task,
+  relative,
+  members,
+  date,
+}: {
+  task: Task;
+  relative: Member;
+  members: Record<string, Member>;
+  date: string;
+}): string[] {
+  const plan = planOn(task, date);
+  const people = plan.assigneeIds.flatMap((id) => members[id] ?? []);
+  const leavers = people
+    .flatMap(({ id, leftAt }) =>
+      leftAt ? { id, on: localDate(relative, Date.parse(leftAt)) } : [],
+    )
+    .filter(({ on }) => on <= date)
+    .sort((a, b) => compareText(a.on, b.on));
+
+  let queue = people.map(({ id }) => id);
+  let from = turnsBegin(task, date);
+  for (const { id: leaver, on } of [...leavers, { id: null, on: date }]) {
+    const taken = timesBetween(plan, { from, before: on }) % queue.length;
+    const rotated = [...queue.slice(taken), ...queue.slice(0, taken)];
+    queue = rotated.filter((id) => id !== leaver);
+    if (on > from) from = on;
+  }
+  return queue;
+}
