@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 const [target, directory = target === 'web' ? 'dist' : 'build'] =
@@ -16,6 +18,27 @@ execFileSync(
   [expo, 'export', ...platforms, '--output-dir', directory],
   {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+      EXPO_UNSTABLE_TREE_SHAKING: '1',
+    },
   },
 );
+
+// The service worker holds the app's own files only, never a reply from the API.
+if (target === 'web')
+  await generateSW({
+    globDirectory: directory,
+    globPatterns: ['**/*.{html,js,css,png,ico}', 'manifest.json'],
+    swDest: path.join(directory, 'service-worker.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackAllowlist: [/^\/($|\?|app\/)/],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });

@@ -1,10 +1,20 @@
 import type { ReactElement } from 'react';
-import { PaperProvider, Text } from 'react-native-paper';
+import { appRoutes } from './app-routes';
+import { AppFrame } from './components/app-frame';
+import { InboxBell } from './features/inbox/inbox-bell';
+import { Navigator } from './navigation/navigator';
 
 export function App(): ReactElement {
   return (
-    <PaperProvider>
-      <Text>Family Care</Text>
-    </PaperProvider>
+    <AppFrame>
+      <Navigator
+        stage="inCircle"
+        start="Home"
+        routes={appRoutes}
+        bell={<InboxBell />}
+        isLaunch
+        onReady={() => {}}
+      />
+    </AppFrame>
   );
 }

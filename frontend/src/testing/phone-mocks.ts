@@ -43,3 +43,9 @@ jest.mock('expo-network', () => {
     addNetworkStateListener: () => ({ remove() {} }),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

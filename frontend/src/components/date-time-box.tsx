@@ -1,0 +1,117 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { commonStrings, useFormat, useLocale, useStrings } from '../i18n';
+import { languageTags } from '../i18n/format';
+import { useColors } from '../theme';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Sheet } from './sheet';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+export type DateTimeBoxProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, or empty. */
+  value: string;
+  onChange: (value: string) => void;
+  min?: string;
+  max?: string;
+};
+
+// The pickers speak in the phone's own zone. No clock changes on this day, so every time exists.
+const plainDay = '2001-01-15';
+
+/** The system's picker: a dialog on Android, a sheet on iOS. */
+export function DateTimeBox({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+}: DateTimeBoxProps): ReactElement {
+  const t = useStrings(commonStrings);
+  const format = useFormat();
+  const locale = useLocale();
+  const colors = useColors();
+  const [draft, setDraft] = useState<Date>();
+  const isDate = mode === 'date';
+  const shown = value ? (isDate ? format.date(value) : value) : t('choose');
+  const range = {
+    minimumDate: isDate && min ? parseISO(min) : undefined,
+    maximumDate: isDate && max ? parseISO(`${max}T23:59`) : undefined,
+  };
+
+  function pick(picked: Date): void {
+    setDraft(undefined);
+    onChange(lightFormat(picked, isDate ? 'yyyy-MM-dd' : 'HH:mm'));
+  }
+
+  function open(): void {
+    const today = lightFormat(new Date(), 'yyyy-MM-dd');
+    const firstDate =
+      min && min > today ? min : max && max < today ? max : today;
+    const start = parseISO(
+      isDate
+        ? `${value || firstDate}T12:00`
+        : `${plainDay}T${value || '09:00'}`,
+    );
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') return setDraft(start);
+    DateTimePickerAndroid.open({
+      ...range,
+      mode,
+      value: start,
+      is24Hour: true,
+      onValueChange: (_, picked) => pick(picked),
+    });
+  }
+
+  return (
+    <>
+      <Tappable
+        aria-label={label}
+        aria-valuetext={shown}
+        onPress={open}
+        style={[styles.box, { borderColor: colors.outline }]}
+      >
+        <Text color={value ? 'text' : 'secondary'}>{shown}</Text>
+        <Icon icon={isDate ? CalendarDays : Clock} />
+      </Tappable>
+      {draft && (
+        <Sheet title={label} onClose={() => setDraft(undefined)}>
+          <DateTimePicker
+            {...range}
+            mode={mode}
+            value={draft}
+            display={isDate ? 'inline' : 'spinner'}
+            locale={languageTags[locale]}
+            accentColor={colors.accent}
+            style={styles.picker}
+            onValueChange={(_, picked) => setDraft(picked)}
+          />
+          <Button label={t('choose')} onPress={() => pick(draft)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderBottomWidth: 1,
+  },
+  picker: { alignSelf: 'center' },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { minTarget, useColors } from '../theme';
+import type { DateTimeBoxProps } from './date-time-box';
+
+export function DateTimeBox({
+  mode,
+  label,
+  onChange,
+  ...input
+}: DateTimeBoxProps): ReactElement {
+  const colors = useColors();
+  const scheme = useColorScheme();
+  return (
+    <input
+      {...input}
+      type={mode}
+      aria-label={label}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        flex: 1,
+        minWidth: 0,
+        minHeight: minTarget,
+        padding: 0,
+        border: 0,
+        borderBottom: `1px solid ${colors.outline}`,
+        borderRadius: 0,
+        background: 'transparent',
+        color: colors.text,
+        colorScheme: scheme === 'dark' ? 'dark' : 'light',
+        font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+      }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import {
+  ChoiceChips,
+  MultiChoiceChips,
+  WeekdayChips,
+  type Option,
+} from '../chips';
+import { SwitchRow } from '../switch-row';
+import { FieldFrame, useField, type FieldProps } from './field';
+
+type ChoiceProps<Values extends FieldValues> = FieldProps<Values> & {
+  options: readonly Option<unknown>[];
+  multiple?: boolean;
+};
+
+export function ChoiceField<Values extends FieldValues>({
+  label,
+  hint,
+  options,
+  multiple,
+  ...binding
+}: ChoiceProps<Values>): ReactElement {
+  const { value, onChange, error } = useField(binding);
+  const chips = { label, options, value, onChange };
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      {multiple ? <MultiChoiceChips {...chips} /> : <ChoiceChips {...chips} />}
+    </FieldFrame>
+  );
+}
+
+export function WeekdaysField<Values extends FieldValues>({
+  label,
+  hint,
+  ...binding
+}: FieldProps<Values>): ReactElement {
+  const { value, onChange, error } = useField(binding);
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <WeekdayChips label={label} value={value ?? []} onChange={onChange} />
+    </FieldFrame>
+  );
+}
+
+export function SwitchField<Values extends FieldValues>({
+  label,
+  hint,
+  ...binding
+}: FieldProps<Values>): ReactElement {
+  const { value, onChange, error } = useField(binding);
+  return (
+    <FieldFrame error={error}>
+      <SwitchRow
+        label={label}
+        hint={hint}
+        value={Boolean(value)}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,106 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { radius, space, toneColors, useColors, type Tone } from '../theme';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+const toneIcons: Record<Tone, LucideIcon> = {
+  danger: CircleAlert,
+  warning: TriangleAlert,
+  done: CircleCheck,
+  info: Info,
+  neutral: Clock,
+};
+
+type Toned = { tone: Tone; icon?: LucideIcon; large?: boolean };
+
+type NoticeProps = Toned & {
+  title: string;
+  detail?: string;
+  actions?: ReactNode;
+  /** Has screen readers say it as it appears: for the result of an action. */
+  announce?: boolean;
+};
+
+export function Notice({
+  tone,
+  icon = toneIcons[tone],
+  large,
+  title,
+  detail,
+  actions,
+  announce,
+}: NoticeProps): ReactElement {
+  const { ink, tint } = toneColors(useColors(), tone);
+
+  // The alert role is enough in a browser, but not on a phone.
+  useEffect(() => {
+    if (announce) AccessibilityInfo.announceForAccessibility(title);
+  }, [announce, title]);
+
+  return (
+    <Column
+      role={announce ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
+      <Row style={styles.top}>
+        <Icon icon={icon} color={ink} size={large ? 30 : 22} />
+        <Column gap={2} style={styles.words}>
+          <Text variant={large ? 'large' : 'strong'} style={{ color: ink }}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text
+              variant={large ? 'large' : 'secondary'}
+              style={{ color: ink }}
+            >
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+      </Row>
+      {actions && <Row wrap>{actions}</Row>}
+    </Column>
+  );
+}
+
+/** A state in a word or two, such as "Taken" or "Missed". */
+export function StatusLabel({
+  tone,
+  icon = toneIcons[tone],
+  large,
+  label,
+}: Toned & { label: string }): ReactElement {
+  const { ink, tint } = toneColors(useColors(), tone);
+  return (
+    <Row gap={space.tight} style={[styles.status, { backgroundColor: tint }]}>
+      <Icon icon={icon} color={ink} size={large ? 26 : 16} />
+      <Text
+        variant={large ? 'large' : 'secondary'}
+        style={{ color: ink, fontWeight: '600' }}
+      >
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.control, padding: space.inset },
+  top: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+  status: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: radius.panel,
+    paddingHorizontal: space.gap,
+    paddingVertical: 2,
+  },
+});

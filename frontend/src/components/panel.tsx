@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors } from '../theme';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+type Props = {
+  title?: string;
+  /** A person's name, shown after the title in the accent colour. */
+  name?: string;
+  detail?: string;
+  /** A control at the end of the title's line. */
+  action?: ReactNode;
+  children?: ReactNode;
+};
+
+export function Panel({
+  title,
+  name,
+  detail,
+  action,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <Column style={[styles.panel, { backgroundColor: colors.panel }]}>
+      {Boolean(title || name) && (
+        <Row>
+          <View style={styles.titles}>
+            <Text variant="panelTitle" heading={2}>
+              {title}
+              {title && name ? ' · ' : null}
+              {name ? (
+                <Text variant="panelTitle" color="accent">
+                  {name}
+                </Text>
+              ) : null}
+            </Text>
+            {detail ? <Text variant="secondary">{detail}</Text> : null}
+          </View>
+          {action}
+        </Row>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radius.panel, padding: space.inset },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,174 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, space, useColors } from '../theme';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+type Content = {
+  title?: string;
+  detail?: string;
+  icon?: LucideIcon;
+  /** More lines under the title. They are part of the target, so no controls. */
+  children?: ReactNode;
+  large?: boolean;
+};
+
+type Controls = {
+  /** A control beside the row, outside its target. */
+  trailing?: ReactNode;
+  /** Buttons under the row. */
+  actions?: ReactNode;
+};
+
+export function Card({ style, ...props }: ViewProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={[styles.card, { backgroundColor: colors.card }, style]}
+      {...props}
+    />
+  );
+}
+
+function Lines({
+  title,
+  detail,
+  icon,
+  children,
+  large,
+}: Content): ReactElement {
+  const colors = useColors();
+  return (
+    <>
+      {icon && (
+        <Icon icon={icon} color={colors.accent} size={large ? 30 : 22} />
+      )}
+      <Column gap={2} style={styles.grow}>
+        {title ? (
+          <Text variant={large ? 'large' : 'strong'}>{title}</Text>
+        ) : null}
+        {detail ? (
+          <Text variant={large ? 'large' : 'secondary'} color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </Column>
+    </>
+  );
+}
+
+function Frame({
+  trailing,
+  actions,
+  children,
+}: Controls & { children: ReactNode }): ReactElement {
+  return (
+    <Card>
+      <Row gap={0}>
+        {children}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </Row>
+      {actions && (
+        <Row wrap style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+type RowCardProps = Content &
+  Controls & {
+    onPress?: () => void;
+    /** What a tap does: a chevron unless told, a pencil for editing. */
+    pressIcon?: LucideIcon;
+    spokenLabel?: string;
+  };
+
+export function RowCard({
+  onPress,
+  pressIcon = ChevronRight,
+  spokenLabel,
+  trailing,
+  actions,
+  ...content
+}: RowCardProps): ReactElement {
+  return (
+    <Frame trailing={trailing} actions={actions}>
+      {onPress ? (
+        <Tappable aria-label={spokenLabel} onPress={onPress} style={styles.row}>
+          <Lines {...content} />
+          {!trailing && <Icon icon={pressIcon} />}
+        </Tappable>
+      ) : (
+        <View style={styles.row}>
+          <Lines {...content} />
+        </View>
+      )}
+    </Frame>
+  );
+}
+
+type CheckRowProps = Content &
+  Controls & {
+    checked: boolean;
+    onChange: (checked: boolean) => void;
+    disabled?: boolean;
+    /** Without the card, for a filter such as "Only mine". */
+    plain?: boolean;
+  };
+
+export function CheckRow({
+  checked,
+  onChange,
+  disabled,
+  plain,
+  trailing,
+  actions,
+  ...content
+}: CheckRowProps): ReactElement {
+  const colors = useColors();
+  const row = (
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={styles.row}
+    >
+      <Lines {...content} />
+      <Icon
+        icon={checked ? SquareCheck : Square}
+        color={checked ? colors.accent : colors.secondary}
+        size={content.large ? 40 : 26}
+      />
+    </Tappable>
+  );
+  if (plain) return <Row>{row}</Row>;
+  return (
+    <Frame trailing={trailing} actions={actions}>
+      {row}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, boxShadow: '0 1px 3px #00000033' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.inset,
+    padding: space.inset,
+  },
+  grow: { flex: 1 },
+  trailing: { paddingRight: space.tight },
+  actions: { paddingHorizontal: space.inset, paddingBottom: space.inset },
+});

@@ -1,0 +1,119 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusableScroll } from '../platform/page';
+import { maxPageWidth, space, useColors } from '../theme';
+import { AddButton, addButtonSize, type AddButtonProps } from './add-button';
+
+type Props = {
+  children?: ReactNode;
+  /** Stays in view above the content, such as a segmented switch. */
+  header?: ReactNode;
+  /** Stays in view below the content, such as a form's submit button. */
+  footer?: ReactNode;
+  add?: AddButtonProps;
+  onRefresh?: () => Promise<unknown>;
+  /** `thumb` puts a short form at the bottom; `fill` is for a child that scrolls by itself. */
+  layout?: 'list' | 'form' | 'thumb' | 'fill';
+};
+
+/** A page. The app's frame shrinks it when the keyboard opens. */
+export function Screen({
+  children,
+  header,
+  footer,
+  add,
+  onRefresh,
+  layout = 'list',
+}: Props): ReactElement {
+  const colors = useColors();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    const stop = (): void => setRefreshing(false);
+    setRefreshing(true);
+    onRefresh?.().then(stop, stop);
+  }
+
+  return (
+    <View
+      role="main"
+      style={{
+        flex: 1,
+        backgroundColor: colors.page,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: hasTabBar ? 0 : bottom,
+      }}
+    >
+      {header && <View style={[styles.column, styles.bar]}>{header}</View>}
+      <View style={styles.fill}>
+        {layout === 'fill' ? (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        ) : (
+          <ScrollView
+            {...focusableScroll}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              styles[layout],
+              add && styles.clearOfAdd,
+            ]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        )}
+        {add && (
+          <View style={[styles.column, styles.anchor]}>
+            <View style={styles.add}>
+              <AddButton {...add} />
+            </View>
+          </View>
+        )}
+      </View>
+      {footer && (
+        <View
+          style={[styles.column, styles.bar, layout === 'form' && styles.form]}
+        >
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: maxPageWidth, alignSelf: 'center' },
+  bar: { padding: space.edge, gap: space.gap },
+  content: {
+    flexGrow: 1,
+    gap: space.block,
+    paddingTop: space.edge,
+    paddingBottom: space.block,
+  },
+  list: { paddingHorizontal: space.edge },
+  form: { paddingHorizontal: space.block },
+  thumb: {
+    paddingHorizontal: space.form,
+    justifyContent: 'flex-end',
+    maxWidth: 480,
+  },
+  clearOfAdd: { paddingBottom: addButtonSize + 2 * space.block },
+  anchor: {
+    position: 'absolute',
+    bottom: 0,
+    height: addButtonSize + 16,
+    pointerEvents: 'box-none',
+  },
+  add: { position: 'absolute', right: 16, top: 0 },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors } from '../theme';
+import type { Option } from './chips';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+type Props<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** Switches between sub-views. Buttons that don't fit move to a second line. */
+export function SegmentedSwitch<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.tabBar }]}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              selected && { backgroundColor: colors.accent },
+            ]}
+          >
+            <Text
+              variant="secondary"
+              color={selected ? 'onAccent' : 'text'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.control + 3,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.tight + 2,
+    borderRadius: radius.control,
+  },
+  label: { fontWeight: '600', textAlign: 'center' },
+});

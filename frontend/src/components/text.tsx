@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
+import { useColors, type Colors } from '../theme';
+
+const sizes = StyleSheet.create({
+  body: { fontSize: 16, lineHeight: 23 },
+  strong: { fontSize: 16, lineHeight: 23, fontWeight: '600' },
+  secondary: { fontSize: 14, lineHeight: 20 },
+  panelTitle: { fontSize: 20, lineHeight: 27, fontWeight: '500' },
+  screenTitle: { fontSize: 22, lineHeight: 28 },
+  large: { fontSize: 24, lineHeight: 32 },
+  display: { fontSize: 32, lineHeight: 40, fontWeight: '600' },
+});
+
+type Props = TextProps & {
+  variant?: keyof typeof sizes;
+  color?: keyof Colors;
+  /** Makes it a heading: 1 is the app bar's, 2 a panel's. */
+  heading?: 1 | 2 | 3;
+};
+
+export function Text({
+  variant = 'body',
+  color = variant === 'secondary' ? 'secondary' : 'text',
+  heading,
+  style,
+  ...props
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <PlainText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[sizes[variant], { color: colors[color], flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import House from 'lucide-react-native/icons/house';
+import { translate } from '../../i18n';
+import type { Routes } from '../../navigation';
+import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { homeStrings } from './strings';
+
+declare module '../../navigation/route' {
+  interface RouteParams {
+    Home: undefined;
+  }
+}
+
+export const homeRoutes: Routes<'Home'> = {
+  Home: {
+    screen: UnbuiltScreen,
+    path: 'home',
+    title: () => translate(homeStrings)('titles.home'),
+    tabIcon: House,
+  },
+};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components';
+
+export function MedicationTab(_props: {
+  circleId: string;
+  memberId: string;
+}): ReactElement {
+  return <Screen />;
+}

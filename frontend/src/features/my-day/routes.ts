@@ -1,0 +1,18 @@
+import { translate } from '../../i18n';
+import type { Routes } from '../../navigation';
+import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { myDayStrings } from './strings';
+
+declare module '../../navigation/route' {
+  interface RouteParams {
+    MyDay: undefined;
+  }
+}
+
+export const myDayRoutes: Routes<'MyDay'> = {
+  MyDay: {
+    screen: UnbuiltScreen,
+    path: 'my-day',
+    title: () => translate(myDayStrings)('titles.myDay'),
+  },
+};

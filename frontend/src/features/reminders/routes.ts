@@ -1,0 +1,18 @@
+import { translate } from '../../i18n';
+import type { Routes } from '../../navigation';
+import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { remindersStrings } from './strings';
+
+declare module '../../navigation/route' {
+  interface RouteParams {
+    SendReminder: { circleId: string; memberId: string };
+  }
+}
+
+export const remindersRoutes: Routes<'SendReminder'> = {
+  SendReminder: {
+    screen: UnbuiltScreen,
+    path: 'circles/:circleId/relatives/:memberId/reminder',
+    title: () => translate(remindersStrings)('titles.sendReminder'),
+  },
+};

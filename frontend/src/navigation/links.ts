@@ -1,0 +1,70 @@
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type InitialState,
+} from '@react-navigation/native';
+import {
+  isOpenAt,
+  tabNames,
+  type AnyRoute,
+  type Destination,
+  type Stage,
+} from './route';
+
+export type RouteTable = Record<string, AnyRoute>;
+export type Place = { stage: Stage; start: string };
+type StackState = { routes: (Destination & { state?: StackState })[] };
+
+function pathConfig(
+  routes: RouteTable,
+): NonNullable<Parameters<typeof getStateFromPath>[1]> {
+  const screens = Object.entries(routes).map(([name, { path, parse }]) => [
+    name,
+    { path: `app/${path}`, parse },
+  ]);
+  return { screens: Object.fromEntries(screens) };
+}
+
+export function destinationOf(
+  path: string,
+  routes: RouteTable,
+): Destination | undefined {
+  try {
+    // A magic link carries its token in the fragment, which no server or proxy sees.
+    const query = path.replace('#', path.includes('?') ? '&' : '?');
+    const route = getStateFromPath(query, pathConfig(routes))?.routes[0];
+    return route && { name: route.name, params: route.params };
+  } catch {
+    // A link cut short in a message can end in half an escape.
+    return undefined;
+  }
+}
+
+export function pathOf(state: InitialState, routes: RouteTable): string {
+  const { name = 'Home', params } = findFocusedRoute(state) ?? {};
+  const route =
+    name === 'Tabs'
+      ? { name: 'Home' }
+      : { name, params: routes[name]?.secret ? undefined : params };
+  return getPathFromState({ routes: [route] }, pathConfig(routes));
+}
+
+/** The stack that shows a destination, with the start screen under it for Back. */
+export function stackFor(
+  { stage, start }: Place,
+  destination: Destination | undefined,
+  routes: RouteTable,
+): StackState {
+  function placed(route: Destination): StackState['routes'][number] {
+    return stage === 'inCircle' && tabNames.includes(route.name)
+      ? { name: 'Tabs', state: { routes: [route] } }
+      : route;
+  }
+
+  const first = placed({ name: start });
+  const route = destination && routes[destination.name];
+  if (!route || !isOpenAt(stage, route)) return { routes: [first] };
+  const last = placed(destination);
+  return { routes: last.name === first.name ? [last] : [first, last] };
+}

@@ -1,0 +1,170 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import {
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { enableScreens } from 'react-native-screens';
+import { navigationRef } from '.';
+import { Icon } from '../components';
+import { useLocale } from '../i18n';
+import { pageFragment } from '../platform/page';
+import { useColors } from '../theme';
+import { navigationTheme } from '../theme/library-themes';
+import { AppBar } from './app-bar';
+import {
+  destinationOf,
+  pathOf,
+  stackFor,
+  type Place,
+  type RouteTable,
+} from './links';
+import { isOpenAt, tabNames } from './route';
+import { TabBar } from './tab-bar';
+import { waiting } from './waiting-destination';
+
+// On the web too, so that a tab out of view is out of the keyboard's reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+type Props = Place & {
+  routes: RouteTable;
+  /** Shown in the app bar of each tab. */
+  bell: ReactNode;
+  /** The link that launched the app counts only for the first navigator. */
+  isLaunch: boolean;
+  onReady: () => void;
+};
+
+function Tabs({ routes, bell }: Pick<Props, 'routes' | 'bell'>): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        header: ({ options }) => <AppBar title={options.title} right={bell} />,
+      }}
+    >
+      {tabNames.map((name) => {
+        const { screen, title, tabIcon } = routes[name]!;
+        const label = title(undefined as never);
+        return (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screen as ComponentType}
+            options={{
+              title: label,
+              tabBarLabel: label,
+              tabBarIcon: (props) =>
+                tabIcon && <Icon icon={tabIcon} {...props} />,
+            }}
+          />
+        );
+      })}
+    </Tab.Navigator>
+  );
+}
+
+/** The screens of one stage. It is made anew when the stage changes. */
+export function Navigator({
+  stage,
+  start,
+  routes,
+  bell,
+  isLaunch,
+  onReady,
+}: Props): ReactElement {
+  useLocale();
+  const colors = useColors();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const [initialState] = useState(() =>
+    isLaunch
+      ? undefined
+      : stackFor({ stage, start }, waiting.destination, routes),
+  );
+
+  const linking = useMemo<LinkingOptions<ParamListBase>>(
+    () => ({
+      prefixes: [createURL('/'), 'familycare://'],
+      getPathFromState: (state) => pathOf(state, routes),
+      getStateFromPath(path) {
+        const destination = destinationOf(path + pageFragment(), routes);
+        const route = destination && routes[destination.name];
+        if (route && !isOpenAt(stage, route) && route.access !== 'signedOut')
+          waiting.destination = destination;
+        return stackFor({ stage, start }, destination, routes);
+      },
+    }),
+    [routes, stage, start],
+  );
+
+  function arrive(): void {
+    const { destination } = waiting;
+    const route = destination && routes[destination.name];
+    if (route && isOpenAt(stage, route)) {
+      waiting.destination = undefined;
+      if (navigationRef.getCurrentRoute()?.name !== destination.name)
+        navigationRef.resetRoot(
+          stackFor({ stage, start }, destination, routes),
+        );
+    }
+    onReady();
+  }
+
+  const hasTabs = stage === 'inCircle';
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      onReady={arrive}
+    >
+      <Stack.Navigator
+        initialRouteName={start === 'Home' ? 'Tabs' : start}
+        screenOptions={{
+          header: ({ options, back, navigation }) => (
+            <AppBar
+              title={options.title}
+              onBack={back && (() => navigation.goBack())}
+              right={options.headerRight?.({})}
+            />
+          ),
+        }}
+      >
+        {hasTabs && (
+          <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+            {() => <Tabs routes={routes} bell={bell} />}
+          </Stack.Screen>
+        )}
+        {Object.entries(routes)
+          .filter(
+            ([name, route]) =>
+              isOpenAt(stage, route) && !(hasTabs && tabNames.includes(name)),
+          )
+          .map(([name, { screen, title, headerShown }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen as ComponentType}
+              options={({ route }) => ({
+                title: title(route.params as never),
+                headerShown,
+              })}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,59 @@
+import type { RouteProp } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+
+/** Each feature's `routes.ts` adds its own routes and their params to this. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface RouteParams {}
+
+export type RouteName = keyof RouteParams;
+export type ParamList = { [Name in RouteName]: RouteParams[Name] };
+export type ScreenProps<Name extends RouteName> = {
+  route: RouteProp<ParamList, Name>;
+};
+
+export type Stage = 'signedOut' | 'noCircle' | 'inCircle';
+
+const stagesByAccess = {
+  signedOut: ['signedOut'],
+  anyone: ['signedOut', 'noCircle', 'inCircle'],
+  signedIn: ['noCircle', 'inCircle'],
+  inCircle: ['inCircle'],
+} satisfies Record<string, Stage[]>;
+
+export type Route<Name extends RouteName> = {
+  screen: ComponentType<ScreenProps<Name>>;
+  /** After `/app/`. Params that it doesn't name go in the query. */
+  path: string;
+  /** `useScreenTitle` replaces it with one that needs data. */
+  title: (params: RouteParams[Name]) => string;
+  /** `inCircle` unless told. */
+  access?: keyof typeof stagesByAccess;
+  /** Reads params that are not text from a link. */
+  parse?: Record<string, (text: string) => unknown>;
+  /** Keeps the params out of the address bar and the browser's history. */
+  secret?: boolean;
+  tabIcon?: LucideIcon;
+  headerShown?: boolean;
+};
+
+export type Routes<Names extends RouteName> = { [Name in Names]: Route<Name> };
+
+/** Any feature's route, as the navigator sees it. */
+export type AnyRoute = Omit<Route<RouteName>, 'screen' | 'title'> & {
+  screen: unknown;
+  title: (params: never) => string;
+};
+
+export type Destination = { name: string; params?: object };
+
+export const tabNames: string[] = ['Home', 'Calendar', 'Services', 'Profile'];
+
+export function isOpenAt(
+  stage: Stage,
+  route: Pick<AnyRoute, 'access'>,
+): boolean {
+  return (stagesByAccess[route.access ?? 'inCircle'] as Stage[]).includes(
+    stage,
+  );
+}

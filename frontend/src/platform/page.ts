@@ -1,0 +1,18 @@
+/** What a browser's page needs and a phone does not; see the web twin. */
+export function pageFragment(): string {
+  return '';
+}
+
+export function setPageLanguage(_language: string): void {}
+
+export function warnBeforeUnload(): () => void {
+  return () => {};
+}
+
+export function pressOnSpace(_press: () => void): object {
+  return {};
+}
+
+export function keepPageOffline(): void {}
+
+export const focusableScroll: object = {};

@@ -1,0 +1,20 @@
+import { useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+export { toneColors, type Colors, type Tone } from './colors';
+
+export const space = {
+  tight: 4,
+  gap: 8,
+  edge: 10,
+  inset: 12,
+  block: 20,
+  form: 30,
+};
+export const radius = { panel: 8, control: 10, card: 13, sheet: 20 };
+export const minTarget = 48;
+export const maxPageWidth = 720;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
