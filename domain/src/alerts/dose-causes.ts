@@ -1,0 +1,95 @@
+import { groupBy } from '../lists';
+import type { Dose } from '../medication/dose-entry';
+import { dosesBetween } from '../medication/doses';
+import { MISSED_FLAG_LASTS, roundsOf, type Round } from '../medication/rounds';
+import { MISSED_AFTER } from '../medication/schedule';
+import type { Member } from '../members/member';
+import {
+  endOfLocalDay,
+  isPaused,
+  localDate,
+  localTime,
+  pausesOf,
+} from '../members/member-time';
+import { shiftDate } from '../time/dates';
+import type { Span } from '../time/instants';
+import type { Cause, Findings, ReviewContext } from './cause';
+
+function missedRound(round: Round, pauses: Span[], now: number): Cause {
+  const { id, memberId, date, time } = round;
+  const missedAt = round.at + MISSED_AFTER;
+  const isStale =
+    now >= missedAt + MISSED_FLAG_LASTS ||
+    [missedAt, now].some((instant) => isPaused(pauses, instant));
+  const about = { memberId, subjectId: null, date, time };
+  return { ...about, id: `missedDose:${id}`, kind: 'missedDose', isStale };
+}
+
+/** One tap records a whole round, so the id names the round and not the pill. */
+function clash(kind: Cause['kind'], dose: Dose, member: Member): Cause {
+  // Both as-needed doses of a conflict go by the earlier one.
+  const first = dose.asNeeded ? dose.conflicting[0] : undefined;
+  const { date, time } = first
+    ? { ...first, time: localTime(member, Date.parse(first.recordedAt)) }
+    : dose;
+  return {
+    id: `${kind}:${member.id}:${date}:${time}`,
+    kind,
+    memberId: member.id,
+    subjectId: dose.medicationId,
+    date,
+    time,
+  };
+}
+
+function clashesOf(dose: Dose, member: Member): Cause[] {
+  const causes = dose.mismatch ? [clash('doseMismatch', dose, member)] : [];
+  if (dose.conflict) {
+    const cause = clash('doseConflict', dose, member);
+    causes.push({
+      ...cause,
+      id: `${cause.id}:${dose.conflict}`,
+      involved: dose.conflicting.map(({ recordedBy }) => recordedBy),
+      facts: { conflict: dose.conflict },
+    });
+  }
+  return causes;
+}
+
+function merged(causes: Cause[]): Cause[] {
+  return [...groupBy(causes, ({ id }) => id).values()].map((same) => ({
+    ...same[0],
+    involved: same.flatMap(({ involved = [] }) => involved),
+  }));
+}
+
+/** Missed rounds, conflicts and mismatches, from a date until tomorrow. */
+export function doseFindings(
+  { records, now }: ReviewContext,
+  { member, from }: { member: Member; from: string },
+): Findings {
+  const to = shiftDate(localDate(member, now), 1);
+  const doses = dosesBetween({ records, member, from, to, now });
+  const pauses = pausesOf(member, records.absences);
+  const unrecorded = roundsOf(doses, now).filter(({ open }) =>
+    open.some(({ predatesMedicine }) => !predatesMedicine),
+  );
+  const takesMedicine = Object.values(records.medications).some(
+    ({ memberId, active, deletedAt }) =>
+      memberId === member.id && active && !deletedAt,
+  );
+
+  return {
+    causes: [
+      ...unrecorded
+        .filter(({ state }) => state === 'missed')
+        .map((round) => missedRound(round, pauses, now)),
+      ...merged(doses.flatMap((dose) => clashesOf(dose, member))),
+    ],
+    lookAgainAt: [
+      ...unrecorded.map(({ at }) => at + MISSED_AFTER),
+      // The next round may lie beyond tomorrow.
+      ...(takesMedicine ? [endOfLocalDay(member, to)] : []),
+    ],
+  };
+}

@@ -1,0 +1,24 @@
+import type { Member } from '../members/member';
+import { currentMembers } from '../members/membership';
+import type { Cause, ReviewContext } from './cause';
+
+export type MemberWithUser = Member & { userId: string };
+
+export function membersWithUser({ records }: ReviewContext): MemberWithUser[] {
+  return currentMembers(records).filter(
+    (member): member is MemberWithUser => member.userId !== null,
+  );
+}
+
+/** An admin who is cared for still looks after the circle's other relatives. */
+export function recipientsOf(
+  { memberId, involved = [] }: Cause,
+  context: ReviewContext,
+): string[] {
+  return membersWithUser(context)
+    .filter(({ id, userId, isCaredFor }) => {
+      const givesCare = !isCaredFor || userId === context.circle.adminId;
+      return (givesCare && id !== memberId) || involved.includes(userId);
+    })
+    .map(({ userId }) => userId);
+}

@@ -1,0 +1,231 @@
+import {
+  alertHeadline,
+  alertKinds,
+  parseWrite,
+  progressOf,
+  toIso,
+  withReceipt,
+} from '..';
+import { reviewedCircle } from '../testing/reviewed-circle';
+import { ANA, BEN, GRANDMA, winter } from '../testing/test-circle';
+
+let circle: ReturnType<typeof reviewedCircle>;
+let memberId: string;
+
+beforeEach(() => {
+  circle = reviewedCircle();
+  memberId = circle.memberIds.grandma;
+});
+
+describe('silence', () => {
+  it('alerts nobody about a relative who has just been added', () => {
+    const abuelo = { displayName: 'Abuelo', isCaredFor: true };
+    circle.put('members', { ...abuelo, livesAlone: true });
+    expect(circle.review()).toEqual({
+      changes: [],
+      notices: [],
+      nextReviewAt: winter('01-11 06:00') + 1,
+    });
+  });
+
+  it('alerts once for each 24 hours, with one alert open', () => {
+    circle.editGrandma({ livesAlone: true });
+    circle.runUntil('01-13 12:00');
+    const days = circle.told('noActivity', BEN).map(({ facts }) => facts.days);
+    expect(days).toEqual(['1', '2', '3']);
+    expect(circle.told('noActivity', GRANDMA)).toEqual([]);
+    expect(circle.openAlerts()).toHaveLength(1);
+  });
+
+  it('alerts once after downtime, and not again for an old entry that syncs late', () => {
+    circle.editGrandma({ livesAlone: true });
+    circle.at('01-15 12:00');
+    circle.review();
+    const recordedAt = toIso(winter('01-12 12:00'));
+    circle.put('checkIns', { memberId, recordedAt }, { by: GRANDMA });
+    circle.review();
+    expect(circle.told('noActivity', ANA)).toHaveLength(1);
+    expect(circle.openAlerts()).toHaveLength(1);
+  });
+
+  it.each([GRANDMA, BEN])('is settled by a check-in from %s', (by) => {
+    circle.editGrandma({ livesAlone: true });
+    circle.runUntil('01-11 12:00');
+    const [{ id }] = circle.openAlerts();
+    circle.put('alerts', { handling: true }, { id, by: BEN });
+    circle.put('checkIns', { memberId }, { by });
+    circle.runUntil('01-12 12:00');
+    expect(circle.records.alerts).toEqual({
+      [id]: expect.objectContaining({
+        handledBy: BEN,
+        settledAt: toIso(winter('01-11 12:00')),
+      }),
+    });
+  });
+});
+
+describe('a reading', () => {
+  function temperature(value1, options = {}, takenAt = toIso(circle.now)) {
+    const reading = { type: 'temperature' as const, unit: '°C', takenAt };
+    return circle.put(
+      'measurements',
+      { memberId, value1, ...reading },
+      options,
+    );
+  }
+
+  it('alerts once when flagged, and is settled by a correction', () => {
+    temperature(36.5);
+    const { id } = temperature(38.4, { by: GRANDMA });
+    circle.review();
+    temperature(38.9, { id });
+    circle.runUntil('01-12 12:00');
+    expect(circle.told('flaggedReading')).toMatchObject([
+      { userId: ANA, actorId: GRANDMA },
+      { userId: BEN },
+    ]);
+    expect(circle.openAlerts()).toMatchObject([{ subjectId: id }]);
+
+    temperature(36.4, { id });
+    circle.review();
+    expect(circle.openAlerts()).toEqual([]);
+  });
+
+  it("is settled by her doctor's own limit", () => {
+    const takenAt = toIso(circle.now);
+    const reading = { type: 'oxygen' as const, unit: '%', takenAt };
+    circle.put('measurements', { memberId, value1: 91, ...reading });
+    circle.review();
+    expect(circle.openAlerts()).toHaveLength(1);
+    circle.editGrandma({ ownLimits: { oxygenLow: 88 } });
+    circle.review();
+    expect(circle.openAlerts()).toEqual([]);
+  });
+
+  it('is settled by deleting it', () => {
+    const { id } = temperature(39);
+    circle.review();
+    circle.remove('measurements', id);
+    circle.review();
+    expect(circle.openAlerts()).toEqual([]);
+  });
+
+  it('alerts nobody when old history is copied in', () => {
+    temperature(39, {}, '2026-11-01T10:00:00Z');
+    expect(circle.review().notices).toEqual([]);
+  });
+});
+
+describe('a reminder', () => {
+  const sendAt = toIso(winter('01-10 10:00'));
+  const remind = (by = ANA, toMemberId = memberId) =>
+    circle.put('reminders', { toMemberId, text: 'Water', sendAt }, { by });
+  const current = ({ id }) => circle.records.reminders[id];
+
+  it('is sent at its time, or once after downtime', () => {
+    const reminder = remind();
+    expect(circle.review().nextReviewAt).toBe(Date.parse(sendAt));
+    expect(progressOf(current(reminder))).toBe('scheduled');
+    circle.at('01-10 10:20');
+    circle.runUntil('01-10 12:00');
+    expect(progressOf(current(reminder))).toBe('sent');
+    expect(circle.told('reminder')).toMatchObject([
+      { userId: GRANDMA, actorId: ANA, text: 'Water' },
+    ]);
+  });
+
+  it('is not sent once cancelled, or once its sender has been removed', () => {
+    const reminders = [remind(), remind(BEN)];
+    circle.remove('reminders', reminders[0].id);
+    circle.remove('members', circle.memberIds.ben);
+    circle.runUntil('01-10 12:00');
+    expect(reminders.map(current).map(progressOf)).toEqual([
+      'cancelled',
+      'cancelled',
+    ]);
+    expect(circle.told('reminder')).toEqual([]);
+  });
+
+  it('is not called sent to someone with no phone', () => {
+    const abuelo = circle.put('members', { displayName: 'Abuelo' });
+    const reminder = remind(ANA, abuelo.id);
+    circle.runUntil('01-10 12:00');
+    expect(progressOf(current(reminder))).toBe('noPhone');
+  });
+
+  it.each([
+    [['received'], 'sent', 'onPhone'],
+    [['received', 'denied'], 'sent', 'onPhone'],
+    [['denied'], 'failed', 'inboxOnly'],
+    [['denied', 'seen'], 'failed', 'seen'],
+    [['seen', 'received'], 'sent', 'seen'],
+  ])('after receipts %j is %s and %s', (receipts, status, progress) => {
+    const reminder = receipts.reduce(
+      (before, receipt) => withReceipt(before, { receipt, now: circle.now }),
+      { ...remind(), status: 'sent' },
+    );
+    expect([reminder.status, progressOf(reminder)]).toEqual([status, progress]);
+  });
+});
+
+describe('quiet notices', () => {
+  it("reach everyone but a note's author, under one cause however it is edited", () => {
+    const { id } = circle.put('notes', { text: 'Hello' }, { by: BEN });
+    circle.review();
+    expect(circle.told('note').map((n) => n.userId)).toEqual([ANA, GRANDMA]);
+    circle.put('notes', { text: 'Hello all' }, { id, by: BEN });
+    circle.review();
+    expect(new Set(circle.told('note').map((n) => n.cause)).size).toBe(1);
+  });
+
+  it('follow a medicine from added to deleted', () => {
+    const { id } = circle.addMedicine();
+    for (const fields of [{ dose: '10 mg' }, { active: false }]) {
+      circle.review();
+      circle.editMedicine(id, fields);
+    }
+    circle.review();
+    circle.remove('medications', id);
+    circle.review();
+    const told = circle.told('medicationChange', BEN);
+    expect(told.map(({ facts }) => facts.change)).toEqual([
+      'added',
+      'changed',
+      'stopped',
+      'deleted',
+    ]);
+    expect(new Set(told.map(({ cause }) => cause)).size).toBe(4);
+  });
+
+  it('are for appointments ahead, and no other event', () => {
+    const event = { title: 'Doctor', start: '2027-02-01T10:00:00Z' };
+    const { id } = circle.put('events', { ...event, kind: 'appointment' });
+    circle.put('events', { ...event, kind: 'event' });
+    circle.put('events', {
+      ...event,
+      kind: 'appointment',
+      start: '2026-12-01',
+    });
+    circle.review();
+    expect(circle.told('appointment', BEN)).toMatchObject([{ subjectId: id }]);
+  });
+});
+
+it('gives every alert an id that "I\'m on it" accepts', () => {
+  circle.addMedicine();
+  circle.editGrandma({ livesAlone: true });
+  circle.runUntil('01-11 08:00');
+  const ids = Object.keys(circle.records.alerts);
+  const write = { method: 'PUT', kind: 'alerts', body: { handling: true } };
+  expect(ids.map((id) => parseWrite({ ...write, id } as never).id)).toEqual([
+    expect.stringMatching(/^missedDose:/),
+    expect.stringMatching(/^noActivity:/),
+  ]);
+});
+
+it.each(alertKinds)('names the person in the headline for %s', (kind) => {
+  const facts = { time: '09:00' };
+  const { en, es } = alertHeadline({ kind, name: 'Rosa', facts });
+  expect([en, es]).toEqual(Array(2).fill(expect.stringMatching(/^Rosa: /)));
+  expect(en + es).not.toContain('undefined');
+});
