@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { MeModule } from './me/me.module';
 import { ServicesModule } from './services/services.module';
+import { OperatorModule } from './operator/operator.module';
 
 @Module({
   imports: [
@@ -9,6 +10,7 @@ import { ServicesModule } from './services/services.module';
     AuthModule,
     MeModule,
     ServicesModule,
+    OperatorModule,
   ],
 })
 export class AppModule {}

@@ -18,10 +18,14 @@ type NodeFileSystem = {
   NODEFS: { stream_ops: { fsync?(stream: { nfd?: number }): number } };
 };
 
+export function clusterDirectory(dataDir: string): string {
+  return join(dataDir, 'database');
+}
+
 export async function openEmbedded(dataDir: string): Promise<Connection> {
   const unlock = lockDirectory(dataDir);
   try {
-    const directory = join(dataDir, 'database');
+    const directory = clusterDirectory(dataDir);
     if (!fs.existsSync(directory)) await createCluster(directory);
     const connection = await connectEmbedded(await startDurably(directory));
     return { ...connection, close: () => connection.close().finally(unlock) };

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { randomUUID } from 'node:crypto';
 import { Pool } from 'pg';
 import type { Connection } from './database';
 import { migrationsFolder } from './migrations-folder';
@@ -9,6 +10,7 @@ export async function openPostgres(url: string): Promise<Connection> {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    application_name: `family-care ${randomUUID()}`,
   });
   // A dropped connection fails its own query and is replaced. Unheard, its
   // error event would end the process.

@@ -18,7 +18,7 @@ export function serveWebApp(settings: Settings): RequestHandler {
     .Router()
     .use(pageHeaders(settings), compression())
     .get(['/app', '/app/*screen'], (request, _response, next) => {
-      request.url = '/';
+      request.url = '/index.html';
       next();
     })
     .use(

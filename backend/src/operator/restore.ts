@@ -1,0 +1,104 @@
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import type { z } from 'zod';
+import type { Db } from '../db/database';
+import { migrationsFolder } from '../db/migrations-folder';
+import { listForeignKeys, listTables } from '../db/queries/catalog';
+import { renewEpoch } from '../db/queries/epoch';
+import { batchSchema, headingSchema, type Batch } from './backup-format';
+
+const { identifier, raw } = sql;
+
+/**
+ * Replaces all data with the backup's, or changes nothing. The tables are
+ * rebuilt as they were when it was made and then migrated, so an old backup
+ * loads too. Returns the number of rows.
+ */
+export async function restoreBackup(db: Db, file: string): Promise<number> {
+  const lines = linesOf(file);
+  const heading = parseLine(headingSchema, (await lines.next()).value);
+  const migrations = readMigrationFiles({ migrationsFolder });
+  if (
+    heading.migrations.some(
+      (made, index) => made !== migrations[index]?.folderMillis,
+    )
+  ) {
+    throw new Error(
+      'This backup is from a newer version of Family Care. Upgrade first.',
+    );
+  }
+  return db.transaction(async (tx) => {
+    for (const table of await listTables(tx))
+      await tx.execute(sql`drop table ${identifier(table)} cascade`);
+    await apply(tx, migrations.slice(0, heading.migrations.length));
+    let count = 0;
+    await withoutForeignKeys(tx, async () => {
+      for await (const line of lines)
+        count += await load(tx, parseLine(batchSchema, line));
+    });
+    await apply(tx, migrations.slice(heading.migrations.length));
+    await renewEpoch(tx);
+    return count;
+  });
+}
+
+/** Not `readline`, which can end quietly when the file is cut short. */
+async function* linesOf(file: string): AsyncGenerator<string> {
+  const text = pipeline(createReadStream(file), createGunzip(), () => {});
+  let rest = '';
+  try {
+    for await (const chunk of text.setEncoding('utf8')) {
+      const lines = (chunk as string).split('\n');
+      lines[0] = rest + lines[0];
+      rest = lines.pop()!;
+      yield* lines;
+    }
+  } catch (error) {
+    throw new Error(
+      `${file} can't be read as a backup: ${(error as Error).message}`,
+    );
+  }
+}
+
+function parseLine<Content>(schema: z.ZodType<Content>, line: string): Content {
+  try {
+    return schema.parse(JSON.parse(line));
+  } catch {
+    throw new Error('This is not a Family Care backup.');
+  }
+}
+
+async function apply(tx: Db, migrations: MigrationMeta[]): Promise<void> {
+  for (const statement of migrations.flatMap((each) => each.sql))
+    await tx.execute(raw(statement));
+}
+
+/** So that tables load in any order. Adding the keys back checks every row. */
+async function withoutForeignKeys(
+  tx: Db,
+  work: () => Promise<void>,
+): Promise<void> {
+  const keys = await listForeignKeys(tx);
+  for (const { table, name } of keys) {
+    await tx.execute(
+      sql`alter table ${identifier(table)} drop constraint ${identifier(name)}`,
+    );
+  }
+  await work();
+  for (const { table, name, definition } of keys) {
+    await tx.execute(
+      sql`alter table ${identifier(table)} add constraint ${identifier(name)} ${raw(definition)}`,
+    );
+  }
+}
+
+async function load(tx: Db, { table, rows }: Batch): Promise<number> {
+  const loaded = await tx.execute(sql`
+    insert into ${identifier(table)}
+    select * from json_populate_recordset(null::${identifier(table)}, ${rows}::text::json)
+    returning 1`);
+  return loaded.rows.length;
+}
