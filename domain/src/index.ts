@@ -61,6 +61,7 @@ export * from './services/price';
 export * from './services/search';
 export * from './services/service';
 export * from './tasks/day-tasks';
+export * from './summary/care-summary';
 export * from './tasks/task';
 export * from './tasks/task-plan';
 export * from './time/dates';
