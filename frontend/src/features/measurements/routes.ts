@@ -13,6 +13,6 @@ export const measurementsRoutes: Routes<'MeasurementForm'> = {
   MeasurementForm: {
     screen: UnbuiltScreen,
     path: 'circles/:circleId/relatives/:memberId/reading',
-    title: () => translate(measurementsStrings)('titles.measurementForm'),
+    title: () => translate(measurementsStrings)('add'),
   },
 };
