@@ -1,7 +1,7 @@
 import type { Wording } from '../input/wording';
 import { compareText } from '../lists';
 import { dosesBetween } from '../medication/doses';
-import { roundsOf, type Round } from '../medication/rounds';
+import { MISSED_FLAG_LASTS, roundsOf, type Round } from '../medication/rounds';
 import { MISSED_AFTER } from '../medication/schedule';
 import type { Member } from '../members/member';
 import { localDate } from '../members/member-time';
@@ -106,7 +106,7 @@ function roundAlarms(
     const to = shiftDate(from, 6);
     const doses = dosesBetween({ records, member, from, to, now });
     const open = roundsOf(doses, now).filter(
-      ({ state }) => state === 'ahead' || state === 'due',
+      ({ state, at }) => state !== 'recorded' && now < at + MISSED_FLAG_LASTS,
     );
     alarms.push(...open.map((round) => roundAlarm(round, member)));
     if (alarms.length > MOST_ALARMS) break;

@@ -2,9 +2,44 @@ import { defineStrings } from '../../i18n/translate';
 
 export const alarmsStrings = defineStrings('alarms', {
   en: {
-    titles: {},
+    title: 'Alarms and alerts',
+    alarmsFor: 'Dose alarms for {{name}}',
+    ownAlarms: 'Alarms for my medicines',
+    onThisPhone: 'Rings on this phone at each round.',
+    inThisTab: 'Rings only while this page is open.',
+    email: 'Email me alerts',
+    emailHint: 'The only way an alert reaches you at once with the app closed.',
+    limits:
+      'With the app closed, reminders and alerts can be hours late. Family Care is not an emergency service.',
+    openToRead: 'Open Family Care to see more.',
+    off: 'Notifications are off',
+    askable: 'Turn them on to hear alarms, reminders and alerts.',
+    blocked:
+      'Messages still arrive in the inbox. To hear them, open Settings, then Notifications, and allow Family Care.',
+    blockedInBrowser:
+      "Messages still arrive in the inbox. To hear them, allow notifications for this site in your browser's settings.",
+    turnOn: 'Turn on notifications',
+    openSettings: 'Open Settings',
   },
   es: {
-    titles: {},
+    title: 'Alarmas y alertas',
+    alarmsFor: 'Alarmas de las tomas de {{name}}',
+    ownAlarms: 'Alarmas de mis medicamentos',
+    onThisPhone: 'Suena en este teléfono en cada toma.',
+    inThisTab: 'Solo suena mientras esta página está abierta.',
+    email: 'Enviarme las alertas por correo',
+    emailHint:
+      'Es la única forma de que una alerta te llegue al momento con la aplicación cerrada.',
+    limits:
+      'Con la aplicación cerrada, los recordatorios y las alertas pueden tardar horas. Family Care no es un servicio de emergencias.',
+    openToRead: 'Abre Family Care para ver más.',
+    off: 'Las notificaciones están desactivadas',
+    askable: 'Actívalas para oír alarmas, recordatorios y alertas.',
+    blocked:
+      'Los mensajes siguen llegando a Avisos. Para oírlos, abre Ajustes, entra en Notificaciones y permite Family Care.',
+    blockedInBrowser:
+      'Los mensajes siguen llegando a Avisos. Para oírlos, permite las notificaciones de este sitio en los ajustes del navegador.',
+    turnOn: 'Activar notificaciones',
+    openSettings: 'Abrir Ajustes',
   },
 });
