@@ -1,0 +1,75 @@
+import type { ErrorReply, Locale } from '@family-care/domain';
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export type ApiRequest = {
+  method: Method;
+  path: string;
+  body?: unknown;
+  token?: string;
+  locale: Locale;
+};
+
+/** Resolves with the reply's JSON (null if it has none), or throws an `ApiError`. */
+export type Api = { send(request: ApiRequest): Promise<unknown> };
+
+type Failure = ErrorReply & { status: number; retryAfterMs?: number };
+
+/** Why a call failed, in the user's language. The status is 0 where the server had no say. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  /** With a `stale` 409: the record as it now stands. */
+  readonly current: unknown;
+  readonly retryAfterMs: number;
+  /** No answer came from the server. It may still have got the request. */
+  readonly offline: boolean;
+
+  constructor(failure: Failure) {
+    super(failure.message);
+    this.status = failure.status;
+    this.code = failure.code;
+    this.fields = failure.fields ?? {};
+    this.current = failure.current;
+    this.retryAfterMs = failure.retryAfterMs ?? 0;
+    this.offline = failure.code === 'offline';
+  }
+}
+
+const ownFailures = {
+  offline: { en: "You're offline", es: 'No tienes conexión' },
+  storage: {
+    en: "This couldn't be saved on your phone. Free some space and try again.",
+    es: 'No se ha podido guardar en tu teléfono. Libera espacio y vuelve a intentarlo.',
+  },
+  signedOut: {
+    en: 'Please sign in again.',
+    es: 'Vuelve a iniciar sesión.',
+  },
+  unreadable: {
+    en: "This version of the app can't read this entry. It stays on your phone.",
+    es: 'Esta versión de la app no puede leer esta anotación. Se queda en tu teléfono.',
+  },
+};
+
+export function ownFailure(
+  code: keyof typeof ownFailures,
+  locale: Locale,
+): ApiError {
+  return new ApiError({ status: 0, code, message: ownFailures[code][locale] });
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+/** The server judged the request itself, so sending it again won't help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    ![401, 408, 429].includes(error.status)
+  );
+}

@@ -1,0 +1,46 @@
+import { errorReplySchema } from '@family-care/domain';
+import { ApiError, ownFailure, type Api, type ApiRequest } from './api';
+
+type Options = { address: string; timeoutMs?: number };
+type Answer = { response: Response; reply: unknown };
+
+export function createHttpApi({ address, timeoutMs = 20_000 }: Options): Api {
+  async function exchange(request: ApiRequest): Promise<Answer> {
+    const { method, path, body, token, locale } = request;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    try {
+      const response = await fetch(address + path, {
+        method,
+        headers: {
+          'Accept-Language': locale,
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        },
+        body: JSON.stringify(body),
+        signal: timeout.signal,
+      });
+      const text = await response.text();
+      return { response, reply: text ? JSON.parse(text) : null };
+    } catch {
+      throw ownFailure('offline', locale);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    async send(request) {
+      const { response, reply } = await exchange(request);
+      if (response.ok) return reply;
+      // A proxy's or a Wi-Fi portal's own 401 or 403 is not the server's word.
+      const { data: failure } = errorReplySchema.safeParse(reply);
+      if (!failure) throw ownFailure('offline', request.locale);
+      throw new ApiError({
+        ...failure,
+        status: response.status,
+        retryAfterMs: Number(response.headers.get('Retry-After')) * 1000 || 0,
+      });
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from 'expo-network';
+import type { Watch } from '../sync/surroundings';
+import { ignore } from '../sync/turns';
+
+/** Not `isInternetReachable`: the server may be on a network with no internet. */
+export const watchNetwork: Watch = (listener) => {
+  const report = ({ isConnected }: NetworkState): void =>
+    listener(isConnected !== false);
+  getNetworkStateAsync().then(report, ignore);
+  const subscription = addNetworkStateListener(report);
+  return () => subscription.remove();
+};

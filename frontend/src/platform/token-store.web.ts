@@ -1,0 +1,10 @@
+import type { TokenStore } from '../sync/surroundings';
+
+const KEY = 'session';
+
+// A browser has no keychain. The content security policy keeps other scripts out.
+export const tokenStore: TokenStore = {
+  read: async () => localStorage.getItem(KEY),
+  save: async (secret) => localStorage.setItem(KEY, secret),
+  clear: async () => localStorage.removeItem(KEY),
+};

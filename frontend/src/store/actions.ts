@@ -1,0 +1,28 @@
+import type { Circle, CircleRecords, User } from '@family-care/domain';
+import { createAction } from '@reduxjs/toolkit';
+import type { OutboxEntry } from '../sync/outbox-entry';
+
+/** A circle as the server had it at `circle.version`. */
+export type CachedCircle = {
+  circle: Circle;
+  records: CircleRecords;
+  epoch: string;
+  /** When the server last confirmed that this was current. */
+  syncedAt: number;
+};
+
+export const sessionOpened = createAction<{
+  user: User;
+  circles: CachedCircle[];
+  outbox: OutboxEntry[];
+}>('sessionOpened');
+
+export const sessionEnded = createAction('sessionEnded');
+
+/** `covered` are the keys of the outbox entries that the circle now includes. */
+export const circleUpdated = createAction<{
+  cached: CachedCircle;
+  covered: string[];
+}>('circleUpdated');
+
+export const circleLost = createAction<string>('circleLost');

@@ -1,0 +1,11 @@
+export { ApiError } from '../api/api';
+export { newId } from '../platform/ids';
+export type { Client } from '../sync/client';
+export type { AnyWrite, NotSavedEntry } from '../sync/outbox-entry';
+export * from './hooks';
+export * from './preferences';
+export * from './provider';
+export { defineResource, selectResource, type Resource } from './resources';
+export * from './selectors';
+export type { State } from './store';
+export * from './use-fetched';

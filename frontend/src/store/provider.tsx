@@ -1,0 +1,40 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Provider } from 'react-redux';
+import type { Client } from '../sync/client';
+
+const ClientContext = createContext<Client | null>(null);
+
+let shownClient: Client | undefined;
+
+type Props = { client: Client; children: ReactNode };
+
+/** Keeps the client in sync for as long as it is mounted. */
+export function StoreProvider({ client, children }: Props): ReactElement {
+  shownClient = client;
+  useEffect(() => {
+    client.start();
+    return () => void client.stop();
+  }, [client]);
+  return (
+    <ClientContext value={client}>
+      <Provider store={client.store}>{children}</Provider>
+    </ClientContext>
+  );
+}
+
+export function useClient(): Client {
+  const client = useContext(ClientContext);
+  if (!client) throw new Error('There is no StoreProvider above this.');
+  return client;
+}
+
+/** The time by the server's clock, for event handlers. To draw with it, see `useNow`. */
+export function now(): number {
+  return shownClient?.now() ?? Date.now();
+}

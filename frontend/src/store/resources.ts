@@ -1,0 +1,32 @@
+import type { User } from '@family-care/domain';
+import type { Request } from '../sync/link';
+import type { State } from './store';
+
+export type Resource<Value> = {
+  name: string;
+  /** Returns undefined where there is nothing for this user, or for a guest. */
+  load(context: {
+    request: Request;
+    user: User | null;
+  }): Promise<Value | undefined> | undefined;
+};
+
+export const definedResources = new Map<string, Resource<unknown>>();
+
+/**
+ * Server data outside the circles. It is kept on disk, refetched with the
+ * account, and cleared when someone signs in or out.
+ */
+export function defineResource<Value>(
+  resource: Resource<Value>,
+): Resource<Value> {
+  definedResources.set(resource.name, resource);
+  return resource;
+}
+
+export function selectResource<Value>(
+  { account }: State,
+  { name }: Resource<Value>,
+): Value | undefined {
+  return account.resources[name] as Value | undefined;
+}

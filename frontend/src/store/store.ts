@@ -1,0 +1,69 @@
+import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import type { KeyValueStorage } from '../sync/surroundings';
+import { insisting } from '../sync/turns';
+import { accountSlice } from './account-slice';
+import { circlesReducer } from './circles-reducer';
+import { deviceSlice } from './device-slice';
+import { outboxReducer } from './outbox-reducer';
+import { statusSlice } from './status-slice';
+
+const reducer = combineReducers({
+  device: deviceSlice.reducer,
+  account: accountSlice.reducer,
+  status: statusSlice.reducer,
+  circles: circlesReducer,
+  outbox: outboxReducer,
+});
+
+export type State = ReturnType<typeof reducer>;
+export type AppStore = Store<State>;
+
+/** After a failed read, redux-persist would save the defaults over what is stored. */
+function neverOverwritingUnread(storage: KeyValueStorage): Storage {
+  let wasRead = false;
+  return {
+    async getItem(key: string) {
+      const value = await insisting(() => storage.getItem(key));
+      wasRead = true;
+      return value;
+    },
+    async setItem(key: string, value: string) {
+      if (wasRead) await storage.setItem(key, value);
+    },
+    removeItem: (key: string) => storage.multiRemove([key]),
+  };
+}
+
+type OpenedStore = {
+  store: AppStore;
+  rehydrated: Promise<void>;
+  flush(): Promise<unknown>;
+};
+
+/** redux-persist keeps the small slices. The circles and the outbox need to know when a write failed. */
+export function openStore(storage: KeyValueStorage): OpenedStore {
+  const config = {
+    key: 'app',
+    version: 1,
+    whitelist: ['device', 'account'],
+    storage: neverOverwritingUnread(storage),
+    // With a timeout, a slow read counts as an empty one.
+    timeout: 0,
+    stateReconciler: (stored: Partial<State>, _: State, fresh: State) => ({
+      ...fresh,
+      device: { ...fresh.device, ...stored.device },
+      account: { ...fresh.account, ...stored.account },
+    }),
+  };
+  const store = configureStore({
+    reducer: persistReducer<State>(config, reducer),
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+  let onRehydrated: () => void;
+  const rehydrated = new Promise<void>((resolve) => (onRehydrated = resolve));
+  const { flush } = persistStore(store, null, () => onRehydrated());
+  return { store, rehydrated, flush };
+}

@@ -1,0 +1,88 @@
+import type { RecordOf } from '@family-care/domain';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { ApiError } from '../api/api';
+import { isPending } from '../sync/outbox-entry';
+import type { HistoryKind, HistoryQuery } from '../sync/writer';
+import { useAppState, useConnection } from './hooks';
+import { layOver } from './overlay';
+import { useClient } from './provider';
+import { selectResource, type Resource } from './resources';
+
+type Progress = { isLoading: boolean; error: ApiError | null; retry(): void };
+
+/** Runs `work` whenever it changes, and again when the connection is back. */
+function useLoading(
+  work: ((isWanted: () => boolean) => Promise<unknown>) | null,
+  cause?: unknown,
+): Progress {
+  const { isOnline } = useConnection();
+  const [attempt, setAttempt] = useState(0);
+  const [done, setDone] = useState<{ work: unknown; error: ApiError | null }>();
+  const retry = useCallback(() => {
+    setDone(undefined);
+    setAttempt((count) => count + 1);
+  }, []);
+  useEffect(() => {
+    let isWanted = true;
+    const finish = (error: ApiError | null): void => {
+      if (isWanted) setDone({ work, error });
+    };
+    work?.(() => isWanted).then(() => finish(null), finish);
+    return () => void (isWanted = false);
+  }, [work, cause, attempt]);
+  const error = done?.work === work ? done.error : null;
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (wasOnline !== isOnline) {
+    setWasOnline(isOnline);
+    if (isOnline && error) retry();
+  }
+  return { isLoading: work !== null && done?.work !== work, error, retry };
+}
+
+/** The kept value at once, refetched when the screen opens. */
+export function useResource<Value>(
+  resource: Resource<Value>,
+): Progress & { value: Value | undefined } {
+  const { refreshResource } = useClient();
+  const load = useCallback(
+    () => refreshResource(resource),
+    [refreshResource, resource],
+  );
+  const value = useAppState((state) => selectResource(state, resource));
+  const userId = useAppState(({ account }) => account.user?.id);
+  return { ...useLoading(load, userId), value };
+}
+
+/** The circle's records of a kind, with older ones from the server added. A null query fetches none. */
+export function useHistory<K extends HistoryKind>(
+  { circleId, kind }: { circleId: string; kind: K },
+  query: HistoryQuery | null,
+): Progress & { records: Record<string, RecordOf<K>> } {
+  const { fetchHistory } = useClient();
+  const stored = useAppState((state) => state.circles[circleId]?.records[kind]);
+  const entries = useAppState(
+    ({ outbox }) =>
+      outbox
+        .filter(isPending)
+        .filter((e) => e.circleId === circleId && e.write.kind === kind),
+    shallowEqual,
+  );
+  const [fetched, setFetched] = useState<RecordOf<K>[]>([]);
+  const wanted = query && JSON.stringify(query);
+  const load = useMemo(() => {
+    if (!wanted) return null;
+    return async (isWanted: () => boolean) => {
+      const list = await fetchHistory({ circleId, kind }, JSON.parse(wanted));
+      if (isWanted()) setFetched(list);
+    };
+  }, [fetchHistory, circleId, kind, wanted]);
+  // A change to this kind may have been to one of the older records.
+  const progress = useLoading(load, stored);
+  const records = useMemo(() => {
+    const older = fetched.filter((record) => record.circleId === circleId);
+    const all = Object.fromEntries(older.map((record) => [record.id, record]));
+    return stored ? layOver({ ...all, ...stored }, entries) : {};
+  }, [fetched, stored, entries, circleId]);
+  return { ...progress, records: records as Record<string, RecordOf<K>> };
+}

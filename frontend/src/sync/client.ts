@@ -1,0 +1,192 @@
+import {
+  toIso,
+  type Circle,
+  type inboxReceiptInput,
+  type profileInput,
+  type Session,
+  type signInInput,
+  type signUpInput,
+  type User,
+} from '@family-care/domain';
+import type { z } from 'zod';
+import { accountChanged, resourceSet } from '../store/account-slice';
+import { preferenceSet } from '../store/device-slice';
+import type { Preference } from '../store/preferences';
+import type { Resource } from '../store/resources';
+import { selectNotSaved } from '../store/selectors';
+import type { AppStore } from '../store/store';
+import { Engine } from './engine';
+import type { Link, Request } from './link';
+import type { AnyWrite, PendingEntry } from './outbox-entry';
+import type { Surroundings } from './surroundings';
+import { allOf, ignore } from './turns';
+import type { Writer } from './writer';
+
+type Receipt = z.input<typeof inboxReceiptInput>['receipt'];
+
+/** All that screens and background tasks can do. Every failure is an `ApiError`. */
+export class Client {
+  readonly store: AppStore;
+  readonly newId: () => string;
+  /** Calls any route as the signed-in user, or as a guest. */
+  readonly request: Request;
+  private readonly engine: Engine;
+  private readonly link: Link;
+
+  constructor(surroundings: Surroundings) {
+    this.engine = new Engine(surroundings);
+    this.store = this.engine.store;
+    this.link = this.engine.link;
+    this.request = this.engine.request;
+    this.newId = surroundings.newId;
+  }
+
+  /** Loads the store from disk, without the network. */
+  open = (): Promise<void> => this.engine.open();
+
+  /** Opens, and keeps in sync until stopped. */
+  start = (): void => this.engine.start();
+
+  stop = (): Promise<void> => this.engine.stop();
+
+  /** The time by the server's clock. */
+  now = (): number => this.link.now();
+
+  /** Sends and fetches everything. It never throws: false means that some of it failed. */
+  refresh = (): Promise<boolean> =>
+    this.engine.refresh().then(
+      () => true,
+      () => false,
+    );
+
+  /** For a background task: one full sync, saved to disk, that isn't the user's activity. */
+  syncOnce = async (): Promise<boolean> => {
+    await this.open();
+    if (!this.engine.sync) return false;
+    const isSynced = await this.refresh();
+    const connected = { foreground: false };
+    await this.request('PUT', '/me/activity', connected).catch(ignore);
+    await this.engine.flush();
+    return isSynced;
+  };
+
+  /** For after a feature's own route has changed a circle. It never throws. */
+  refreshCircle = async (circleId: string): Promise<void> =>
+    this.engine.sync?.puller.pull(circleId).catch(ignore);
+
+  /** Resolves when the store shows the result; for a kind that queues, that needs no network. */
+  write = async (
+    circleId: string,
+    writes: AnyWrite | AnyWrite[],
+  ): Promise<void> => {
+    const sync = this.engine.requireSync();
+    try {
+      await sync.writer.write(circleId, [writes].flat());
+    } finally {
+      sync.inBackground(sync.send());
+    }
+  };
+
+  /** Records from before the cache's window. They are not kept. */
+  fetchHistory: Writer['fetchHistory'] = async (target, query) =>
+    this.engine.requireSync().writer.fetchHistory(target, query);
+
+  retryNotSaved = async (key: string): Promise<void> => {
+    const sync = this.engine.requireSync();
+    const entry = selectNotSaved(this.store.getState()).find(
+      (each) => each.key === key,
+    );
+    if (!entry?.write) return;
+    const { reason, isResent, ...rest } = entry;
+    await sync.outbox.update([{ ...rest, state: 'waiting' } as PendingEntry]);
+    sync.inBackground(sync.send());
+  };
+
+  dismissNotSaved = async (key: string): Promise<void> =>
+    this.engine.requireSync().outbox.drop([key]);
+
+  signUp = (input: z.input<typeof signUpInput>): Promise<void> =>
+    this.signInAt('/auth/signup', input);
+
+  signIn = (input: z.input<typeof signInInput>): Promise<void> =>
+    this.signInAt('/auth/login', input);
+
+  /** Takes up a session from a magic link or a pairing. */
+  adoptSession = async (session: Session): Promise<void> => {
+    await this.open();
+    await this.engine.sessions.adopt(session);
+  };
+
+  /** Works offline too. Unsent entries wait for this user's next sign-in. */
+  signOut = async (): Promise<void> => {
+    const { sessions } = this.engine;
+    const token = sessions.current?.token;
+    if (!token) return;
+    this.link.as(token)('POST', '/auth/logout').catch(ignore);
+    await sessions.end(token);
+  };
+
+  /** Unlike a sign-out, this erases the user's unsent entries too. */
+  deleteAccount = async (successors: Record<string, string>): Promise<void> => {
+    const { outbox } = this.engine.requireSync();
+    const { token } = this.engine.sessions.current!;
+    await this.link.as(token)('DELETE', '/me', { successors });
+    await allOf([this.engine.sessions.end(token), outbox.dropAll()]);
+  };
+
+  updateMe = async (changes: z.input<typeof profileInput>): Promise<void> => {
+    this.setUser(await this.request<User>('PATCH', '/me', changes));
+  };
+
+  /** For a feature's own route that returns the user. */
+  setUser = (user: User): void => {
+    const sync = this.engine.requireSync();
+    sync.scope.dispatch(accountChanged({ user }));
+    sync.inBackground(sync.everything());
+  };
+
+  createCircle = (name: string): Promise<Circle> =>
+    this.enterCircle('/circles', { name });
+
+  joinCircle = (code: string): Promise<Circle> =>
+    this.enterCircle('/circles/join', { code });
+
+  /** Shows at once. If it fails, the next fetch of the inbox takes it back. */
+  sendReceipt = async (itemId: string, receipt: Receipt): Promise<void> => {
+    const at = toIso(this.now());
+    const inbox = this.store.getState().account.inbox.map((item) =>
+      item.id === itemId
+        ? {
+            ...item,
+            receivedAt: item.receivedAt ?? at,
+            seenAt: item.seenAt ?? (receipt === 'seen' ? at : null),
+          }
+        : item,
+    );
+    this.store.dispatch(accountChanged({ inbox }));
+    await this.request('PUT', `/me/inbox/${itemId}`, { receipt });
+  };
+
+  setPreference = <Value>({ name }: Preference<Value>, value: Value): void =>
+    void this.store.dispatch(preferenceSet({ name, value }));
+
+  setResource = <Value>({ name }: Resource<Value>, value: Value): void =>
+    void this.store.dispatch(resourceSet({ name, value }));
+
+  refreshResource = (resource: Resource<unknown>): Promise<void> =>
+    this.engine.refreshResource(resource);
+
+  private async signInAt(path: string, body: unknown): Promise<void> {
+    await this.adoptSession(await this.link.as()<Session>('POST', path, body));
+  }
+
+  private async enterCircle(path: string, body: unknown): Promise<Circle> {
+    const sync = this.engine.requireSync();
+    const circle = await this.request<Circle>('POST', path, body);
+    const pulled = sync.puller.pull(circle.id);
+    sync.inBackground(pulled);
+    // The circle exists now, so an error here would only invite a second one.
+    await pulled.catch(ignore);
+    return circle;
+  }
+}

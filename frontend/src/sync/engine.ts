@@ -1,0 +1,200 @@
+import { MINUTE } from '@family-care/domain';
+import { ownFailure } from '../api/api';
+import { accountChanged, resourceSet } from '../store/account-slice';
+import {
+  definedResources,
+  selectResource,
+  type Resource,
+} from '../store/resources';
+import { statusChanged } from '../store/status-slice';
+import { openStore, type AppStore } from '../store/store';
+import { differs } from './account-refresh';
+import { Link, type Request } from './link';
+import type { SessionSync } from './session-sync';
+import { Sessions } from './sessions';
+import type { Stop, Surroundings } from './surroundings';
+import { allOf, coalesced, ignore } from './turns';
+
+/** One copy of the store and its sync, from launch to close. */
+export class Engine {
+  readonly store: AppStore;
+  readonly link: Link;
+  readonly sessions: Sessions;
+  private readonly persisted: ReturnType<typeof openStore>;
+  private readonly resourceLoads = new Map<string, () => Promise<void>>();
+  private opening: Promise<void> | null = null;
+  private stops: Stop[] | null = null;
+  private cancelTick: Stop = ignore;
+  private isInForeground = false;
+
+  constructor(private readonly surroundings: Surroundings) {
+    this.persisted = openStore(surroundings.storage);
+    const { store } = this.persisted;
+    this.store = store;
+    this.link = new Link(store, surroundings);
+    this.sessions = new Sessions({
+      store,
+      surroundings,
+      link: this.link,
+      refreshResources: () => this.refreshResources(),
+      onChange: () => {
+        if (store.getState().status.isLoaded) this.follow();
+        return this.persisted.flush();
+      },
+    });
+  }
+
+  get sync(): SessionSync | undefined {
+    return this.sessions.current?.sync;
+  }
+
+  requireSync(): SessionSync {
+    if (!this.sync) throw ownFailure('signedOut', this.link.locale());
+    return this.sync;
+  }
+
+  readonly request: Request = (method, path, body) =>
+    (this.sync?.scope.request ?? this.link.as())(method, path, body);
+
+  /** Loads what is on disk. It uses no network, and can be tried again if it fails. */
+  open(): Promise<void> {
+    return (this.opening ??= this.persisted.rehydrated
+      .then(() => this.sessions.resume())
+      .then(
+        () => {
+          const now = this.link.now();
+          this.store.dispatch(statusChanged({ isLoaded: true, now }));
+        },
+        (error: unknown) => {
+          this.opening = null;
+          throw error;
+        },
+      ));
+  }
+
+  start(): void {
+    if (this.stops) return;
+    const stops: Stop[] = (this.stops = []);
+    const begin = (): void =>
+      void this.open().then(
+        () => this.stops === stops && this.watch(stops),
+        () =>
+          this.stops === stops &&
+          stops.push(this.surroundings.clock.after(1000, begin)),
+      );
+    begin();
+  }
+
+  stop(): Promise<void> {
+    for (const stop of this.stops ?? []) stop();
+    this.stops = null;
+    this.isInForeground = false;
+    this.cancelTick();
+    this.sync?.stop();
+    return this.flush();
+  }
+
+  /** Puts on disk whatever is only in memory. */
+  async flush(): Promise<void> {
+    await Promise.all([this.sync?.cache.flush(), this.persisted.flush()]);
+  }
+
+  async refresh(): Promise<void> {
+    const work = this.sync?.everything() ?? this.refreshResources();
+    this.sync?.inBackground(work);
+    await work;
+  }
+
+  refreshResource(resource: Resource<unknown>): Promise<void> {
+    const load =
+      this.resourceLoads.get(resource.name) ??
+      coalesced(() => this.loadResource(resource));
+    this.resourceLoads.set(resource.name, load);
+    return load();
+  }
+
+  private refreshResources(): Promise<void> {
+    const resources = [...definedResources.values()];
+    return allOf(resources.map((each) => this.refreshResource(each)));
+  }
+
+  private async loadResource(resource: Resource<unknown>): Promise<void> {
+    const { store, request, sync } = this;
+    const { user } = store.getState().account;
+    const before = selectResource(store.getState(), resource);
+    const value = await resource.load({ request, user });
+    // Someone signed in or out, or saved, while this reply was on its way.
+    const isOvertaken =
+      this.sync !== sync ||
+      selectResource(store.getState(), resource) !== before;
+    if (isOvertaken) return this.loadResource(resource);
+    if (!differs(before, value)) return;
+    store.dispatch(resourceSet({ name: resource.name, value }));
+  }
+
+  private watch(stops: Stop[]): void {
+    const { watchNetwork, watchForeground } = this.surroundings;
+    let hadNetwork = true;
+    let isWatching = false;
+    stops.push(
+      watchNetwork((hasNetwork) => {
+        this.link.noteNetwork(hasNetwork);
+        const { connection } = this.store.getState().status;
+        if (hasNetwork && (!hadNetwork || connection !== 'online')) this.wake();
+        hadNetwork = hasNetwork;
+      }),
+      watchForeground((isInForeground) => {
+        const wasInForeground = this.isInForeground;
+        this.isInForeground = isInForeground;
+        if (!isWatching || isInForeground === wasInForeground) return;
+        if (!isInForeground) return void this.flush();
+        this.tickEachMinute();
+        this.noteOpened();
+        this.wake();
+      }),
+      this.followClockOffset(),
+    );
+    isWatching = true;
+    this.tickEachMinute();
+    this.follow();
+  }
+
+  /** Starts syncing for whoever is signed in now. */
+  private follow(): void {
+    if (!this.stops) return;
+    const { current } = this.sessions;
+    current?.sync.start(current.token);
+    this.noteOpened();
+    this.refresh().catch(ignore);
+  }
+
+  private wake(): void {
+    if (this.sync) this.sync.wake();
+    else this.refreshResources().catch(ignore);
+  }
+
+  private noteOpened(): void {
+    if (!this.sync || !this.isInForeground) return;
+    this.store.dispatch(accountChanged({ openedAt: this.link.now() }));
+  }
+
+  private tickEachMinute(): void {
+    this.cancelTick();
+    const wait = MINUTE - (this.link.now() % MINUTE);
+    this.cancelTick = this.surroundings.clock.after(wait, () =>
+      this.tickEachMinute(),
+    );
+    this.link.tick();
+  }
+
+  /** A new offset moves the minute's boundary. */
+  private followClockOffset(): Stop {
+    let { clockOffset } = this.store.getState().device;
+    return this.store.subscribe(() => {
+      const { device } = this.store.getState();
+      if (device.clockOffset === clockOffset) return;
+      clockOffset = device.clockOffset;
+      this.tickEachMinute();
+    });
+  }
+}

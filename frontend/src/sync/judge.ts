@@ -1,0 +1,79 @@
+import {
+  applyWrite,
+  parseWrite,
+  toIso,
+  withChanges,
+  type Circle,
+  type CircleRecords,
+  type Kind,
+  type RecordOf,
+  type Write,
+} from '@family-care/domain';
+import { actedAt } from '../store/overlay';
+import type { Queued } from './outbox-entry';
+import { queuedKinds } from './queued-kinds';
+
+type Situation = {
+  circle: Circle;
+  records: CircleRecords;
+  userId: string;
+  now: number;
+};
+
+export function queuedFrom(
+  { write, record }: Pick<Queued, 'write' | 'record'>,
+  { circle, records, now }: Omit<Situation, 'userId'>,
+): Queued {
+  const memberId = record && 'memberId' in record ? record.memberId : null;
+  return {
+    circleId: circle.id,
+    write,
+    record,
+    circleName: circle.name,
+    memberName: records.members[memberId ?? '']?.displayName ?? null,
+    queuedAt: now,
+  };
+}
+
+/** An action comes after what the person saw, whatever the two clocks say. */
+function timeOfAction(
+  { kind, id, input }: { kind: Kind; id: string; input: unknown },
+  { records, now }: Situation,
+): number {
+  const { replaces } = (input ?? {}) as { replaces?: string };
+  const seen = actedAt(kind, records[kind][replaces ?? id]);
+  return seen ? Math.max(now, Date.parse(seen) + 1) : now;
+}
+
+function judgeOne(wanted: Write<Kind, unknown>, situation: Situation): Queued {
+  const parsed = parseWrite(wanted);
+  const { method, kind, id } = parsed;
+  const now = timeOfAction(parsed, situation);
+  const stamp = { [queuedKinds[kind]?.actedAt ?? 'updatedAt']: toIso(now) };
+  const body = { ...(parsed.input as object), ...stamp };
+  const outcome = applyWrite({ ...parsed, input: body }, { ...situation, now });
+  const deleted: RecordOf<Kind> | undefined = situation.records[kind][id];
+  return queuedFrom(
+    method === 'PUT'
+      ? { write: { method, kind, id, body }, record: outcome.record }
+      : { write: { method, kind, id }, record: deleted ?? null },
+    situation,
+  );
+}
+
+/** Judges writes by the server's own rules, and throws the first `Refusal`. */
+export function judge(
+  writes: Write<Kind, unknown>[],
+  situation: Situation,
+): Queued[] {
+  let { records } = situation;
+  return writes.map((wanted, index) => {
+    const queued = judgeOne(wanted, { ...situation, records });
+    const { method, kind, id } = queued.write;
+    const record = method === 'PUT' ? queued.record : null;
+    if (index < writes.length - 1) {
+      records = withChanges(records, [{ kind, id, record } as never]);
+    }
+    return queued;
+  });
+}

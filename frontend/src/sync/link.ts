@@ -1,0 +1,82 @@
+import type { Locale } from '@family-care/domain';
+import { ApiError, hasStatus, type Method } from '../api/api';
+import { clockCompared } from '../store/device-slice';
+import { languagePreference, selectPreference } from '../store/preferences';
+import { statusChanged } from '../store/status-slice';
+import type { AppStore } from '../store/store';
+import type { Surroundings } from './surroundings';
+
+export type Request = <Reply = unknown>(
+  method: Method,
+  path: string,
+  body?: unknown,
+) => Promise<Reply>;
+
+/** Smaller differences from the server's clock aren't worth following. */
+const CLOCK_SLACK = 1000;
+
+/** The phone's line to the server: whether it answers, and what time it is there. */
+export class Link {
+  private hasNetwork = true;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly surroundings: Surroundings,
+  ) {}
+
+  now(): number {
+    const { clockOffset } = this.store.getState().device;
+    return this.surroundings.clock.now() + clockOffset;
+  }
+
+  /** Moves the time that screens show. */
+  tick(): void {
+    this.store.dispatch(statusChanged({ now: this.now() }));
+  }
+
+  locale(): Locale {
+    const chosen = selectPreference(this.store.getState(), languagePreference);
+    return chosen ?? this.surroundings.phoneLocale();
+  }
+
+  /** Only a hint: requests are tried whatever the system says. */
+  noteNetwork(hasNetwork: boolean): void {
+    this.hasNetwork = hasNetwork;
+    if (!hasNetwork) this.noteAnswered(false);
+  }
+
+  /** The server read its clock at some moment between `askedAt` and now. */
+  compareClocks(serverTime: number, askedAt: number): void {
+    const least = serverTime - this.surroundings.clock.now();
+    const most = serverTime - askedAt;
+    const { clockOffset } = this.store.getState().device;
+    const fits =
+      clockOffset >= least - CLOCK_SLACK && clockOffset <= most + CLOCK_SLACK;
+    if (fits || !(least <= most)) return;
+    // The earliest reading, since the server refuses times that lie ahead.
+    this.store.dispatch(clockCompared(least));
+    this.tick();
+  }
+
+  as(token?: string): Request {
+    return async <Reply>(method: Method, path: string, body?: unknown) => {
+      const request = { method, path, body, token, locale: this.locale() };
+      try {
+        const reply = await this.surroundings.api.send(request);
+        this.noteAnswered(true);
+        return reply as Reply;
+      } catch (error) {
+        const isSilent = error instanceof ApiError && error.offline;
+        this.noteAnswered(!isSilent && !hasStatus(error, 503));
+        throw error;
+      }
+    };
+  }
+
+  private noteAnswered(wasAnswered: boolean): void {
+    const failed = this.hasNetwork ? 'unreachable' : 'offline';
+    const connection = wasAnswered ? 'online' : failed;
+    if (connection === this.store.getState().status.connection) return;
+    this.store.dispatch(statusChanged({ connection }));
+  }
+}

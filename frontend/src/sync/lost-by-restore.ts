@@ -1,0 +1,54 @@
+import {
+  ruleOf,
+  type CircleRecords,
+  type Kind,
+  type RecordOf,
+} from '@family-care/domain';
+import type { CachedCircle } from '../store/actions';
+import { actedAt } from '../store/overlay';
+import { queuedFrom } from './judge';
+import type { PendingEntry, Queued } from './outbox-entry';
+import { queuedKinds } from './queued-kinds';
+
+type Comparison = {
+  cached: CachedCircle;
+  restored: CircleRecords;
+  pending: PendingEntry[];
+  userId: string;
+};
+
+/** The user's own cached entries that a restored database lacks, oldest first. */
+export function lostByRestore(comparison: Comparison): Queued[] {
+  const { cached, restored, pending, userId } = comparison;
+  const alreadyQueued = new Set(pending.map(({ write }) => write.id));
+
+  function isLost(kind: Kind, record: RecordOf<Kind>): boolean {
+    const onServer = restored[kind][record.id];
+    const author = (record as Record<string, unknown>)[
+      queuedKinds[kind]!.author
+    ];
+    // Anyone may correct a reading, and it doesn't say who did.
+    const mayBeOwn = author === userId || (kind === 'measurements' && onServer);
+    return (
+      Boolean(mayBeOwn) &&
+      !alreadyQueued.has(record.id) &&
+      actedAt(kind, record) > actedAt(kind, onServer)
+    );
+  }
+
+  function resend(kind: Kind, record: RecordOf<Kind>): Queued {
+    const { data: body = record } = ruleOf(kind).input.safeParse(record);
+    const write = { method: 'PUT', kind, id: record.id, body } as const;
+    const now = Date.parse(actedAt(kind, record));
+    const queued = queuedFrom({ write, record }, { ...cached, now });
+    return { ...queued, isResent: true };
+  }
+
+  return (Object.keys(queuedKinds) as Kind[])
+    .flatMap((kind) =>
+      Object.values(cached.records[kind])
+        .filter((record) => isLost(kind, record))
+        .map((record) => resend(kind, record)),
+    )
+    .sort((a, b) => a.queuedAt - b.queuedAt);
+}

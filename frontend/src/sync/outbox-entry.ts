@@ -1,0 +1,71 @@
+import {
+  kinds,
+  type Kind,
+  type RecordOf,
+  type Write,
+} from '@family-care/domain';
+import { z } from 'zod';
+
+export type AnyWrite = { [K in Kind]: Write<K> }[Kind];
+
+/** One action of the user's, as it is kept on disk. */
+export type Queued = {
+  circleId: string;
+  write: Write<Kind, unknown>;
+  /** As the phone judged it; for a deletion, what was deleted. */
+  record: RecordOf<Kind> | null;
+  /** Names the entry under "Not saved", where its circle may be gone. */
+  circleName: string;
+  memberName: string | null;
+  queuedAt: number;
+  /** The server had it once, and is sent it again after a restore. */
+  isResent?: boolean;
+};
+
+export type PendingEntry = Queued & {
+  /** Its key in storage, which sorts in the order of queueing. */
+  key: string;
+  state: 'waiting' | 'sent';
+  /** The epoch that the phone knew when the server acknowledged it. */
+  sentIn?: string;
+};
+
+/** An entry that can't be read has only its key and the reason. */
+export type NotSavedEntry = Partial<Queued> & {
+  key: string;
+  state: 'refused';
+  reason: { code: string; message: string };
+};
+
+export type OutboxEntry = PendingEntry | NotSavedEntry;
+
+export function isPending(entry: OutboxEntry): entry is PendingEntry {
+  return entry.state !== 'refused';
+}
+
+// Only what sending needs is required, so an entry of any age still goes out.
+const storedEntry = z.looseObject({
+  circleId: z.string(),
+  write: z.looseObject({
+    method: z.enum(['PUT', 'DELETE']),
+    kind: z.enum(kinds),
+    id: z.string(),
+  }),
+  record: z.looseObject({}).nullable().catch(null),
+  state: z.enum(['waiting', 'sent', 'refused']).catch('waiting'),
+  reason: z.object({ code: z.string(), message: z.string() }).optional(),
+});
+
+export function entryText({ key, ...entry }: OutboxEntry): string {
+  return JSON.stringify(entry);
+}
+
+export function readEntry(key: string, text: string): OutboxEntry | undefined {
+  try {
+    const entry = storedEntry.parse(JSON.parse(text));
+    const lacksReason = entry.state === 'refused' && !entry.reason;
+    return { ...entry, key, ...(lacksReason && { state: 'waiting' }) } as never;
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,124 @@
+import { ownFailure } from '../api/api';
+import { entriesDropped, entriesPut } from '../store/outbox-reducer';
+import {
+  entryText,
+  isPending,
+  readEntry,
+  type OutboxEntry,
+  type PendingEntry,
+  type Queued,
+} from './outbox-entry';
+import type { Scope } from './scope';
+import { ignore, insisting, takingTurns } from './turns';
+
+/** One storage key for each entry, so two tabs or a background task can't overwrite each other. */
+export class Outbox {
+  private readonly prefix: string;
+  private readonly inTurn = takingTurns();
+  /** Keys that a scan needn't read: they are in the store, or done with. */
+  private readonly known = new Set<string>();
+  private lastPlace = 0;
+  /** Until the disk has been read, older entries may be waiting there. */
+  wasScanned = false;
+
+  constructor(private readonly scope: Scope) {
+    this.prefix = `outbox/${scope.userId}/`;
+  }
+
+  pending(circleId?: string): PendingEntry[] {
+    const entries = this.scope.state().outbox.filter(isPending);
+    return entries.filter((entry) => !circleId || entry.circleId === circleId);
+  }
+
+  /** Reads the entries that an earlier run or another copy of the app left. */
+  scan(): Promise<OutboxEntry[]> {
+    const { storage, link } = this.scope;
+    return this.inTurn(async () => {
+      const keys = (await this.keys()).filter((key) => !this.known.has(key));
+      if (!keys.length) return this.take([]);
+      const pairs = await insisting(() => storage.multiGet(keys));
+      const { code, message } = ownFailure('unreadable', link.locale());
+      const reason = { code, message };
+      const entries = pairs.flatMap(([key, text]): OutboxEntry[] =>
+        text === null
+          ? []
+          : [readEntry(key, text) ?? { key, state: 'refused', reason }],
+      );
+      return this.take(entries);
+    });
+  }
+
+  /** Queues all or none. `make` runs once earlier additions are in the store. */
+  add(make: () => Queued[]): Promise<PendingEntry[]> {
+    const { storage, link, dispatch } = this.scope;
+    return this.inTurn(async () => {
+      const entries = make().map((queued): PendingEntry => ({
+        ...queued,
+        key: this.nextKey(),
+        state: 'waiting',
+      }));
+      if (!entries.length) return [];
+      try {
+        await storage.multiSet(entries.map((e) => [e.key, entryText(e)]));
+      } catch {
+        await this.erase(entries.map(({ key }) => key)).catch(ignore);
+        throw ownFailure('storage', link.locale());
+      }
+      dispatch(entriesPut(entries));
+      link.tick();
+      return entries;
+    });
+  }
+
+  /** If the disk misses the update, the entry is only sent once more. */
+  async update(entries: OutboxEntry[]): Promise<void> {
+    if (!entries.length) return;
+    const { storage, dispatch } = this.scope;
+    await this.inTurn(async () => {
+      await storage
+        .multiSet(entries.map((entry) => [entry.key, entryText(entry)]))
+        .catch(ignore);
+      dispatch(entriesPut(entries));
+    });
+  }
+
+  async drop(keys: string[]): Promise<void> {
+    await this.inTurn(() => this.erase(keys));
+    this.scope.dispatch(entriesDropped(keys));
+  }
+
+  async dropAll(): Promise<void> {
+    await this.inTurn(async () => this.erase(await this.keys()));
+  }
+
+  private async keys(): Promise<string[]> {
+    const keys = await insisting(() => this.scope.storage.getAllKeys());
+    return keys.filter((key) => key.startsWith(this.prefix)).sort();
+  }
+
+  private async erase(keys: string[]): Promise<void> {
+    // AsyncStorage refuses an empty list.
+    if (keys.length) await this.scope.storage.multiRemove(keys);
+  }
+
+  private take(entries: OutboxEntry[]): OutboxEntry[] {
+    for (const { key } of entries) {
+      this.known.add(key);
+      const place = parseInt(key.slice(this.prefix.length), 10) || 0;
+      this.lastPlace = Math.max(this.lastPlace, place);
+    }
+    this.wasScanned = true;
+    if (entries.length) this.scope.dispatch(entriesPut(entries));
+    return entries;
+  }
+
+  /** Later than every key so far, even if the clock was set back. */
+  private nextKey(): string {
+    const { clock, newId } = this.scope;
+    this.lastPlace = Math.max(this.lastPlace + 1, Math.floor(clock.now()));
+    const place = String(this.lastPlace).padStart(15, '0');
+    const key = `${this.prefix}${place}/${newId()}`;
+    this.known.add(key);
+    return key;
+  }
+}

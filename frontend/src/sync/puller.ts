@@ -1,0 +1,153 @@
+import {
+  noRecords,
+  withChanges,
+  type Change,
+  type ChangesReply,
+  type CircleRecords,
+} from '@family-care/domain';
+import { hasStatus, ownFailure } from '../api/api';
+import { circleLost, circleUpdated } from '../store/actions';
+import type { CircleCache } from './circle-cache';
+import { lostByRestore } from './lost-by-restore';
+import type { Outbox } from './outbox';
+import type { PendingEntry } from './outbox-entry';
+import type { Scope } from './scope';
+import { coalesced } from './turns';
+
+/** `isWhole`: the changes are the whole circle, and replace what is cached. */
+type Pulled = ChangesReply & { isWhole: boolean };
+
+function withNewer(records: CircleRecords, changes: Change[]): CircleRecords {
+  const newer = changes.filter(
+    ({ kind, id, version }) =>
+      kind in records && version > (records[kind][id]?.version ?? -1),
+  );
+  return newer.length ? withChanges(records, newer) : records;
+}
+
+function isIncluded({ sentIn }: PendingEntry, pulled: Pulled): boolean {
+  return sentIn === pulled.epoch && !pulled.isWhole;
+}
+
+/** Brings circles up to date with the server. */
+export class Puller {
+  private readonly pulls = new Map<string, () => Promise<void>>();
+
+  constructor(
+    private readonly scope: Scope,
+    private readonly outbox: Outbox,
+    private readonly cache: CircleCache,
+  ) {}
+
+  /** Resolves once the store has all that the server had at the time of the call. */
+  pull(circleId: string): Promise<void> {
+    const pull =
+      this.pulls.get(circleId) ?? coalesced(() => this.pullNow(circleId));
+    this.pulls.set(circleId, pull);
+    return pull();
+  }
+
+  /** Shows a record that the server returned, ahead of the pull that brings it. */
+  show(circleId: string, change: Change): void {
+    const cached = this.scope.state().circles[circleId];
+    if (!cached || change.version <= cached.circle.version) return;
+    const records = withNewer(cached.records, [change]);
+    const update = { cached: { ...cached, records }, covered: [] };
+    this.scope.dispatch(circleUpdated(update));
+    this.scope.link.tick();
+    this.cache.saveSoon(circleId);
+  }
+
+  private async pullNow(circleId: string): Promise<void> {
+    // Only a pull that began after an acknowledgement is sure to include its entry.
+    const sent = this.outbox
+      .pending(circleId)
+      .filter(({ state }) => state === 'sent');
+    try {
+      const pulled = await this.fetchChanges(circleId);
+      await this.requeueLost(circleId, { pulled, sent });
+      const covered = sent.filter((entry) => isIncluded(entry, pulled));
+      await this.commit(circleId, { pulled, covered });
+    } catch (error) {
+      if (!hasStatus(error, 403)) throw error;
+      // Entries still waiting are refused in their turn, and go to "Not saved".
+      this.scope.dispatch(circleLost(circleId));
+      this.cache.saveSoon(circleId, keysOf(sent));
+      await this.cache.flush();
+    }
+  }
+
+  private async fetchPage(id: string, since?: number): Promise<ChangesReply> {
+    const { request, link, clock } = this.scope;
+    const query = since === undefined ? '' : `?since=${since}`;
+    const askedAt = clock.now();
+    const page = await request<ChangesReply | null>(
+      'GET',
+      `/circles/${id}/changes${query}`,
+    );
+    if (!page?.changes) throw ownFailure('offline', link.locale());
+    link.compareClocks(Date.parse(page.now), askedAt);
+    return page;
+  }
+
+  private async fetchChanges(
+    circleId: string,
+    cached = this.scope.state().circles[circleId] ?? null,
+  ): Promise<Pulled> {
+    let all = await this.fetchPage(circleId, cached?.circle.version);
+    const epoch = cached?.epoch ?? all.epoch;
+    while (all.more && all.epoch === epoch) {
+      const page = await this.fetchPage(circleId, all.version);
+      all = { ...all, ...page, changes: [...all.changes, ...page.changes] };
+    }
+    // A database put back by other means than our restore keeps its epoch.
+    const wentBack = all.version < (cached?.circle.version ?? 0);
+    return all.epoch === epoch && !wentBack
+      ? { ...all, isWhole: !cached }
+      : this.fetchChanges(circleId, null);
+  }
+
+  /** After a restore, what was lost is back in the outbox before the cache is replaced. */
+  private async requeueLost(
+    circleId: string,
+    { pulled, sent }: { pulled: Pulled; sent: PendingEntry[] },
+  ): Promise<void> {
+    const { state, userId } = this.scope;
+    await this.outbox.update(
+      sent
+        .filter((entry) => !isIncluded(entry, pulled))
+        .map((entry) => ({ ...entry, state: 'waiting', isResent: true })),
+    );
+    const cached = state().circles[circleId];
+    if (!cached || !pulled.isWhole) return;
+    const restored = withNewer(noRecords(), pulled.changes);
+    await this.outbox.add(() => {
+      const pending = this.outbox.pending(circleId);
+      return lostByRestore({ cached, restored, pending, userId });
+    });
+  }
+
+  private async commit(
+    circleId: string,
+    { pulled, covered }: { pulled: Pulled; covered: PendingEntry[] },
+  ): Promise<void> {
+    const { state, dispatch, link } = this.scope;
+    const before = state().circles[circleId];
+    const { epoch, version, changes, isWhole } = pulled;
+    const known = pulled.circle ?? before?.circle;
+    if (!known) throw ownFailure('offline', link.locale());
+    const circle = known.version === version ? known : { ...known, version };
+    const base = isWhole || !before ? noRecords() : before.records;
+    const records = withNewer(base, changes);
+    const cached = { circle, records, epoch, syncedAt: Date.parse(pulled.now) };
+    dispatch(circleUpdated({ cached, covered: keysOf(covered) }));
+    link.tick();
+    if (circle === before?.circle && !covered.length) return;
+    this.cache.saveSoon(circleId, keysOf(covered));
+    if (isWhole) await this.cache.flush();
+  }
+}
+
+function keysOf(entries: PendingEntry[]): string[] {
+  return entries.map(({ key }) => key);
+}

@@ -1,0 +1,117 @@
+import {
+  forbidden,
+  kindPath,
+  parseWrite,
+  Refusal,
+  ruleOf,
+  withChanges,
+  writePath,
+  type Change,
+  type Kind,
+  type RecordOf,
+  type Write,
+} from '@family-care/domain';
+import { ApiError, hasStatus, ownFailure } from '../api/api';
+import { selectCircle } from '../store/selectors';
+import { judge } from './judge';
+import type { Outbox } from './outbox';
+import type { Queued } from './outbox-entry';
+import type { Puller } from './puller';
+import type { Scope } from './scope';
+import { ignore } from './turns';
+
+type Wanted = Write<Kind, unknown>;
+type Written = RecordOf<Kind> | null;
+
+export type HistoryKind = 'notes' | 'events' | 'measurements';
+export type HistoryQuery = Partial<
+  Record<'memberId' | 'from' | 'to' | 'before' | 'beforeId', string> & {
+    limit: number;
+  }
+>;
+
+/** Turns what the user does into outbox entries or requests. */
+export class Writer {
+  /** Older records that were looked at, so that edits of them are judged as edits. */
+  private readonly history = new Map<string, Change>();
+
+  constructor(
+    private readonly scope: Scope,
+    private readonly outbox: Outbox,
+    private readonly puller: Puller,
+  ) {}
+
+  async write(circleId: string, writes: Wanted[]): Promise<Written[]> {
+    const queues = ({ kind }: Wanted): boolean => Boolean(ruleOf(kind).queued);
+    try {
+      if (writes.every(queues)) return await this.queue(circleId, writes);
+      const records: Written[] = [];
+      for (const write of writes) {
+        if (queues(write))
+          records.push(...(await this.queue(circleId, [write])));
+        else records.push(await this.sendNow(circleId, write));
+      }
+      return records;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const reply = error.toReply(this.scope.link.locale());
+      throw new ApiError({ ...reply, status: error.status });
+    }
+  }
+
+  async fetchHistory<K extends HistoryKind>(
+    { circleId, kind }: { circleId: string; kind: K },
+    query: HistoryQuery,
+  ): Promise<RecordOf<K>[]> {
+    const search = Object.entries(query)
+      .filter(([, value]) => value)
+      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+    const path = `/circles/${circleId}/${kindPath(kind)}?${search.join('&')}`;
+    const records = await this.scope.request<RecordOf<K>[]>('GET', path);
+    for (const record of records) {
+      const { id, version } = record;
+      this.history.set(id, { kind, id, version, record } as Change);
+    }
+    return records;
+  }
+
+  private async queue(circleId: string, writes: Wanted[]): Promise<Written[]> {
+    const entries = await this.outbox.add(() => this.judge(circleId, writes));
+    return entries.map((e) => (e.write.method === 'PUT' ? e.record : null));
+  }
+
+  private judge(circleId: string, writes: Wanted[]): Queued[] {
+    const { state, userId, link, hasEnded } = this.scope;
+    if (hasEnded()) throw ownFailure('signedOut', link.locale());
+    const view = selectCircle(state(), circleId);
+    if (!view) throw forbidden();
+    const older = writes.flatMap(({ kind, id }) =>
+      view.records[kind][id] ? [] : (this.history.get(id) ?? []),
+    );
+    const records = withChanges(view.records, older);
+    const { circle } = view;
+    return judge(writes, { circle, records, userId, now: link.now() });
+  }
+
+  private async sendNow(circleId: string, write: Wanted): Promise<Written> {
+    const { method, kind, id } = parseWrite(write);
+    const body = write.method === 'PUT' ? write.body : undefined;
+    const record = await this.scope
+      .request<Written>(method, writePath(circleId, { kind, id }), body)
+      .catch(async (error: unknown) => {
+        // What the phone showed was out of date.
+        const isBehind = hasStatus(error, 403) || hasStatus(error, 409);
+        if (isBehind) await this.puller.pull(circleId).catch(ignore);
+        throw error;
+      });
+    const show = (version: number): void =>
+      this.puller.show(circleId, { kind, id, version, record } as Change);
+    if (record) show(record.version);
+    const pulled = this.puller.pull(circleId).catch(() => {
+      if (!record) show(Infinity);
+    });
+    // A deletion may take more with it than its reply says.
+    if (method === 'DELETE') await pulled;
+    return record;
+  }
+}
