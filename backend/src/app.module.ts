@@ -1,6 +1,9 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { LiveModule } from './live/live.module';
 import { MeModule } from './me/me.module';
+import { MembersModule } from './members/members.module';
+import { RecordsModule } from './records/records.module';
 import { ServicesModule } from './services/services.module';
 import { OperatorModule } from './operator/operator.module';
 
@@ -8,7 +11,10 @@ import { OperatorModule } from './operator/operator.module';
   imports: [
     // One line for each feature.
     AuthModule,
+    LiveModule,
     MeModule,
+    MembersModule,
+    RecordsModule,
     ServicesModule,
     OperatorModule,
   ],

@@ -41,6 +41,8 @@ export * from './records/apply-write';
 export * from './records/cache-window';
 export * from './records/changes';
 export * from './records/kinds';
+export * from './records/list-doses';
+export * from './records/list-records';
 export * from './records/record-rule';
 export * from './records/rights';
 export * from './records/rules';

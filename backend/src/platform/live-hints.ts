@@ -2,6 +2,8 @@ import { Injectable } from '@nestjs/common';
 
 export type HintTransport = {
   circleChanged(circleId: string, version: number): void;
+  /** The user's open connections now hear of this circle too. */
+  memberJoined(userId: string, circleId: string): void;
   inboxChanged(userId: string): void;
   /** Closes the user's connections. Those with a live session come back. */
   dropUser(userId: string): void;
@@ -21,6 +23,10 @@ export class LiveHints implements HintTransport {
 
   circleChanged(circleId: string, version: number): void {
     for (const each of this.transports) each.circleChanged(circleId, version);
+  }
+
+  memberJoined(userId: string, circleId: string): void {
+    for (const each of this.transports) each.memberJoined(userId, circleId);
   }
 
   inboxChanged(userId: string): void {

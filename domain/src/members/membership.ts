@@ -78,10 +78,10 @@ export function departed(member: Member, now: number): Member {
 }
 
 /** The member's phone was in touch; `actedAt` is when they did something. */
-export function withActivity(
-  member: Member,
+export function withActivity<Item extends Draft<Member>>(
+  member: Item,
   { actedAt, now }: { actedAt: string | null; now: number },
-): Member {
+): Item {
   const moved = actedAt !== null && actedAt > (member.lastActivityAt ?? '');
   return {
     ...member,

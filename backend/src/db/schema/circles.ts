@@ -45,3 +45,15 @@ export const memberships = pgTable(
     index('memberships_by_circle').on(table.circleId),
   ],
 );
+
+/** A member's unused pairing code. The id is the code's fingerprint. */
+export const pairingCodes = pgTable('pairing_codes', {
+  id: text('id').primaryKey(),
+  circleId: uuid('circle_id')
+    .notNull()
+    .references(() => circles.id, { onDelete: 'cascade' }),
+  memberId: text('member_id').notNull().unique(),
+  expiresAt: instant('expires_at').notNull(),
+});
+
+export type CircleRow = typeof circles.$inferSelect;

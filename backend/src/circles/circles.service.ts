@@ -1,0 +1,135 @@
+import {
+  forbidden,
+  invalid,
+  memberOfUser,
+  toIso,
+  type Circle,
+  type circleChangeInput,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import type { z } from 'zod';
+import type { Caller, CircleCaller } from '../access/caller';
+import { Database } from '../db/database';
+import {
+  findCircle,
+  findCircleByInvite,
+  findCirclesOf,
+  insertCircle,
+  toCircle,
+} from '../db/queries/circles';
+import type { CircleRow } from '../db/schema/circles';
+import { Clock } from '../platform/clock';
+import { CircleWork } from '../records/circle-work';
+import type { LockedCircle } from '../records/locked-circle';
+import { lockActingUser, requireRoomForCircle, welcome } from './arrival';
+import { codeNotFound, hasExpired, newInvite } from './codes';
+
+/** The user of a member who can run the circle. `field` is what a refusal names. */
+export function successorIn(
+  { members }: LockedCircle,
+  { memberId, field }: { memberId: string; field: string },
+): string {
+  const member = members[memberId];
+  if (member?.userId && member.access === 'account' && !member.leftAt) {
+    return member.userId;
+  }
+  throw invalid(field, 'notASuccessor', {
+    en: 'Choose a member of this circle who has an account.',
+    es: 'Elige a alguien de este círculo que tenga una cuenta.',
+  });
+}
+
+@Injectable()
+export class CirclesService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly circles: CircleWork,
+  ) {}
+
+  async list({ userId }: Caller): Promise<Circle[]> {
+    const rows = await findCirclesOf(this.database.db, userId);
+    return Promise.all(rows.map((row) => this.show(row, userId)));
+  }
+
+  async read({ circleId, userId }: CircleCaller): Promise<Circle> {
+    const row = await findCircle(this.database.db, circleId);
+    if (!row) throw forbidden();
+    return this.show(row, userId);
+  }
+
+  create({ userId }: Caller, name: string): Promise<Circle> {
+    return this.circles.transaction(async (work) => {
+      const user = await lockActingUser(work, userId);
+      await requireRoomForCircle(work, { userId, field: 'name' });
+      const id = randomUUID();
+      await insertCircle(work.tx, {
+        ...(await newInvite(work)),
+        id,
+        name,
+        adminId: userId,
+        createdAt: toIso(work.now),
+      });
+      const circle = (await work.lock(id))!;
+      await welcome({ work, circle }, user);
+      return toCircle(circle.row, userId);
+    });
+  }
+
+  /** Joining a circle that one is in changes nothing. */
+  join({ userId }: Caller, code: string): Promise<Circle> {
+    return this.circles.transaction(async (work) => {
+      const user = await lockActingUser(work, userId);
+      const found = await findCircleByInvite(work.tx, code);
+      const circle = found && (await work.lock(found.id));
+      if (circle?.row.inviteCode !== code || hasExpired(circle.row, work.now)) {
+        throw codeNotFound;
+      }
+      if (memberOfUser(circle, userId)?.leftAt !== null) {
+        await requireRoomForCircle(work, { userId, field: 'code' });
+        await welcome({ work, circle }, user);
+      }
+      return toCircle(circle.row, userId);
+    });
+  }
+
+  change(
+    caller: CircleCaller,
+    input: z.output<typeof circleChangeInput>,
+  ): Promise<Circle> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('admin', caller);
+      const { name = circle.row.name, adminMemberId: memberId } = input;
+      const adminId = memberId
+        ? successorIn(circle, { memberId, field: 'adminMemberId' })
+        : caller.userId;
+      if (name !== circle.row.name || adminId !== caller.userId) {
+        await circle.update({ name, adminId });
+      }
+      return toCircle(circle.row, caller.userId);
+    });
+  }
+
+  renewInvite(caller: CircleCaller): Promise<Circle> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('admin', caller);
+      await circle.update(await newInvite(work));
+      return toCircle(circle.row, caller.userId);
+    });
+  }
+
+  /** The admin always finds a valid code. */
+  private async show(row: CircleRow, userId: string): Promise<Circle> {
+    if (row.adminId !== userId || !hasExpired(row, this.clock.now())) {
+      return toCircle(row, userId);
+    }
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lock(row.id);
+      if (circle && hasExpired(circle.row, work.now)) {
+        await circle.update(await newInvite(work));
+      }
+      return toCircle(circle?.row ?? row, userId);
+    });
+  }
+}

@@ -1,0 +1,112 @@
+import {
+  forbidden,
+  listedAt,
+  ruleOf,
+  subjectOf,
+  toIso,
+  type Change,
+} from '@family-care/domain';
+import { and, DrizzleQueryError, eq, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Db } from '../database';
+import { prepared } from '../prepared';
+import { circles } from '../schema/circles';
+import { ALWAYS, records } from '../schema/records';
+
+const NOT_NULL_VIOLATION = '23502';
+
+function offered({ name }: AnyPgColumn): SQL {
+  return sql`excluded.${sql.identifier(name)}`;
+}
+
+const statement = prepared((db) => {
+  const raised = db.$with('raised').as(
+    db
+      .update(circles)
+      .set({
+        version: sql`${sql.placeholder('to')}`,
+        nextReviewAt: sql`least(${circles.nextReviewAt}, ${sql.placeholder('reviewAt')})`,
+      })
+      .where(
+        and(
+          eq(circles.id, sql.placeholder('circleId')),
+          eq(circles.version, sql.placeholder('from')),
+        ),
+      )
+      .returning({ id: circles.id }),
+  );
+  return db
+    .with(raised)
+    .insert(records)
+    .select(
+      sql`select change.id, raised.id, kind, version, version, "memberId", "userId",
+            "readingType", "listedAt", "lastDay", record::text
+          from raised, json_to_recordset(${sql.placeholder('rows')}::text::json) as change(
+            id text, kind text, version integer, "memberId" text, "userId" uuid,
+            "readingType" text, "listedAt" text, "lastDay" date, record json)`,
+    )
+    .onConflictDoUpdate({
+      target: records.id,
+      set: {
+        // An id of another circle or kind gets a null, which fails the whole statement.
+        kind: sql`case when (${records.circleId}, ${records.kind}) = (excluded.circle_id, excluded.kind) then excluded.kind end`,
+        version: offered(records.version),
+        memberId: offered(records.memberId),
+        userId: offered(records.userId),
+        readingType: offered(records.readingType),
+        listedAt: offered(records.listedAt),
+        lastDay: offered(records.lastDay),
+        data: offered(records.data),
+      },
+    })
+    .returning({ version: records.version })
+    .prepare('commit_changes');
+});
+
+function toRow(change: Change): object {
+  if (!change.record) return change;
+  const { kind, record } = change;
+  return {
+    ...change,
+    memberId: subjectOf(record),
+    userId: change.kind === 'members' ? change.record.userId : null,
+    readingType: change.kind === 'measurements' ? change.record.type : null,
+    listedAt: listedAt(kind, record),
+    lastDay: ruleOf(kind).lastDay(record) ?? ALWAYS,
+  };
+}
+
+function refuseTakenId(error: unknown): never {
+  const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
+  const { code, column } = (cause ?? {}) as { code?: string; column?: string };
+  throw code === NOT_NULL_VIOLATION && column === 'kind' ? forbidden() : error;
+}
+
+/**
+ * The one way records are written. It raises the circle's version by one for
+ * each change and stores them all, or does nothing and returns false if the
+ * circle has left the version `from`. Taking the circle's row first makes
+ * versions commit in order.
+ */
+export async function commitChanges(
+  db: Db,
+  commit: {
+    circleId: string;
+    from: number;
+    /** At least one, each for a different record, numbered from `from` + 1. */
+    changes: Change[];
+    reviewAt: number | null;
+  },
+): Promise<boolean> {
+  const { circleId, from, changes, reviewAt } = commit;
+  const stored = await statement(db)
+    .execute({
+      circleId,
+      from,
+      to: from + changes.length,
+      reviewAt: reviewAt === null ? null : toIso(reviewAt),
+      rows: JSON.stringify(changes.map(toRow)),
+    })
+    .catch(refuseTakenId);
+  return stored.length > 0;
+}

@@ -1,0 +1,109 @@
+import {
+  noRecords,
+  type CircleRecords,
+  type Kind,
+} from '@family-care/domain';
+import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import type { Db } from '../database';
+import { prepared } from '../prepared';
+import { ALWAYS, records } from '../schema/records';
+
+/** A record as it is stored: JSON text, or null once deleted. */
+export type StoredRow = { kind: Kind; id: string; data: string | null };
+
+export const storedColumns = {
+  kind: records.kind,
+  id: records.id,
+  data: records.data,
+};
+
+export const inCircle = eq(records.circleId, sql.placeholder('circleId'));
+
+export function isCurrent(kind: Kind | SQL): SQL {
+  return sql`${inCircle} and ${records.lastDay} = ${sql.raw(`'${ALWAYS}'`)} and ${records.kind} = ${kind}`;
+}
+
+export function parseRows(rows: StoredRow[]): CircleRecords {
+  const parsed = noRecords();
+  for (const { kind, id, data } of rows) {
+    if (data) parsed[kind][id] = JSON.parse(data);
+  }
+  return parsed;
+}
+
+const forWrite = prepared((db) => {
+  const columns = { ...storedColumns, circleId: records.circleId };
+  const from = sql`${sql.placeholder('dosesFrom')}::date`;
+  const members = isCurrent(sql`'members'`);
+  const named = sql`${records.id} = any(${sql.placeholder('ids')}::text[])`;
+  const recentDoses = and(
+    sql`${from} is not null`,
+    inCircle,
+    between(records.lastDay, from, sql`${from} + 5`),
+    eq(records.kind, sql`'doses'`),
+  );
+  return unionAll(
+    db.select(columns).from(records).where(members),
+    db.select(columns).from(records).where(named),
+    db.select(columns).from(records).where(recentDoses),
+  ).prepare('records_for_write');
+});
+
+/** The members, recent dose entries if asked, and these ids wherever they live. */
+export function findForWrite(
+  db: Db,
+  needs: { circleId: string; ids: string[]; dosesFrom: string | null },
+): Promise<(StoredRow & { circleId: string })[]> {
+  return forWrite(db).execute(needs);
+}
+
+const byKindAndDay = prepared((db) =>
+  db
+    .select(storedColumns)
+    .from(records)
+    .where(
+      and(
+        inCircle,
+        between(
+          records.lastDay,
+          sql.placeholder('from'),
+          sql.placeholder('to'),
+        ),
+        sql`${records.kind} = any(${sql.placeholder('kinds')}::text[])`,
+      ),
+    )
+    .prepare('records_by_kind_and_day'),
+);
+
+/** Days are compared with a rule's `lastDay`. */
+export type Selection = {
+  kinds: Kind[];
+  /** Left out, only records that are always current are read. */
+  from?: string;
+  /** Left out, later and always-current records are read too. */
+  to?: string;
+};
+
+export async function loadRecords(
+  db: Db,
+  { from = ALWAYS, to = ALWAYS, ...rest }: Selection & { circleId: string },
+): Promise<CircleRecords> {
+  return parseRows(await byKindAndDay(db).execute({ ...rest, from, to }));
+}
+
+const currentCount = prepared((db) =>
+  db
+    .select({ total: count() })
+    .from(records)
+    .where(isCurrent(sql`${sql.placeholder('kind')}`))
+    .prepare('count_current_records'),
+);
+
+export async function countCurrent(
+  db: Db,
+  which: { circleId: string; kind: Kind },
+): Promise<number> {
+  const [row] = await currentCount(db).execute(which);
+  return row!.total;
+}

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { Sockets } from './sockets';
+
+@Module({ providers: [Sockets] })
+export class LiveModule {}

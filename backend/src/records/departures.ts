@@ -1,0 +1,34 @@
+import type { Member } from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { Work } from './circle-work';
+import type { LockedCircle } from './locked-circle';
+
+export type Leaving = { work: Work; circle: LockedCircle; member: Member };
+export type Erasure = { work: Work; userId: string };
+
+type Hook<Event> = (event: Event) => Promise<unknown>;
+
+/** Lets other features tidy up inside the transaction in which somebody goes. */
+@Injectable()
+export class Departures {
+  private readonly leaving: Hook<Leaving>[] = [];
+  private readonly erasure: Hook<Erasure>[] = [];
+
+  /** They left, were removed or deleted their account. Any successor is already admin. */
+  onMemberLeaves(hook: Hook<Leaving>): void {
+    this.leaving.push(hook);
+  }
+
+  /** Runs after they have left every circle, just before the user's row goes. */
+  onUserErased(hook: Hook<Erasure>): void {
+    this.erasure.push(hook);
+  }
+
+  async memberLeaves(event: Leaving): Promise<void> {
+    for (const hook of this.leaving) await hook(event);
+  }
+
+  async userErased(event: Erasure): Promise<void> {
+    for (const hook of this.erasure) await hook(event);
+  }
+}

@@ -1,0 +1,115 @@
+import {
+  kindPath,
+  kinds,
+  listInput,
+  recordSchemas,
+  ruleOf,
+  storedSchema,
+  type Kind,
+  type ListedKind,
+  type ListQuery,
+  type Stored,
+} from '@family-care/domain';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Param,
+  Put,
+  Res,
+  type Type,
+} from '@nestjs/common';
+import { ApiBody, type SchemaObject } from '@nestjs/swagger';
+import type { Response } from 'express';
+import { z } from 'zod';
+import { Allow } from '../access/allow';
+import { Acting, type CircleCaller } from '../access/caller';
+import { QueryInput, Replies } from '../http/schemas';
+import { ListsService } from './lists.service';
+import { sendJson } from './send-json';
+import { WritesService } from './writes.service';
+
+/** Describes a body that `parseWrite` validates. */
+export function Accepts(input: z.ZodType): MethodDecorator {
+  const schema = z.toJSONSchema(input, {
+    target: 'openapi-3.0',
+    unrepresentable: 'any',
+    io: 'input',
+  });
+  return ApiBody({ schema: schema as SchemaObject });
+}
+
+function pathOf(kind: Kind): string {
+  return `circles/:circleId/${kindPath(kind)}`;
+}
+
+/** OpenAPI's operation ids are made from class names, and must differ. */
+function named(kind: Kind, controller: Type): Type {
+  const value = `${kind}Controller`;
+  return Object.defineProperty(controller, 'name', { value });
+}
+
+function lister(kind: ListedKind): Type {
+  @Controller(pathOf(kind))
+  class Lister {
+    constructor(private readonly lists: ListsService) {}
+
+    @Get()
+    @Allow('member')
+    @Replies(z.array(recordSchemas[kind]))
+    async list(
+      @Acting() caller: CircleCaller,
+      @QueryInput(listInput) query: ListQuery,
+      @Res() response: Response,
+    ): Promise<void> {
+      sendJson(response, await this.lists.list(caller, { kind, query }));
+    }
+  }
+  return named(kind, Lister);
+}
+
+function writer(kind: Kind): Type {
+  @Controller(pathOf(kind))
+  class Writer {
+    constructor(private readonly writes: WritesService) {}
+
+    @Put(':id')
+    @Allow('member')
+    @Accepts(ruleOf(kind).input)
+    @Replies(recordSchemas[kind])
+    put(
+      @Acting() caller: CircleCaller,
+      @Param('id') id: string,
+      @Body() body: unknown = {},
+    ): Promise<Stored> {
+      return this.writes.write(caller, { method: 'PUT', kind, id, body });
+    }
+  }
+  return named(kind, Writer);
+}
+
+function remover(kind: Kind): Type {
+  @Controller(pathOf(kind))
+  class Remover {
+    constructor(private readonly writes: WritesService) {}
+
+    @Delete(':id')
+    @Allow('member')
+    @Replies(z.union([recordSchemas[kind], storedSchema]))
+    remove(
+      @Acting() caller: CircleCaller,
+      @Param('id') id: string,
+    ): Promise<Stored> {
+      return this.writes.write(caller, { method: 'DELETE', kind, id });
+    }
+  }
+  return named(kind, Remover);
+}
+
+/** Doses are listed, ticks written and members removed by routes of their own. */
+export const kindControllers: Type[] = kinds.flatMap((kind) => [
+  ...(kind === 'doses' ? [] : [lister(kind)]),
+  ...(kind === 'completions' ? [] : [writer(kind)]),
+  ...(kind === 'completions' || kind === 'members' ? [] : [remover(kind)]),
+]);

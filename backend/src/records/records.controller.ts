@@ -1,0 +1,73 @@
+import {
+  changesReplySchema,
+  completionId,
+  completionInput,
+  completionSchema,
+  dateField,
+  doseSchema,
+  rangeInput,
+  type Dose,
+  type RangeQuery,
+  type Stored,
+} from '@family-care/domain';
+import { Body, Controller, Get, Put, Res } from '@nestjs/common';
+import type { Response } from 'express';
+import { z } from 'zod';
+import { Allow } from '../access/allow';
+import { Acting, type CircleCaller } from '../access/caller';
+import { PathInput, QueryInput, Replies } from '../http/schemas';
+import { ChangesService } from './changes.service';
+import { Accepts } from './kind-controllers';
+import { ListsService } from './lists.service';
+import { sendJson } from './send-json';
+import { WritesService } from './writes.service';
+
+const changesInput = z.object({
+  since: z.string().regex(/^\d{1,15}$/).transform(Number).optional(),
+});
+
+/** The record routes that don't follow the pattern of `kindControllers`. */
+@Controller('circles/:circleId')
+export class RecordsController {
+  constructor(
+    private readonly changes: ChangesService,
+    private readonly lists: ListsService,
+    private readonly writes: WritesService,
+  ) {}
+
+  @Get('changes')
+  @Allow('member')
+  @Replies(changesReplySchema)
+  async readChanges(
+    @Acting() caller: CircleCaller,
+    @QueryInput(changesInput) { since }: z.output<typeof changesInput>,
+    @Res() response: Response,
+  ): Promise<void> {
+    sendJson(response, await this.changes.since(caller, since));
+  }
+
+  @Get('doses')
+  @Allow('member')
+  @Replies(z.array(doseSchema))
+  listDoses(
+    @Acting() caller: CircleCaller,
+    @QueryInput(rangeInput) query: RangeQuery,
+  ): Promise<Dose[]> {
+    return this.lists.doses(caller, query);
+  }
+
+  @Put('tasks/:id/completions/:date')
+  @Allow('member')
+  @Accepts(completionInput)
+  @Replies(completionSchema)
+  tick(
+    @Acting() caller: CircleCaller,
+    @PathInput('id') taskId: string,
+    @PathInput('date', dateField) date: string,
+    @Body() body: unknown = {},
+  ): Promise<Stored> {
+    const id = completionId(taskId, date);
+    const kind = 'completions';
+    return this.writes.write(caller, { method: 'PUT', kind, id, body });
+  }
+}

@@ -1,0 +1,65 @@
+import { parseWrite, type Kind, type Stored, type Write } from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { CircleCaller } from '../access/caller';
+import { Database } from '../db/database';
+import { commitChanges } from '../db/queries/commit';
+import { Clock } from '../platform/clock';
+import { LiveHints } from '../platform/live-hints';
+import { CircleWork } from './circle-work';
+import { judgeWrite, replyTo, type Attempt } from './judge-write';
+import type { Wanted } from './locked-circle';
+
+@Injectable()
+export class WritesService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly hints: LiveHints,
+    private readonly circles: CircleWork,
+  ) {}
+
+  /** Takes no lock, unless another writer got in first. */
+  async write(
+    caller: CircleCaller,
+    request: Write<Kind, unknown>,
+  ): Promise<Stored> {
+    const { db } = this.database;
+    const { circleId, userId, adminId, version } = caller;
+    const attempt = {
+      write: parseWrite(request),
+      circle: { id: circleId, adminId, version },
+      userId,
+      now: this.clock.now(),
+    };
+    const outcome = await judgeWrite(db, attempt);
+    const { record, changes, needsReview } = outcome;
+    if (record && changes.length === 0) return record;
+
+    const reviewAt = needsReview ? attempt.now : null;
+    const commit = { circleId, from: version, changes, reviewAt };
+    // Only the lock can tell at which version a record was already gone.
+    if (changes.length === 0 || !(await commitChanges(db, commit))) {
+      return this.writeUnderLock(caller, attempt.write);
+    }
+    this.hints.circleChanged(circleId, version + changes.length);
+    return replyTo(attempt, outcome);
+  }
+
+  private writeUnderLock(
+    caller: CircleCaller,
+    write: Attempt['write'],
+  ): Promise<Stored> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('member', caller);
+      const { userId } = caller;
+      const now = this.clock.now();
+      const attempt = { write, circle: circle.row, userId, now };
+      const outcome = await judgeWrite(work.tx, attempt);
+      const wanted = outcome.changes.map(
+        ({ kind, id, record }) => ({ kind, id, draft: record }) as Wanted,
+      );
+      await circle.store(wanted, outcome);
+      return replyTo(attempt, outcome);
+    });
+  }
+}
