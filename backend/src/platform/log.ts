@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino } from 'pino';
+import { pino, type DestinationStream } from 'pino';
 
 type Details = Record<string, unknown>;
 
@@ -11,15 +11,15 @@ export abstract class Log {
   abstract error(details: Details, message: string): void;
 }
 
-export function createLog(level: string): Log {
-  return pino({ level, serializers: { err: describeError } });
+export function createLog(level: string, output?: DestinationStream): Log {
+  return pino({ level, serializers: { err: describeError } }, output);
 }
 
 /**
  * What may be logged of an error. Messages from the database, the mail server
  * and parsers quote their input, so only those of system calls are kept.
  */
-export function describeError(error: unknown): Details {
+function describeError(error: unknown): Details {
   // Not `instanceof`: Node's own errors fail that test inside a VM context.
   if (typeof error !== 'object' || !error) return { type: typeof error };
   const { name, message, stack, cause, code, constraint, syscall } =
