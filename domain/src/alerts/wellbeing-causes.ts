@@ -1,4 +1,4 @@
-import { isFlagged } from '../measurements/ranges';
+import { isFlagged } from '../measurements/flags';
 import type { Member } from '../members/member';
 import { DAY, toIso } from '../time/instants';
 import type { Cause, Findings, ReviewContext } from './cause';
