@@ -4,7 +4,7 @@ import { LiveModule } from './live/live.module';
 import { MeModule } from './me/me.module';
 import { MembersModule } from './members/members.module';
 import { RecordsModule } from './records/records.module';
-import { ServicesModule } from './services/services.module';
+import { RequestsModule } from './requests/requests.module';
 import { OperatorModule } from './operator/operator.module';
 
 @Module({
@@ -15,7 +15,7 @@ import { OperatorModule } from './operator/operator.module';
     MeModule,
     MembersModule,
     RecordsModule,
-    ServicesModule,
+    RequestsModule,
     OperatorModule,
   ],
 })

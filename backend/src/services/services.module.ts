@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { ServicesController } from './services.controller';
+import { PoliciesService } from './policies.service';
 import { ServicesService } from './services.service';
 
+/** Its controllers answer under `/requests`, so RequestsModule mounts them. */
 @Module({
-  controllers: [ServicesController],
-  providers: [ServicesService],
-  exports: [ServicesService],
+  providers: [ServicesService, PoliciesService],
+  exports: [ServicesService, PoliciesService],
 })
 export class ServicesModule {}

@@ -131,3 +131,25 @@ export function newRequest({
     createdAt: toIso(now),
   };
 }
+
+/** Whether an input sent under a stored request's id asks for the same. */
+export function isRepeatOf(
+  sent: ServiceRequest,
+  { input, members }: { input: RequestInput; members: Person[] },
+): boolean {
+  const named = members.find(({ id }) => id === input.beneficiaryMemberId);
+  const again = {
+    ...input,
+    beneficiaryMemberId:
+      named?.userId === sent.requesterId ? null : input.beneficiaryMemberId,
+    hours: sent.hours && input.hours,
+  };
+  const { priceShown, answers, ...fields } = again;
+  return (
+    Object.entries(fields).every(
+      ([field, value]) => sent[field as keyof typeof fields] === value,
+    ) &&
+    sent.answers.length === Object.keys(answers).length &&
+    sent.answers.every((each) => answers[each.questionId] === each.optionId)
+  );
+}

@@ -121,3 +121,9 @@ export const requestActionInputs = {
   cancel: seenRequest,
 };
 export type RequestAction = keyof typeof requestActionInputs;
+
+export const queueInput = z.object({
+  /** Every open status, if left out. */
+  status: z.enum(['pending', 'proposed', 'confirmed', 'cancelled']).optional(),
+});
+export type QueueStatus = z.infer<typeof queueInput>['status'];

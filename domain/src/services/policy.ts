@@ -84,3 +84,8 @@ export function decidePolicy({
     policyRefusal: customerStatus === 'none' ? reason : null,
   };
 }
+
+export const policySearchInput = z.object({
+  /** Finds a policy that was checked already, in place of the waiting ones. */
+  policyNumber: policyNumberField.optional(),
+});

@@ -1,0 +1,99 @@
+import {
+  memberOfUser,
+  toIso,
+  visitOf,
+  visitStart,
+  type ServiceRequest,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import {
+  lockRequests,
+  updateRequest,
+  type StoredRequest,
+} from '../db/queries/requests';
+import { findUser } from '../db/queries/users';
+import type { Work } from '../records/circle-work';
+import { ServicesService } from '../services/services.service';
+
+type Change = {
+  before: StoredRequest;
+  after: ServiceRequest;
+  /** Who made the change. A requester isn't told of their own. */
+  by?: string | null;
+};
+
+/** Stores a change of a request together with its visit and its inbox item. */
+@Injectable()
+export class RequestKeeper {
+  constructor(private readonly services: ServicesService) {}
+
+  /** Takes the circle first, as everything that writes to a calendar does. */
+  async lock(
+    work: Work,
+    { id, circleId }: Pick<ServiceRequest, 'id' | 'circleId'>,
+  ): Promise<StoredRequest> {
+    await work.lock(circleId);
+    const [request] = await lockRequests(work.tx, ['id', id]);
+    // Requests are blanked, never deleted.
+    return request!;
+  }
+
+  async save(work: Work, change: Change): Promise<void> {
+    const { before, after, by } = change;
+    if (after === before) return;
+    const visitId = await this.mirrorVisit(work, change);
+    await updateRequest(work.tx, { ...after, visitId });
+    if (!after.requesterId || after.requesterId === by) return;
+
+    const handedOver = after.requesterId !== before.requesterId;
+    const cause = handedOver ? 'handedOver' : after.cancelCause;
+    await work.deliver([
+      {
+        userId: after.requesterId,
+        kind: 'request',
+        cause: `${after.id}:${after.version}`,
+        subjectId: after.id,
+        text: after.declineReason,
+        facts: {
+          status: after.status,
+          start: toIso(visitStart(after)),
+          timeZone: after.timeZone,
+          ...(cause && { cause }),
+        },
+      },
+    ]);
+  }
+
+  /** Makes the calendar match the request, and returns the event's id. */
+  private async mirrorVisit(
+    work: Work,
+    { before: { visitId }, after: request }: Change,
+  ): Promise<string | null> {
+    if (request.status === 'completed') return visitId;
+    const circle = await work.lock(request.circleId);
+    const { requesterId } = request;
+    if (!circle || !requesterId || request.status !== 'confirmed') {
+      if (visitId) {
+        await circle?.store([{ kind: 'events', id: visitId, draft: null }]);
+      }
+      return null;
+    }
+
+    // A deleted event stays deleted, so a visit confirmed again is a new one.
+    const id = visitId ?? randomUUID();
+    const draft = visitOf({
+      request,
+      category: this.services.catalogue.find(
+        (service) => service.id === request.serviceId,
+      )?.category,
+      memberId:
+        request.beneficiaryMemberId ??
+        memberOfUser(circle, requesterId)?.id ??
+        null,
+      locale: (await findUser(work.tx, requesterId))?.locale ?? 'en',
+    });
+    await circle.store([{ kind: 'events', id, draft }]);
+    return id;
+  }
+}

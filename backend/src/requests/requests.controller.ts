@@ -1,0 +1,117 @@
+import {
+  namedRequestSchema,
+  queueInput,
+  requestActionInputs as inputs,
+  requestInput,
+  type NamedRequest,
+  type RequestInput,
+} from '@family-care/domain';
+import {
+  applyDecorators,
+  Controller,
+  Get,
+  HttpCode,
+  Post,
+  Put,
+} from '@nestjs/common';
+import type { z } from 'zod';
+import { Allow, type Audience } from '../access/allow';
+import { Acting, type Caller } from '../access/caller';
+import { Input, PathInput, QueryInput, Replies } from '../http/schemas';
+import { RequestsService } from './requests.service';
+
+function Action(name: keyof typeof inputs, by: Audience): MethodDecorator {
+  return applyDecorators(
+    Post(`:id/${name}`),
+    HttpCode(200),
+    Allow(by),
+    Replies(namedRequestSchema),
+  );
+}
+
+@Controller('requests')
+export class RequestsController {
+  constructor(private readonly requests: RequestsService) {}
+
+  @Get()
+  @Allow('signedIn')
+  @Replies(namedRequestSchema.array())
+  listOwn(@Acting() caller: Caller): Promise<NamedRequest[]> {
+    return this.requests.listOwn(caller);
+  }
+
+  @Get('queue')
+  @Allow('coordinator')
+  @Replies(namedRequestSchema.array())
+  queue(
+    @QueryInput(queueInput) { status }: z.output<typeof queueInput>,
+  ): Promise<NamedRequest[]> {
+    return this.requests.queue(status);
+  }
+
+  @Get(':id')
+  @Allow('signedIn')
+  @Replies(namedRequestSchema)
+  read(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+  ): Promise<NamedRequest> {
+    return this.requests.read(caller, id);
+  }
+
+  @Put(':id')
+  @Allow('signedIn')
+  @Replies(namedRequestSchema)
+  create(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(requestInput) input: RequestInput,
+  ): Promise<NamedRequest> {
+    return this.requests.create(caller, { id, input });
+  }
+
+  @Action('confirm', 'coordinator')
+  confirm(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(inputs.confirm) body: object,
+  ): Promise<NamedRequest> {
+    return this.requests.act(caller, { id, action: 'confirm', body });
+  }
+
+  @Action('propose', 'coordinator')
+  propose(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(inputs.propose) body: object,
+  ): Promise<NamedRequest> {
+    return this.requests.act(caller, { id, action: 'propose', body });
+  }
+
+  @Action('decline', 'coordinator')
+  decline(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(inputs.decline) body: object,
+  ): Promise<NamedRequest> {
+    return this.requests.act(caller, { id, action: 'decline', body });
+  }
+
+  @Action('accept', 'signedIn')
+  accept(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(inputs.accept) body: object,
+  ): Promise<NamedRequest> {
+    return this.requests.act(caller, { id, action: 'accept', body });
+  }
+
+  @Action('cancel', 'signedIn')
+  cancel(
+    @Acting() caller: Caller,
+    @PathInput('id') id: string,
+    @Input(inputs.cancel) body: object,
+  ): Promise<NamedRequest> {
+    return this.requests.act(caller, { id, action: 'cancel', body });
+  }
+}
