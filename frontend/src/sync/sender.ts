@@ -50,7 +50,7 @@ export class Sender {
         write.method === 'PUT' ? write.body : undefined,
       );
       // Only the record itself proves that it was the server that said yes.
-      if (write.method === 'PUT' && reply?.id !== write.id) {
+      if (reply?.id !== write.id) {
         throw ownFailure('offline', link.locale());
       }
     } catch (error) {

@@ -9,6 +9,7 @@ import {
   type Change,
   type Kind,
   type RecordOf,
+  type Stored,
   type Write,
 } from '@family-care/domain';
 import { ApiError, hasStatus, ownFailure } from '../api/api';
@@ -21,7 +22,6 @@ import type { Scope } from './scope';
 import { ignore } from './turns';
 
 type Wanted = Write<Kind, unknown>;
-type Written = RecordOf<Kind> | null;
 
 export type HistoryKind = 'notes' | 'events' | 'measurements';
 export type HistoryQuery = Partial<
@@ -41,17 +41,14 @@ export class Writer {
     private readonly puller: Puller,
   ) {}
 
-  async write(circleId: string, writes: Wanted[]): Promise<Written[]> {
+  async write(circleId: string, writes: Wanted[]): Promise<void> {
     const queues = ({ kind }: Wanted): boolean => Boolean(ruleOf(kind).queued);
     try {
       if (writes.every(queues)) return await this.queue(circleId, writes);
-      const records: Written[] = [];
       for (const write of writes) {
-        if (queues(write))
-          records.push(...(await this.queue(circleId, [write])));
-        else records.push(await this.sendNow(circleId, write));
+        if (queues(write)) await this.queue(circleId, [write]);
+        else await this.sendNow(circleId, write);
       }
-      return records;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const reply = error.toReply(this.scope.link.locale());
@@ -75,9 +72,8 @@ export class Writer {
     return records;
   }
 
-  private async queue(circleId: string, writes: Wanted[]): Promise<Written[]> {
-    const entries = await this.outbox.add(() => this.judge(circleId, writes));
-    return entries.map((e) => (e.write.method === 'PUT' ? e.record : null));
+  private async queue(circleId: string, writes: Wanted[]): Promise<void> {
+    await this.outbox.add(() => this.judge(circleId, writes));
   }
 
   private judge(circleId: string, writes: Wanted[]): Queued[] {
@@ -93,25 +89,23 @@ export class Writer {
     return judge(writes, { circle, records, userId, now: link.now() });
   }
 
-  private async sendNow(circleId: string, write: Wanted): Promise<Written> {
+  private async sendNow(circleId: string, write: Wanted): Promise<void> {
     const { method, kind, id } = parseWrite(write);
     const body = write.method === 'PUT' ? write.body : undefined;
-    const record = await this.scope
-      .request<Written>(method, writePath(circleId, { kind, id }), body)
+    const reply = await this.scope
+      .request<Stored>(method, writePath(circleId, { kind, id }), body)
       .catch(async (error: unknown) => {
         // What the phone showed was out of date.
         const isBehind = hasStatus(error, 403) || hasStatus(error, 409);
         if (isBehind) await this.puller.pull(circleId).catch(ignore);
         throw error;
       });
-    const show = (version: number): void =>
-      this.puller.show(circleId, { kind, id, version, record } as Change);
-    if (record) show(record.version);
-    const pulled = this.puller.pull(circleId).catch(() => {
-      if (!record) show(Infinity);
-    });
+    // Of a record that is gone, the reply has only the id, circle and version.
+    const record = Object.keys(reply).length > 3 ? reply : null;
+    const { version } = reply;
+    this.puller.show(circleId, { kind, id, version, record } as Change);
+    const pulled = this.puller.pull(circleId).catch(ignore);
     // A deletion may take more with it than its reply says.
     if (method === 'DELETE') await pulled;
-    return record;
   }
 }

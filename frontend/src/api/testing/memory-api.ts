@@ -1,0 +1,146 @@
+import {
+  notFound,
+  Refusal,
+  toIso,
+  type InboxItem,
+  type User,
+} from '@family-care/domain';
+import { randomUUID } from 'node:crypto';
+import { ApiError, ownFailure, type Api, type ApiRequest } from '../api';
+import type { ConnectLive, LiveListeners } from '../live';
+import type { MemoryCircle } from './memory-circle';
+import {
+  addAccountRoutes,
+  addCircleRoutes,
+  refusal,
+  type Call,
+} from './memory-routes';
+
+type Handler = (call: Call) => unknown;
+
+const viaJson = (value: unknown) => JSON.parse(JSON.stringify(value ?? null));
+
+/** The server's stand-in. It has no timers, alerts or mail. */
+export class MemoryApi implements Api {
+  offline = false;
+  latencyMs = 0;
+  epoch: string = randomUUID();
+  /** Every request that arrived, oldest first. */
+  readonly requests: ApiRequest[] = [];
+  readonly users = new Map<string, User>();
+  readonly tokens = new Map<string, string>();
+  readonly circles = new Map<string, MemoryCircle>();
+  readonly inboxes = new Map<string, InboxItem[]>();
+  private readonly routes: { pattern: RegExp; handle: Handler }[] = [];
+  private readonly sockets = new Map<LiveListeners, string>();
+  private readonly hinted = new Map<string, number>();
+
+  constructor(readonly now: () => number = Date.now) {
+    addAccountRoutes(this);
+    addCircleRoutes(this);
+  }
+
+  /** Adds or replaces a route such as `GET /requests/:id`. Returns its undoing. */
+  route(name: string, handle: Handler) {
+    const source = name.replace(/:(\w+)/g, '(?<$1>[^/]+)');
+    const route = { pattern: new RegExp(`^${source}$`), handle };
+    this.routes.unshift(route);
+    return () => void this.routes.splice(this.routes.indexOf(route), 1);
+  }
+
+  /** Refuses a route until the returned function is called. */
+  refuse(
+    name: string,
+    { status = 422, code = 'refused', message = 'No.' } = {},
+  ) {
+    return this.route(name, () => {
+      throw refusal(status, code, message);
+    });
+  }
+
+  startSession(user: User) {
+    const token = randomUUID();
+    this.tokens.set(token, user.id);
+    return { token, user };
+  }
+
+  deliver(userId: string, item: Partial<InboxItem> & Pick<InboxItem, 'kind'>) {
+    const delivered: InboxItem = {
+      id: randomUUID(),
+      ...{ circleId: null, memberId: null, subjectId: null, actorId: null },
+      ...{ text: null, facts: {}, receivedAt: null, seenAt: null },
+      createdAt: toIso(this.now()),
+      ...item,
+    };
+    this.inboxes.set(userId, [delivered, ...(this.inboxes.get(userId) ?? [])]);
+    for (const [socket, token] of this.sockets) {
+      if (this.tokens.get(token) === userId) socket.inbox();
+    }
+    return delivered;
+  }
+
+  /** Returns a function that restores the circles as they are now, in a new epoch. */
+  backUp() {
+    const restores = [...this.circles.values()].map((each) => each.backUp());
+    return () => {
+      for (const restore of restores) restore();
+      this.epoch = randomUUID();
+    };
+  }
+
+  connectLive: ConnectLive = (token, listeners) => {
+    this.sockets.set(listeners, token);
+    void Promise.resolve().then(() => {
+      if (this.sockets.has(listeners)) listeners.opened();
+    });
+    return { revive() {}, close: () => void this.sockets.delete(listeners) };
+  };
+
+  async send(request: ApiRequest) {
+    if (this.latencyMs) await new Promise((r) => setTimeout(r, this.latencyMs));
+    if (this.offline) throw ownFailure('offline', request.locale);
+    this.requests.push(request);
+    try {
+      return viaJson(await this.answer(request));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const reply = viaJson(error.toReply(request.locale));
+      throw new ApiError({ ...reply, status: error.status });
+    } finally {
+      this.hint();
+    }
+  }
+
+  /** Tells connected phones of the circles that changed. */
+  hint() {
+    for (const { id: circleId, version, records } of this.circles.values()) {
+      if (this.hinted.get(circleId) === version) continue;
+      this.hinted.set(circleId, version);
+      const userIds = Object.values(records.members).map((m) => m.userId);
+      for (const [socket, token] of this.sockets) {
+        const isTold = userIds.includes(this.tokens.get(token));
+        if (isTold) socket.circle({ circleId, version });
+      }
+    }
+  }
+
+  private answer({ method, path, body, token }: ApiRequest) {
+    const [pathname, search] = path.split('?');
+    const name = `${method} ${decodeURIComponent(pathname)}`;
+    const route = this.routes.find(({ pattern }) => pattern.test(name));
+    if (!route) throw notFound();
+    const user = this.users.get(this.tokens.get(token));
+    return route.handle({
+      body: viaJson(body),
+      params: {
+        ...Object.fromEntries(new URLSearchParams(search)),
+        ...route.pattern.exec(name).groups,
+      },
+      token,
+      get user() {
+        if (!user) throw refusal(401, 'signedOut', 'Please sign in again.');
+        return user;
+      },
+    });
+  }
+}
