@@ -1,18 +1,22 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { LiveModule } from './live/live.module';
+import { InboxModule } from './inbox/inbox.module';
 import { MeModule } from './me/me.module';
 import { MembersModule } from './members/members.module';
 import { RecordsModule } from './records/records.module';
 import { RequestsModule } from './requests/requests.module';
 import { OperatorModule } from './operator/operator.module';
+import { ReviewModule } from './review/review.module';
 
 @Module({
   imports: [
     // One line for each feature.
     AuthModule,
     LiveModule,
+    InboxModule,
     MeModule,
+    ReviewModule,
     MembersModule,
     RecordsModule,
     RequestsModule,

@@ -37,7 +37,7 @@ export class Mailer {
     await Promise.all(this.underWay);
   }
 
-  private async send(mail: Mail): Promise<void> {
+  async send(mail: Mail): Promise<void> {
     const { SMTP_URL, MAIL_FROM } = this.settings;
     if (!SMTP_URL) return this.writeToFolder(mail);
     await createTransport(SMTP_URL).sendMail({

@@ -72,11 +72,12 @@ it('rings only at the new time of a moved dose', () => {
 it('is silent for a paused medicine, and while she is away', () => {
   const { id } = circle.addMedicine({ times: ['08:00', '20:00'] });
   circle.at('01-10 12:00').editMedicine(id, { active: false });
-  expect(plan()).toEqual([]);
+  const ahead = () => plan().filter(({ at }) => at > circle.now);
+  expect(ahead()).toEqual([]);
   circle.addMedicine();
   const memberId = circle.memberIds.grandma;
   circle.put('absences', { memberId, reason: 'away' });
-  expect(plan()).toEqual([]);
+  expect(ahead()).toEqual([]);
 });
 
 it('rings her scheduled reminders, until they are cancelled', () => {

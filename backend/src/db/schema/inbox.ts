@@ -1,5 +1,13 @@
 import type { InboxKind } from '@family-care/domain';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { users } from './accounts';
 import { circles } from './circles';
@@ -30,7 +38,21 @@ export const inbox = pgTable(
     unique('inbox_once').on(table.userId, table.kind, table.cause),
     index('inbox_by_user').on(table.userId, table.createdAt),
     index('inbox_by_circle').on(table.circleId),
+    index('inbox_by_age').on(table.createdAt),
   ],
+);
+
+/** An alert still to be emailed. Its words are put together when it is sent. */
+export const alertMails = pgTable(
+  'alert_mails',
+  {
+    itemId: uuid('item_id')
+      .primaryKey()
+      .references(() => inbox.id, { onDelete: 'cascade' }),
+    dueAt: instant('due_at').notNull(),
+    tries: integer('tries').notNull(),
+  },
+  (table) => [index('alert_mails_by_due').on(table.dueAt)],
 );
 
 export type InboxRow = typeof inbox.$inferSelect;

@@ -1,0 +1,77 @@
+import { MINUTE, toIso, type Reminder } from '@family-care/domain';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { setImmediate } from 'node:timers/promises';
+import { Database } from '../db/database';
+import { updateCircle } from '../db/queries/circles';
+import { parseRows } from '../db/queries/records';
+import { claimCircles, findRecordsById } from '../db/queries/reviews';
+import { Clock } from '../platform/clock';
+import { Log } from '../platform/log';
+import { CircleWork } from '../records/circle-work';
+import { reviewBatch } from './review-batch';
+
+/** Small enough that a write to a claimed circle hardly waits. */
+const BATCH = 50;
+const RETRY_AFTER = MINUTE;
+
+/** Raises and settles alerts, and sends reminders, in the circles that are due. */
+@Injectable()
+export class ReviewService implements OnModuleDestroy {
+  private isStopping = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly circles: CircleWork,
+    private readonly clock: Clock,
+    private readonly log: Log,
+  ) {}
+
+  onModuleDestroy(): void {
+    this.isStopping = true;
+  }
+
+  /** Lets the reply to a reminder for "now" say that it was sent. */
+  async sendIfDue(reminder: Reminder): Promise<Reminder> {
+    const { id, circleId, status, sendAt } = reminder;
+    const now = this.clock.now();
+    if (status !== 'scheduled' || Date.parse(sendAt) > now) return reminder;
+    await this.reviewAlone(circleId, now);
+    const rows = await findRecordsById(this.database.db, [id]);
+    return parseRows(rows).reminders[id] ?? reminder;
+  }
+
+  async reviewDue(dueBy: number): Promise<void> {
+    while ((await this.reviewSome(dueBy)) === BATCH && !this.isStopping) {
+      // The embedded database never yields to waiting requests by itself.
+      await setImmediate();
+    }
+  }
+
+  private async reviewSome(dueBy: number): Promise<number> {
+    const claimed: string[] = [];
+    try {
+      await this.circles.transaction(async (work) => {
+        const due = await claimCircles(work.tx, { dueBy, most: BATCH });
+        claimed.push(...due.map(({ id }) => id));
+        await reviewBatch(work, due);
+      });
+    } catch (error) {
+      if (claimed.length === 0) throw error;
+      for (const id of claimed) await this.reviewAlone(id, dueBy);
+    }
+    return claimed.length;
+  }
+
+  /** A circle that fails waits its turn again, so it holds up no other. */
+  private async reviewAlone(id: string, dueBy: number): Promise<void> {
+    try {
+      await this.circles.transaction(async (work) =>
+        reviewBatch(work, await claimCircles(work.tx, { id, dueBy })),
+      );
+    } catch (err) {
+      this.log.error({ err, circleId: id }, 'A circle could not be reviewed');
+      const nextReviewAt = toIso(this.clock.now() + RETRY_AFTER);
+      await updateCircle(this.database.db, id, { nextReviewAt });
+    }
+  }
+}
