@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { appRoutes } from './app-routes';
 import { AppFrame } from './components/app-frame';
-import { InboxBell } from './features/inbox/inbox-bell';
-import { Navigator } from './navigation/navigator';
+import { Stages } from './stages';
+import { StoreProvider, type Client } from './store';
+import { appClient } from './sync/app-client';
 
-export function App(): ReactElement {
+export function App({
+  client = appClient(),
+}: {
+  client?: Client;
+}): ReactElement {
   return (
-    <AppFrame>
-      <Navigator
-        stage="inCircle"
-        start="Home"
-        routes={appRoutes}
-        bell={<InboxBell />}
-        isLaunch
-        onReady={() => {}}
-      />
-    </AppFrame>
+    <StoreProvider client={client}>
+      <AppFrame>
+        <Stages />
+      </AppFrame>
+    </StoreProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { Refusal, type Locale } from '@family-care/domain';
+import { ApiError } from '../api/api';
 import { commonStrings } from '../i18n/strings';
 import { translate } from '../i18n/translate';
 
@@ -15,6 +16,15 @@ export function describeFailure(error: unknown, locale: Locale): Failure {
   if (error instanceof Refusal) {
     const { message, fields = {} } = error.toReply(locale);
     return { message, fields };
+  }
+  if (error instanceof ApiError) {
+    const { message, fields, offline } = error;
+    return {
+      message,
+      fields,
+      offline,
+      detail: offline ? t('offlineHelp') : undefined,
+    };
   }
   console.error(error);
   return { message: t('unexpected'), fields: {} };

@@ -1,4 +1,4 @@
-import type { Locale } from '@family-care/domain';
+import { formatEuros, type Locale } from '@family-care/domain';
 import { commonStrings } from './strings';
 import { translate } from './translate';
 
@@ -103,12 +103,7 @@ export function createFormat({
     age,
     number: (value) =>
       cached(`${tag} number`, () => new Intl.NumberFormat(tag)).format(value),
-    money: (cents) =>
-      cached(
-        `${tag} money`,
-        () =>
-          new Intl.NumberFormat(tag, { style: 'currency', currency: 'EUR' }),
-      ).format(cents / 100),
+    money: (cents) => formatEuros(cents, locale),
     list: (items) =>
       cached(`${tag} list`, () => new Intl.ListFormat(tag)).format(items),
     zone: (timeZone) => timeZone.replace(/.*\//, '').replaceAll('_', ' '),

@@ -22,6 +22,10 @@ export function continueTo(...[name, params]: Target): void {
   waiting.destination = { name, params };
 }
 
+export function isWaitingFor(name: RouteName): boolean {
+  return waiting.destination?.name === name;
+}
+
 function open(
   [name, params]: Target,
   how: 'NAVIGATE' | 'REPLACE' | 'POP_TO',

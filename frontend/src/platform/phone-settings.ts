@@ -1,5 +1,5 @@
 import type { Locale } from '@family-care/domain';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, useLocales } from 'expo-localization';
 
 let known = { timeZone: 'UTC', at: -Infinity };
 
@@ -17,4 +17,9 @@ export function phoneLocale(): Locale {
       .map(({ languageCode }) => languageCode)
       .find((code) => code === 'en' || code === 'es') ?? 'en'
   );
+}
+
+export function usePhoneLocale(): Locale {
+  useLocales();
+  return phoneLocale();
 }

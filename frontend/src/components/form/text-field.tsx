@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { commonStrings, useStrings } from '../../i18n';
 import { IconButton } from '../button';
 import { TextBox, type TextBoxProps } from '../text-box';
@@ -31,6 +31,8 @@ type Props<Values extends FieldValues> = FieldProps<Values> &
     kind?: keyof typeof keyboards;
     /** Shows a counter. Longer text is refused by the schema, never cut off. */
     limit?: number;
+    /** The field that the keyboard's Next key moves to. */
+    next?: Path<Values>;
   };
 
 export function TextField<Values extends FieldValues>({
@@ -40,6 +42,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   kind = 'text',
   limit,
+  next,
   ...props
 }: Props<Values>): ReactElement {
   const t = useStrings(commonStrings);
@@ -73,6 +76,11 @@ export function TextField<Values extends FieldValues>({
             />
           )
         }
+        {...(next && {
+          enterKeyHint: 'next',
+          blurOnSubmit: false,
+          onSubmitEditing: () => form.setFocus(next),
+        })}
         {...keyboards[kind]}
         {...props}
       />

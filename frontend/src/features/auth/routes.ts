@@ -1,19 +1,55 @@
-import { translate } from '../../i18n';
+import { commonStrings, translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { MagicLinkScreen } from './magic-link-screen';
+import { PairScreen } from './pair-screen';
+import { SignInScreen } from './sign-in-screen';
+import { SignUpScreen } from './sign-up-screen';
 import { authStrings } from './strings';
+import { WelcomeScreen } from './welcome-screen';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Welcome: undefined;
+    SignUp: undefined;
+    SignIn: undefined;
+    MagicLink: { token?: string; email?: string } | undefined;
+    Pair: undefined;
   }
 }
 
-export const authRoutes: Routes<'Welcome'> = {
+export const authRoutes: Routes<
+  'Welcome' | 'SignUp' | 'SignIn' | 'MagicLink' | 'Pair'
+> = {
   Welcome: {
-    screen: UnbuiltScreen,
+    screen: WelcomeScreen,
     path: 'welcome',
-    title: () => translate(authStrings)('titles.welcome'),
+    title: () => translate(commonStrings)('appName'),
+    access: 'signedOut',
+    headerShown: false,
+  },
+  SignUp: {
+    screen: SignUpScreen,
+    path: 'sign-up',
+    title: () => translate(authStrings)('createAccount'),
+    access: 'signedOut',
+  },
+  SignIn: {
+    screen: SignInScreen,
+    path: 'sign-in',
+    title: () => translate(authStrings)('signIn'),
+    access: 'signedOut',
+  },
+  MagicLink: {
+    screen: MagicLinkScreen,
+    path: 'magic-link',
+    title: () => translate(authStrings)('link.title'),
+    access: 'anyone',
+    secret: true,
+  },
+  Pair: {
+    screen: PairScreen,
+    path: 'pair',
+    title: () => translate(authStrings)('pairing.title'),
     access: 'signedOut',
   },
 };

@@ -2,9 +2,89 @@ import { defineStrings } from '../../i18n/translate';
 
 export const authStrings = defineStrings('auth', {
   en: {
-    titles: { welcome: 'Welcome' },
+    pitch: 'Look after an older relative together, from anywhere.',
+    points: {
+      doses: 'See that the medicines were taken',
+      family: 'Share readings, tasks and appointments',
+      services: 'Book care and health services at home',
+    },
+    free: 'Free and open to everyone.',
+    invited:
+      'You have been invited to a family circle. Create an account or sign in to join it.',
+    createAccount: 'Create account',
+    signIn: 'Sign in',
+    pair: 'Pair this phone with a code',
+    seeServices: 'See services and prices',
+    haveAccount: 'I already have an account',
+    name: 'Name',
+    email: 'Email',
+    phone: 'Phone',
+    password: 'Password',
+    passwordHint: 'At least 8 characters.',
+    policyNumber: 'Policy number (optional)',
+    policyHint:
+      "The insurer's customers pay less for services. You can add it later.",
+    link: {
+      title: 'Sign-in link',
+      offer: 'Forgot your password? Sign in by email',
+      help: "We'll email you a link that signs you in. You can then set a new password.",
+      send: 'Email me a link',
+      sent: 'Check your email',
+      sentDetail:
+        'If {{email}} has an account, a link is on its way. It works once, for 10 minutes.',
+      ready: 'This link signs you in on this device.',
+      switches:
+        'You are signed in as {{name}}. The link may sign in another account instead.',
+      askAgain: 'Ask for a new link',
+    },
+    pairing: {
+      title: 'Pair this phone',
+      help: "For a relative's phone, with no email or password. Ask whoever runs your family's circle for a pairing code.",
+      code: 'Pairing code',
+      submit: 'Pair',
+    },
   },
   es: {
-    titles: { welcome: 'Bienvenida' },
+    pitch: 'Cuidad juntos de un familiar mayor, estéis donde estéis.',
+    points: {
+      doses: 'Comprueba que ha tomado la medicación',
+      family: 'Comparte mediciones, tareas y citas',
+      services: 'Reserva cuidados y servicios de salud en casa',
+    },
+    free: 'Gratis y abierta a todo el mundo.',
+    invited:
+      'Te han invitado a un círculo familiar. Crea una cuenta o inicia sesión para unirte.',
+    createAccount: 'Crear cuenta',
+    signIn: 'Iniciar sesión',
+    pair: 'Vincular este móvil con un código',
+    seeServices: 'Ver servicios y precios',
+    haveAccount: 'Ya tengo cuenta',
+    name: 'Nombre',
+    email: 'Correo electrónico',
+    phone: 'Teléfono',
+    password: 'Contraseña',
+    passwordHint: 'Al menos 8 caracteres.',
+    policyNumber: 'Número de póliza (opcional)',
+    policyHint:
+      'Los clientes de la aseguradora pagan menos por los servicios. Puedes añadirlo más tarde.',
+    link: {
+      title: 'Enlace de acceso',
+      offer: '¿Olvidaste la contraseña? Entra por correo',
+      help: 'Te enviaremos un enlace para entrar. Después podrás poner una contraseña nueva.',
+      send: 'Enviarme un enlace',
+      sent: 'Revisa tu correo',
+      sentDetail:
+        'Si {{email}} tiene cuenta, el enlace está en camino. Sirve una vez, durante 10 minutos.',
+      ready: 'Este enlace inicia tu sesión en este dispositivo.',
+      switches:
+        'Has iniciado sesión como {{name}}. El enlace puede abrir otra cuenta en su lugar.',
+      askAgain: 'Pedir otro enlace',
+    },
+    pairing: {
+      title: 'Vincular este móvil',
+      help: 'Para el móvil de un familiar, sin correo ni contraseña. Pide un código de vinculación a quien administra el círculo.',
+      code: 'Código de vinculación',
+      submit: 'Vincular',
+    },
   },
 });

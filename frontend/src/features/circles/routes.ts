@@ -1,6 +1,8 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { CircleScreen } from './circle-screen';
+import { CircleSetupScreen } from './circle-setup-screen';
+import { MemberScreen } from './member-screen';
 import { circlesStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -13,19 +15,20 @@ declare module '../../navigation/route' {
 
 export const circlesRoutes: Routes<'CircleSetup' | 'Circle' | 'MemberForm'> = {
   CircleSetup: {
-    screen: UnbuiltScreen,
+    screen: CircleSetupScreen,
     path: 'join/:code?',
-    title: () => translate(circlesStrings)('titles.circleSetup'),
+    title: () => translate(circlesStrings)('setup.title'),
     access: 'signedIn',
   },
   Circle: {
-    screen: UnbuiltScreen,
+    screen: CircleScreen,
     path: 'circles/:circleId',
-    title: () => translate(circlesStrings)('titles.circle'),
+    title: () => translate(circlesStrings)('title'),
   },
   MemberForm: {
-    screen: UnbuiltScreen,
+    screen: MemberScreen,
     path: 'circles/:circleId/member/:memberId?',
-    title: () => translate(circlesStrings)('titles.memberForm'),
+    title: ({ memberId }) =>
+      translate(circlesStrings)(memberId ? 'member.title' : 'addRelative'),
   },
 };

@@ -2,17 +2,204 @@ import { defineStrings } from '../../i18n/translate';
 
 export const circlesStrings = defineStrings('circles', {
   en: {
-    titles: {
-      circleSetup: 'Your circle',
-      circle: 'Circle',
-      memberForm: 'Member',
+    setup: {
+      title: 'Your circle',
+      help: 'A circle is the family that looks after someone. Only its members see what is in it.',
+      create: 'Start a circle',
+      name: 'Circle name',
+      nameHint: 'Like “Home” or “The Garcías”.',
+      submit: 'Create circle',
+      join: "Join your family's circle",
+      code: 'Invite code',
+      codeHint:
+        '6 letters and digits. A pairing code made for you works here too.',
+      submitCode: 'Join circle',
+      joined: 'You joined {{name}}',
+      paired:
+        'This phone is not in a circle. Sign out, and ask your family for a new pairing code.',
+      seeServices: 'See services and prices',
+      profile: 'Profile',
+      coordinator: 'Coordinator',
+    },
+    title: 'Circle',
+    rename: 'Rename circle',
+    members: 'Members',
+    addRelative: 'Add a relative',
+    roles: {
+      you: 'You',
+      admin: 'Admin',
+      caredFor: 'Cared for',
+      livesAlone: 'Lives alone',
+      none: 'No account',
+      paired: 'Paired phone',
+    },
+    invite: {
+      title: 'Invite the family',
+      askAdmin: 'Ask {{name}} for an invite code.',
+      code: 'Invite code',
+      until:
+        'Works until {{when}}. Anyone who has it can join and see this circle.',
+      share: 'Share invitation',
+      copyLink: 'Copy link',
+      copied: 'Copied',
+      expired:
+        'The last code has run out. A new one appears here when you are online.',
+      message:
+        'Join “{{name}}” on Family Care: {{link}}\nOr enter the code {{code}} in the app.',
+      renew: 'New code',
+      renewTitle: 'Make a new code?',
+      renewMessage: 'The present code and its link will stop working.',
+    },
+    leave: {
+      action: 'Leave circle',
+      title: 'Leave {{name}}?',
+      message: 'You will no longer see this circle. What you wrote stays.',
+      handOverFirst:
+        'To leave, first open another member and make them the admin.',
+    },
+    member: {
+      title: 'Member',
+      name: 'Name',
+      phone: 'Phone (optional)',
+      caredFor: 'Cared for',
+      caredForHint: 'The circle follows their medicines, readings and tasks.',
+      stopCaring: 'Doses, tasks and alerts will stop. The history is kept.',
+      livesAlone: 'Lives alone',
+      livesAloneHint: 'The circle is warned after 24 hours with no activity.',
+      timeZone: 'Time zone',
+      timeZoneHint: 'Doses and tasks follow this clock.',
+      timeZoneLater: 'Doses and tasks follow the new clock from tomorrow.',
+      searchZone: 'Search by city or country',
+      noZone: 'Nothing found. Try a large city nearby.',
+      onlyAdmin: "Only the circle's admin can change this.",
+      added: '{{name}} was added',
+      call: 'Call {{name}}',
+      handOver: 'Make admin',
+      handOverTitle: 'Make {{name}} the admin?',
+      handOverMessage:
+        'They will invite and remove members in your place. You stay in the circle.',
+      remove: 'Remove from circle',
+      removeTitle: 'Remove {{name}}?',
+      removeMessage:
+        'They lose access at once, and the invite code changes. What they wrote stays.',
+      removeRelative:
+        'Their doses, tasks and alerts stop, and the circle will no longer see their records.',
+    },
+    pairing: {
+      title: 'Their phone',
+      help: 'A pairing code signs {{name}} in on their own phone, with no email or password.',
+      paired: 'A phone is paired',
+      make: 'Make a pairing code',
+      code: 'Pairing code',
+      steps:
+        'On their phone, open Family Care, tap “Pair this phone with a code” and type it. It works once, until {{when}}.',
+      end: 'End pairing',
+      withdraw: 'Withdraw the code',
+      endTitle: 'End the pairing?',
+      endMessage:
+        "{{name}}'s phone is signed out. The records stay, and you can pair again.",
     },
   },
   es: {
-    titles: {
-      circleSetup: 'Tu círculo',
-      circle: 'Círculo',
-      memberForm: 'Miembro',
+    setup: {
+      title: 'Tu círculo',
+      help: 'Un círculo es la familia que cuida de alguien. Solo sus miembros ven lo que contiene.',
+      create: 'Empieza un círculo',
+      name: 'Nombre del círculo',
+      nameHint: 'Como «Casa» o «Los García».',
+      submit: 'Crear círculo',
+      join: 'Únete al círculo de tu familia',
+      code: 'Código de invitación',
+      codeHint:
+        '6 letras y números. También sirve un código de vinculación hecho para ti.',
+      submitCode: 'Unirme al círculo',
+      joined: 'Te has unido a {{name}}',
+      paired:
+        'Este móvil no está en ningún círculo. Cierra la sesión y pide a tu familia otro código de vinculación.',
+      seeServices: 'Ver servicios y precios',
+      profile: 'Perfil',
+      coordinator: 'Coordinación',
+    },
+    title: 'Círculo',
+    rename: 'Cambiar el nombre del círculo',
+    members: 'Miembros',
+    addRelative: 'Añadir un familiar',
+    roles: {
+      you: 'Tú',
+      admin: 'Administra',
+      caredFor: 'Recibe cuidados',
+      livesAlone: 'Vive sin compañía',
+      none: 'Sin cuenta',
+      paired: 'Móvil vinculado',
+    },
+    invite: {
+      title: 'Invita a la familia',
+      askAdmin: 'Pide un código de invitación a {{name}}.',
+      code: 'Código de invitación',
+      until:
+        'Sirve hasta el {{when}}. Quien lo tenga puede unirse y ver este círculo.',
+      share: 'Compartir invitación',
+      copyLink: 'Copiar enlace',
+      copied: 'Copiado',
+      expired:
+        'El último código ha caducado. Aparecerá uno nuevo cuando tengas conexión.',
+      message:
+        'Únete a «{{name}}» en Family Care: {{link}}\nO escribe el código {{code}} en la app.',
+      renew: 'Nuevo código',
+      renewTitle: '¿Crear un código nuevo?',
+      renewMessage: 'El código actual y su enlace dejarán de funcionar.',
+    },
+    leave: {
+      action: 'Salir del círculo',
+      title: '¿Salir de {{name}}?',
+      message: 'Dejarás de ver este círculo. Lo que escribiste se conserva.',
+      handOverFirst:
+        'Para salir, abre antes a otro miembro y cédele la administración.',
+    },
+    member: {
+      title: 'Miembro',
+      name: 'Nombre',
+      phone: 'Teléfono (opcional)',
+      caredFor: 'Recibe cuidados',
+      caredForHint:
+        'El círculo sigue su medicación, sus mediciones y sus tareas.',
+      stopCaring:
+        'Se detendrán las tomas, las tareas y las alertas. El historial se conserva.',
+      livesAlone: 'Vive sin compañía',
+      livesAloneHint: 'Se avisa al círculo tras 24 horas sin actividad.',
+      timeZone: 'Zona horaria',
+      timeZoneHint: 'Las tomas y las tareas siguen esta hora.',
+      timeZoneLater:
+        'Las tomas y las tareas seguirán la nueva hora desde mañana.',
+      searchZone: 'Busca por ciudad o país',
+      noZone: 'Sin resultados. Prueba con una ciudad grande cercana.',
+      onlyAdmin: 'Solo quien administra el círculo puede cambiar esto.',
+      added: 'Has añadido a {{name}}',
+      call: 'Llamar a {{name}}',
+      handOver: 'Ceder la administración',
+      handOverTitle: '¿Ceder la administración a {{name}}?',
+      handOverMessage:
+        'Invitará y quitará miembros en tu lugar. Tú sigues en el círculo.',
+      remove: 'Quitar del círculo',
+      removeTitle: '¿Quitar a {{name}}?',
+      removeMessage:
+        'Pierde el acceso al momento y el código de invitación cambia. Lo que escribió se conserva.',
+      removeRelative:
+        'Se detienen sus tomas, tareas y alertas, y el círculo dejará de ver sus registros.',
+    },
+    pairing: {
+      title: 'Su móvil',
+      help: 'Con un código de vinculación, {{name}} entra desde su móvil sin correo ni contraseña.',
+      paired: 'Hay un móvil vinculado',
+      make: 'Crear código de vinculación',
+      code: 'Código de vinculación',
+      steps:
+        'En su móvil, abre Family Care, toca «Vincular este móvil con un código» y escríbelo. Sirve una vez, hasta el {{when}}.',
+      end: 'Desvincular',
+      withdraw: 'Anular el código',
+      endTitle: '¿Desvincular el móvil?',
+      endMessage:
+        'Se cerrará la sesión en el móvil de {{name}}. Los registros se conservan y podrás vincularlo de nuevo.',
     },
   },
 });

@@ -1,28 +1,60 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { DeleteAccountScreen } from './delete-account-screen';
+import { NotSavedScreen } from './not-saved-screen';
+import { notSavedStrings } from './not-saved-strings';
+import { PasswordScreen } from './password-screen';
+import { ProfileScreen } from './profile-screen';
 import { profileStrings } from './strings';
+import { YourDataScreen } from './your-data-screen';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Profile: undefined;
+    Password: { afterLink?: boolean } | undefined;
+    YourData: undefined;
+    DeleteAccount: undefined;
     NotSaved: undefined;
   }
 }
 
-export const profileRoutes: Routes<'Profile' | 'NotSaved'> = {
+export const profileRoutes: Routes<
+  'Profile' | 'Password' | 'YourData' | 'DeleteAccount' | 'NotSaved'
+> = {
   Profile: {
-    screen: UnbuiltScreen,
+    screen: ProfileScreen,
     path: 'profile',
-    title: () => translate(profileStrings)('titles.profile'),
+    title: () => translate(profileStrings)('title'),
     access: 'signedIn',
     tabIcon: UserRound,
   },
+  Password: {
+    screen: PasswordScreen,
+    path: 'profile/password',
+    title: (params) =>
+      translate(profileStrings)(
+        params?.afterLink ? 'password.set' : 'password.change',
+      ),
+    access: 'signedIn',
+    parse: { afterLink: (text) => text === 'true' },
+  },
+  YourData: {
+    screen: YourDataScreen,
+    path: 'your-data',
+    title: () => translate(profileStrings)('data.title'),
+    access: 'anyone',
+  },
+  DeleteAccount: {
+    screen: DeleteAccountScreen,
+    path: 'profile/delete',
+    title: () => translate(profileStrings)('deletion.action'),
+    access: 'signedIn',
+  },
   NotSaved: {
-    screen: UnbuiltScreen,
+    screen: NotSavedScreen,
     path: 'not-saved',
-    title: () => translate(profileStrings)('titles.notSaved'),
+    title: () => translate(notSavedStrings)('title'),
     access: 'signedIn',
   },
 };

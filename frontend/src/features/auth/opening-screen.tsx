@@ -1,0 +1,41 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState, LoadingState, Screen, useAction } from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { useClient, useConnection } from '../../store';
+import { SignOutButton } from '../profile/sign-out-button';
+
+const PATIENCE = 8_000;
+
+/** Between signing in and the first sight of one's circles. It never leaves anyone stuck. */
+export function OpeningScreen(): ReactElement {
+  const t = useStrings(commonStrings);
+  const { isOnline } = useConnection();
+  const { refresh } = useClient();
+  const { run, busy } = useAction();
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), PATIENCE);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Screen layout="thumb">
+      <View style={{ flexGrow: 1, justifyContent: 'center' }}>
+        {isOnline ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon={WifiOff}
+            title={t('offline')}
+            detail={t('offlineHelp')}
+            action={{ label: t('retry'), busy, onPress: () => run(refresh) }}
+          />
+        )}
+      </View>
+      {(isSlow || !isOnline) && <SignOutButton />}
+    </Screen>
+  );
+}

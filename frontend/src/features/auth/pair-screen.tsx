@@ -1,0 +1,40 @@
+import { codeInput, type Session } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import {
+  Screen,
+  SubmitButton,
+  Text,
+  TextField,
+  useAppForm,
+} from '../../components';
+import { useStrings } from '../../i18n';
+import { useClient } from '../../store';
+import { authStrings } from './strings';
+
+export function PairScreen(): ReactElement {
+  const t = useStrings(authStrings);
+  const { request, adoptSession } = useClient();
+  const form = useAppForm({
+    schema: codeInput,
+    defaultValues: { code: '' },
+    onSubmit: async (input) =>
+      adoptSession(await request<Session>('POST', '/auth/pair', input)),
+    askBeforeDiscard: false,
+  });
+
+  return (
+    <Screen layout="thumb">
+      <Text variant="panelTitle" style={{ fontWeight: '400' }}>
+        {t('pairing.help')}
+      </Text>
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label={t('pairing.code')}
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton large form={form} label={t('pairing.submit')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,141 @@
+import { currentMembers, type Member } from '@family-care/domain';
+import Heart from 'lucide-react-native/icons/heart';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Column,
+  Panel,
+  RowCard,
+  Screen,
+  Text,
+  useAction,
+  useConfirm,
+} from '../../components';
+import { useStrings } from '../../i18n';
+import {
+  goBack,
+  goTo,
+  useScreenTitle,
+  type ScreenProps,
+} from '../../navigation';
+import { useCircle, useCircles, useClient, type CircleView } from '../../store';
+import { CircleGone } from '../shared/circle-gone';
+import { InvitePanel } from './invite-panel';
+import { RenameSheet } from './rename-sheet';
+import { circlesStrings } from './strings';
+
+export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
+  const t = useStrings(circlesStrings);
+  const { circleId } = route.params;
+  const view = useCircle(circleId);
+  const { refresh } = useClient();
+  const [isRenaming, setIsRenaming] = useState(false);
+  useScreenTitle(view?.circle.name);
+  if (!view) return <CircleGone />;
+
+  return (
+    <Screen onRefresh={refresh}>
+      <InvitePanel view={view} />
+      <Panel title={t('members')}>
+        {currentMembers(view.records).map((member) => (
+          <MemberRow key={member.id} view={view} member={member} />
+        ))}
+        {view.isAdmin && (
+          <Button
+            variant="tonal"
+            icon={UserPlus}
+            label={t('addRelative')}
+            onPress={() => goTo('MemberForm', { circleId })}
+          />
+        )}
+      </Panel>
+      {view.isAdmin ? (
+        <Column>
+          <Button
+            variant="outlined"
+            icon={Pencil}
+            label={t('rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+          <Text variant="secondary">{t('leave.handOverFirst')}</Text>
+        </Column>
+      ) : (
+        <LeaveButton view={view} />
+      )}
+      {isRenaming && (
+        <RenameSheet
+          circle={view.circle}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function MemberRow({
+  view: { circle, me },
+  member,
+}: {
+  view: CircleView;
+  member: Member;
+}): ReactElement {
+  const t = useStrings(circlesStrings);
+  const roles = [
+    member.id === me.id && t('roles.you'),
+    member.userId === circle.adminId && t('roles.admin'),
+    member.isCaredFor && t('roles.caredFor'),
+    member.isCaredFor && member.livesAlone && t('roles.livesAlone'),
+    member.access !== 'account' && t(`roles.${member.access}`),
+  ];
+  return (
+    <RowCard
+      icon={member.isCaredFor ? Heart : UserRound}
+      title={member.displayName}
+      detail={roles.filter(Boolean).join(' · ')}
+      onPress={() =>
+        goTo('MemberForm', { circleId: circle.id, memberId: member.id })
+      }
+    />
+  );
+}
+
+function LeaveButton({
+  view: { circle, me },
+}: {
+  view: CircleView;
+}): ReactElement {
+  const t = useStrings(circlesStrings);
+  const { write } = useClient();
+  const confirm = useConfirm();
+  const { run, busy } = useAction();
+  const hasOthers = useCircles().length > 1;
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('leave.title', { name: circle.name }),
+      message: t('leave.message'),
+    };
+    if (
+      !(await confirm({
+        ...question,
+        confirmLabel: t('leave.action'),
+        destructive: true,
+      }))
+    )
+      return;
+    await write(circle.id, { method: 'DELETE', kind: 'members', id: me.id });
+    if (hasOthers) goBack();
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={t('leave.action')}
+      busy={busy}
+      onPress={() => run(leave)}
+    />
+  );
+}

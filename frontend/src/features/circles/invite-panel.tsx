@@ -1,0 +1,129 @@
+import { setStringAsync } from 'expo-clipboard';
+import Link from 'lucide-react-native/icons/link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect, type ReactElement } from 'react';
+import {
+  Button,
+  Panel,
+  Row,
+  Text,
+  useAction,
+  useConfirm,
+  useSnackbar,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { serverAddress } from '../../platform/server-address';
+import { canShare, shareText } from '../../platform/share';
+import { useConnection, useNow, type CircleView } from '../../store';
+import { useNameOf } from '../shared/use-name-of';
+import { CodeDisplay } from './code-display';
+import { circlesStrings } from './strings';
+import { useCircleRequest } from './use-circle-request';
+
+export function InvitePanel({
+  view: { circle, isAdmin },
+}: {
+  view: CircleView;
+}): ReactElement {
+  const t = useStrings(circlesStrings);
+  const nameOf = useNameOf(circle.id);
+  const now = useNow();
+  const { isOnline } = useConnection();
+  const request = useCircleRequest(circle.id);
+  const { id, name, inviteCode: code, inviteExpiresAt: expiresAt } = circle;
+  const isValid = code && expiresAt && Date.parse(expiresAt) > now;
+
+  // Asking for the circle renews a code that has run out. Offline, the panel says so.
+  useEffect(() => {
+    if (isAdmin && !isValid && isOnline) request('GET', '').catch(() => {});
+  }, [isAdmin, isValid, isOnline, request]);
+
+  return (
+    <Panel title={t('invite.title')}>
+      {isAdmin && isValid ? (
+        <Invitation
+          circleId={id}
+          name={name}
+          code={code}
+          expiresAt={expiresAt}
+        />
+      ) : (
+        <Text>
+          {isAdmin
+            ? t('invite.expired')
+            : t('invite.askAdmin', { name: nameOf(circle.adminId) })}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+type InvitationProps = {
+  circleId: string;
+  name: string;
+  code: string;
+  expiresAt: string;
+};
+
+function Invitation({
+  circleId,
+  name,
+  code,
+  expiresAt,
+}: InvitationProps): ReactElement {
+  const t = useStrings(circlesStrings);
+  const format = useFormat();
+  const request = useCircleRequest(circleId);
+  const confirm = useConfirm();
+  const snackbar = useSnackbar();
+  const { run } = useAction();
+  const link = `${serverAddress}/app/join/${code}`;
+
+  async function copy(): Promise<void> {
+    snackbar((await setStringAsync(link)) ? t('invite.copied') : link);
+  }
+
+  async function renew(): Promise<void> {
+    const question = {
+      title: t('invite.renewTitle'),
+      message: t('invite.renewMessage'),
+    };
+    if (await confirm({ ...question, confirmLabel: t('invite.renew') }))
+      await request('POST', '/invite-code');
+  }
+
+  return (
+    <>
+      <CodeDisplay label={t('invite.code')} code={code} />
+      <Text variant="secondary">
+        {t('invite.until', { when: format.dayAndTime(expiresAt) })}
+      </Text>
+      {canShare && (
+        <Button
+          icon={Share2}
+          label={t('invite.share')}
+          onPress={() =>
+            run(() => shareText(t('invite.message', { name, link, code })))
+          }
+        />
+      )}
+      <Row wrap>
+        <Button
+          variant={canShare ? 'outlined' : 'filled'}
+          icon={Link}
+          label={t('invite.copyLink')}
+          style={{ flexGrow: 1 }}
+          onPress={() => run(copy)}
+        />
+        <Button
+          variant="outlined"
+          icon={RefreshCw}
+          label={t('invite.renew')}
+          style={{ flexGrow: 1 }}
+          onPress={() => run(renew)}
+        />
+      </Row>
+    </>
+  );
+}

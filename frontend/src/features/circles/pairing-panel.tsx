@@ -1,0 +1,92 @@
+import type { Member } from '@family-care/domain';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Panel,
+  StatusLabel,
+  Text,
+  useAction,
+  useConfirm,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { CodeDisplay } from './code-display';
+import { circlesStrings } from './strings';
+import { useCircleRequest } from './use-circle-request';
+
+type PairingCode = { code: string; expiresAt: string };
+
+export function PairingPanel({ member }: { member: Member }): ReactElement {
+  // A code is shown only until it is used, which changes the member's access.
+  return <Pairing key={member.access} member={member} />;
+}
+
+function Pairing({ member }: { member: Member }): ReactElement {
+  const t = useStrings(circlesStrings);
+  const format = useFormat();
+  const request = useCircleRequest(member.circleId);
+  const confirm = useConfirm();
+  const { run, busy } = useAction();
+  const [issued, setIssued] = useState<PairingCode>();
+  const path = `/members/${member.id}/pairing-code`;
+  const name = member.displayName;
+  const isPaired = member.access === 'paired';
+
+  async function issue(): Promise<void> {
+    setIssued(await request<PairingCode>('POST', path));
+  }
+
+  async function end(): Promise<void> {
+    const question = {
+      title: t('pairing.endTitle'),
+      message: t('pairing.endMessage', { name }),
+    };
+    if (
+      isPaired &&
+      !(await confirm({
+        ...question,
+        confirmLabel: t('pairing.end'),
+        destructive: true,
+      }))
+    )
+      return;
+    await request('DELETE', path);
+    setIssued(undefined);
+  }
+
+  return (
+    <Panel title={t('pairing.title')}>
+      {isPaired ? (
+        <StatusLabel tone="done" label={t('pairing.paired')} />
+      ) : (
+        <Text>{t('pairing.help', { name })}</Text>
+      )}
+      {issued ? (
+        <>
+          <CodeDisplay
+            label={t('pairing.code')}
+            code={issued.code.replace(/^.{5}/, '$&-')}
+          />
+          <Text>
+            {t('pairing.steps', { when: format.dayAndTime(issued.expiresAt) })}
+          </Text>
+        </>
+      ) : (
+        <Button
+          variant="tonal"
+          icon={Smartphone}
+          label={t('pairing.make')}
+          busy={busy}
+          onPress={() => run(issue)}
+        />
+      )}
+      {(isPaired || issued) && (
+        <Button
+          variant="outlined"
+          label={t(isPaired ? 'pairing.end' : 'pairing.withdraw')}
+          onPress={() => run(end)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,74 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import {
+  FieldFrame,
+  RowCard,
+  Sheet,
+  Text,
+  TextBox,
+  useField,
+  type FieldProps,
+} from '../../components';
+import { useFormat, useLocale, useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import { circlesStrings } from './strings';
+import { findZones } from './time-zones';
+
+export function TimeZoneField<Values extends FieldValues>({
+  label,
+  hint,
+  ...binding
+}: FieldProps<Values>): ReactElement {
+  const t = useStrings(circlesStrings);
+  const format = useFormat();
+  const locale = useLocale();
+  const now = useNow();
+  const { value, onChange, error } = useField(binding);
+  const [query, setQuery] = useState<string>();
+  const found = findZones(query ?? '', locale);
+  const clockIn = (zone: string): string =>
+    `${format.zone(zone)} · ${format.time(now, zone)}`;
+
+  function choose(timeZone: string): void {
+    onChange(timeZone);
+    setQuery(undefined);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <RowCard
+        icon={Globe}
+        title={clockIn(value)}
+        spokenLabel={`${label}: ${clockIn(value)}`}
+        pressIcon={Pencil}
+        onPress={() => setQuery('')}
+      />
+      {query !== undefined && (
+        <Sheet title={label} onClose={() => setQuery(undefined)}>
+          <FieldFrame label={t('member.searchZone')}>
+            <TextBox
+              autoFocus
+              autoCorrect={false}
+              label={t('member.searchZone')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </FieldFrame>
+          {found.map(({ timeZone, places }) => (
+            <RowCard
+              key={timeZone}
+              title={clockIn(timeZone)}
+              detail={places}
+              onPress={() => choose(timeZone)}
+            />
+          ))}
+          {query.trim() && !found.length ? (
+            <Text>{t('member.noZone')}</Text>
+          ) : null}
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}

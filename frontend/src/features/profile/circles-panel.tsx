@@ -1,0 +1,45 @@
+import { currentMembers } from '@family-care/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Button, Panel, RowCard, Text } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo, returnTo } from '../../navigation';
+import { useCircles } from '../../store';
+import { profileStrings } from './strings';
+
+export function CirclesPanel({ canJoin }: { canJoin: boolean }): ReactElement {
+  const t = useStrings(profileStrings);
+  const format = useFormat();
+  const circles = useCircles();
+  const openSetup = circles.length ? goTo : returnTo;
+  return (
+    <Panel title={t('circles')}>
+      {circles.map(({ circle, records, isAdmin }) => (
+        <RowCard
+          key={circle.id}
+          icon={Users}
+          title={circle.name}
+          detail={format.list(
+            currentMembers(records).map(({ displayName }) => displayName),
+          )}
+          onPress={() => goTo('Circle', { circleId: circle.id })}
+        >
+          {isAdmin && (
+            <Text variant="strong" color="accent">
+              {t('invite')}
+            </Text>
+          )}
+        </RowCard>
+      ))}
+      {canJoin && (
+        <Button
+          variant="text"
+          icon={Plus}
+          label={t('anotherCircle')}
+          onPress={() => openSetup('CircleSetup')}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,100 @@
+import { currentMembers, idField, type Member } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import {
+  ChoiceField,
+  Notice,
+  Screen,
+  SubmitButton,
+  Text,
+  useAppForm,
+  useConfirm,
+  useSnackbar,
+} from '../../components';
+import { useStrings } from '../../i18n';
+import {
+  useCircles,
+  useClient,
+  useUnsentCount,
+  type CircleView,
+} from '../../store';
+import { profileStrings } from './strings';
+
+function heirsOf({ records, me }: CircleView): Member[] {
+  return currentMembers(records).filter(
+    ({ id, access }) => id !== me.id && access === 'account',
+  );
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const t = useStrings(profileStrings);
+  const { deleteAccount } = useClient();
+  const confirm = useConfirm();
+  const snackbar = useSnackbar();
+  const hasUnsent = useUnsentCount() > 0;
+  const ownCircles = useCircles().filter(({ isAdmin }) => isAdmin);
+  const handedOver = ownCircles.filter((view) => heirsOf(view).length);
+
+  const form = useAppForm({
+    schema: z.object(
+      Object.fromEntries(handedOver.map(({ circle }) => [circle.id, idField])),
+    ),
+    defaultValues: {} as Record<string, string>,
+    askBeforeDiscard: false,
+    async onSubmit(successors) {
+      const question = {
+        title: t('deletion.title'),
+        message: t('deletion.message'),
+      };
+      if (
+        !(await confirm({
+          ...question,
+          confirmLabel: t('deletion.confirm'),
+          destructive: true,
+        }))
+      )
+        return;
+      await deleteAccount(successors);
+      snackbar(t('deletion.done'));
+    },
+  });
+
+  return (
+    <Screen
+      layout="form"
+      footer={
+        <SubmitButton
+          form={form}
+          variant="danger"
+          label={t('deletion.action')}
+        />
+      }
+    >
+      <Text>{t('deletion.erased')}</Text>
+      <Text>{t('deletion.kept')}</Text>
+      {hasUnsent && <Notice tone="warning" title={t('deletion.unsent')} />}
+      {ownCircles.map((view) => {
+        const { id, name } = view.circle;
+        const options = heirsOf(view).map((heir) => ({
+          value: heir.id,
+          label: heir.displayName,
+        }));
+        return options.length ? (
+          <ChoiceField
+            key={id}
+            form={form}
+            name={id}
+            label={t('deletion.successor', { name })}
+            options={options}
+          />
+        ) : (
+          <Notice
+            key={id}
+            tone="danger"
+            title={t('deletion.circleErased', { name })}
+          />
+        );
+      })}
+    </Screen>
+  );
+}

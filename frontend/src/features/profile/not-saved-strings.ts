@@ -1,0 +1,50 @@
+import { defineStrings } from '../../i18n/translate';
+
+export const notSavedStrings = defineStrings('notSaved', {
+  en: {
+    title: 'Not saved',
+    help: 'The server refused these entries, so your family does not see them.',
+    empty: 'Nothing is waiting here',
+    emptyDetail:
+      'An entry that the server refuses is kept here, with the reason.',
+    kinds: {
+      taken: 'Dose taken',
+      skipped: 'Dose skipped',
+      undone: 'Dose undone',
+      ticked: 'Task done',
+      unticked: 'Task unticked',
+      reading: 'Reading',
+      note: 'Note',
+      checkIn: 'Spoke to them',
+      other: 'Entry',
+    },
+    deletion: 'Deleting: {{what}}',
+    entered: 'Entered {{when}}',
+    discard: 'Discard',
+    discardTitle: 'Discard this entry?',
+    discardMessage: 'It is only on this phone, and will be gone for good.',
+  },
+  es: {
+    title: 'Sin guardar',
+    help: 'El servidor ha rechazado estos registros, así que tu familia no los ve.',
+    empty: 'No hay nada pendiente',
+    emptyDetail:
+      'Si el servidor rechaza un registro, se queda aquí con el motivo.',
+    kinds: {
+      taken: 'Dosis tomada',
+      skipped: 'Dosis omitida',
+      undone: 'Dosis deshecha',
+      ticked: 'Tarea hecha',
+      unticked: 'Tarea desmarcada',
+      reading: 'Medición',
+      note: 'Nota',
+      checkIn: 'Hablé con esta persona',
+      other: 'Registro',
+    },
+    deletion: 'Eliminar: {{what}}',
+    entered: 'Anotado el {{when}}',
+    discard: 'Descartar',
+    discardTitle: '¿Descartar este registro?',
+    discardMessage: 'Solo está en este móvil y se perderá para siempre.',
+  },
+});

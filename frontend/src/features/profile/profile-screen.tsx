@@ -1,0 +1,89 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sun from 'lucide-react-native/icons/sun';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactElement } from 'react';
+import { Panel, RowCard, Screen } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo, returnTo } from '../../navigation';
+import { useCircles, useClient, useUser } from '../../store';
+import { AlarmSettings } from '../alarms/alarm-settings';
+import { PolicyPanel } from '../services/policy-panel';
+import { NotSavedNotice } from '../shared/sync-line';
+import { CirclesPanel } from './circles-panel';
+import { DetailsSheet } from './details-sheet';
+import { LanguagePanel } from './language-panel';
+import { SignOutButton } from './sign-out-button';
+import { profileStrings } from './strings';
+
+export function ProfileScreen(): ReactElement | null {
+  const t = useStrings(profileStrings);
+  const user = useUser();
+  const { refresh } = useClient();
+  const isCaredFor = useCircles().some(({ me }) => me.isCaredFor);
+  const [isEditing, setIsEditing] = useState(false);
+  if (!user) return null;
+
+  return (
+    <Screen onRefresh={refresh}>
+      <NotSavedNotice />
+      <Panel title={t('details')}>
+        <RowCard
+          title={user.name}
+          detail={[user.email, user.phone].filter(Boolean).join('\n')}
+          pressIcon={Pencil}
+          onPress={() => setIsEditing(true)}
+        />
+        {isCaredFor && (
+          <RowCard
+            icon={Sun}
+            title={t('myDay')}
+            onPress={() => returnTo('MyDay')}
+          />
+        )}
+        <RowCard
+          icon={ListChecks}
+          title={t('requests')}
+          onPress={() => goTo('MyRequests')}
+        />
+        {user.role === 'coordinator' && (
+          <RowCard
+            icon={ClipboardList}
+            title={t('coordinator')}
+            onPress={() => goTo('Coordinator')}
+          />
+        )}
+      </Panel>
+      <CirclesPanel canJoin={Boolean(user.email)} />
+      <PolicyPanel />
+      <AlarmSettings />
+      <LanguagePanel />
+      <Panel title={t('account')}>
+        {user.email ? (
+          <RowCard
+            icon={KeyRound}
+            title={t('password.change')}
+            onPress={() => goTo('Password')}
+          />
+        ) : null}
+        <RowCard
+          icon={ShieldCheck}
+          title={t('data.title')}
+          onPress={() => goTo('YourData')}
+        />
+        <RowCard
+          icon={UserX}
+          title={t('deletion.action')}
+          onPress={() => goTo('DeleteAccount')}
+        />
+      </Panel>
+      <SignOutButton />
+      {isEditing && (
+        <DetailsSheet user={user} onClose={() => setIsEditing(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { Button, Column, Icon, Notice, Row, Text } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import {
+  useConnection,
+  useFreshness,
+  useNotSaved,
+  useNow,
+  useUnsentCount,
+} from '../../store';
+import { space, useColors } from '../../theme';
+import { sharedStrings } from './strings';
+
+/** Says when the data was last current: of one circle, or of the least current one. */
+export function SyncLine({ circleId }: { circleId?: string }): ReactElement {
+  const t = useStrings(sharedStrings);
+  const format = useFormat();
+  const colors = useColors();
+  const now = useNow();
+  const { connection } = useConnection();
+  const { isStale, syncedAt } = useFreshness(circleId);
+  const unsent = useUnsentCount();
+
+  const words = [
+    connection !== 'online' && t(`sync.${connection}`),
+    isStale &&
+      syncedAt !== null &&
+      t('sync.updated', { age: format.age(syncedAt, now) }),
+    unsent > 0 && t('sync.unsent', { count: unsent }),
+  ].filter(Boolean);
+  const ink = isStale ? 'warning' : 'secondary';
+
+  return (
+    <Column>
+      <Row style={{ paddingHorizontal: space.tight }}>
+        <Icon
+          icon={isStale ? CloudOff : unsent ? CloudUpload : CloudCheck}
+          color={colors[ink]}
+          size={18}
+        />
+        <Text variant="secondary" color={ink}>
+          {words.join(' · ') || t('sync.current')}
+        </Text>
+      </Row>
+      <NotSavedNotice />
+    </Column>
+  );
+}
+
+export function NotSavedNotice(): ReactElement | null {
+  const t = useStrings(sharedStrings);
+  const count = useNotSaved().length;
+  if (!count) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={t('sync.notSaved', { count })}
+      actions={
+        <Button
+          variant="danger"
+          label={t('sync.review')}
+          onPress={() => goTo('NotSaved')}
+        />
+      }
+    />
+  );
+}

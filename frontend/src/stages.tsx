@@ -1,0 +1,65 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { appRoutes } from './app-routes';
+import { useAlarms } from './features/alarms/use-alarms';
+import { OpeningScreen } from './features/auth/opening-screen';
+import { InboxBell } from './features/inbox/inbox-bell';
+import { i18n } from './i18n/translate';
+import type { Stage } from './navigation/route';
+import { Navigator } from './navigation/navigator';
+import { setPageLanguage } from './platform/page';
+import { usePhoneLocale } from './platform/phone-settings';
+import {
+  languagePreference,
+  selectCircles,
+  useAppState,
+  usePreference,
+  useSession,
+  type State,
+} from './store';
+
+const stagesByStart = {
+  Welcome: 'signedOut',
+  CircleSetup: 'noCircle',
+  Home: 'inCircle',
+  MyDay: 'inCircle',
+} satisfies Record<string, Stage>;
+
+function selectStart(state: State): keyof typeof stagesByStart {
+  if (!state.account.user) return 'Welcome';
+  const circles = selectCircles(state);
+  if (!circles.length) return 'CircleSetup';
+  return circles.some(({ me }) => me.isCaredFor) ? 'MyDay' : 'Home';
+}
+
+function useAppLanguage(): void {
+  const phoneLocale = usePhoneLocale();
+  const locale = usePreference(languagePreference)[0] ?? phoneLocale;
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(locale);
+    setPageLanguage(locale);
+  }, [locale]);
+}
+
+/** Shows the screens of whoever is here: a guest, a user with no circle, or a member. */
+export function Stages(): ReactElement | null {
+  useAppLanguage();
+  useAlarms();
+  const { status, user, circlesLoaded } = useSession();
+  const start = useAppState(selectStart);
+  const [isLaunch, setIsLaunch] = useState(true);
+  const stage = stagesByStart[start];
+
+  if (status === 'loading') return null;
+  if (user && !circlesLoaded) return <OpeningScreen />;
+  return (
+    <Navigator
+      key={`${stage} ${user?.id}`}
+      stage={stage}
+      start={start}
+      routes={appRoutes}
+      bell={<InboxBell />}
+      isLaunch={isLaunch}
+      onReady={() => setIsLaunch(false)}
+    />
+  );
+}
