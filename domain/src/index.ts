@@ -32,6 +32,7 @@ export * from './medication/rounds';
 export * from './medication/schedule';
 export * from './members/absence';
 export * from './members/check-in';
+export * from './members/left-behind';
 export * from './members/member';
 export * from './members/member-time';
 export * from './members/membership';

@@ -3,6 +3,7 @@ import {
   circleInput,
   circleSchema,
   codeInput,
+  PAIRING_CODE_LENGTH,
   type Circle,
 } from '@family-care/domain';
 import { Controller, Get, HttpCode, Patch, Post } from '@nestjs/common';
@@ -15,6 +16,7 @@ import {
   type CircleCaller,
 } from '../access/caller';
 import { Input, Replies } from '../http/schemas';
+import { PairingService } from '../pairing/pairing.service';
 import { CirclesService } from './circles.service';
 import { CodeGuesses } from './code-guesses';
 
@@ -22,6 +24,7 @@ import { CodeGuesses } from './code-guesses';
 export class CirclesController {
   constructor(
     private readonly circles: CirclesService,
+    private readonly pairing: PairingService,
     private readonly guesses: CodeGuesses,
   ) {}
 
@@ -52,8 +55,11 @@ export class CirclesController {
     @Network() network: string,
   ): Promise<Circle> {
     const { userId } = caller;
-    return this.guesses.attempt({ sort: 'invite', network, userId }, () =>
-      this.circles.join(caller, code),
+    const sort = code.length === PAIRING_CODE_LENGTH ? 'pairing' : 'invite';
+    return this.guesses.attempt({ sort, network, userId }, () =>
+      sort === 'pairing'
+        ? this.pairing.join(caller, code)
+        : this.circles.join(caller, code),
     );
   }
 

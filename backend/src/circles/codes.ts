@@ -1,9 +1,4 @@
-import {
-  DAY,
-  INVITE_CODE_LENGTH,
-  Refusal,
-  toIso,
-} from '@family-care/domain';
+import { DAY, INVITE_CODE_LENGTH, Refusal, toIso } from '@family-care/domain';
 import { randomInt } from 'node:crypto';
 import { findCircleByInvite } from '../db/queries/circles';
 import type { CircleRow } from '../db/schema/circles';

@@ -33,7 +33,8 @@ export class Relay<Message> {
     this.io.adapter(
       createAdapter(this.pool, {
         cleanupInterval: NEVER,
-        errorHandler: (err) => this.options.log.warn({ err }, 'A hint was lost'),
+        errorHandler: (err) =>
+          this.options.log.warn({ err }, 'A hint was lost'),
       }),
     );
     this.io.on('relayed', (messages: Message[]) => messages.forEach(receive));
@@ -52,6 +53,8 @@ export class Relay<Message> {
     clearTimeout(this.timer);
     this.flush();
     await this.io.sockets.adapter.close();
+    // An ending pool drops what waits in its queue, and this is last in it.
+    await this.pool.query('select').catch(() => {});
     await this.pool.end();
   }
 
@@ -68,6 +71,7 @@ export class Relay<Message> {
 function ownPool(connectionString: string): Pool {
   const pool = new Pool({
     connectionString,
+    application_name: 'family-care hints',
     max: 2,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,

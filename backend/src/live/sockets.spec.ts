@@ -13,7 +13,10 @@ it.each([undefined, 'nonsense', 7, { a: 1 }])(
 );
 
 it("tells a circle's members of its version, and nobody else", async () => {
-  const [home, other] = [await createFamily(server), await createFamily(server)];
+  const [home, other] = [
+    await createFamily(server),
+    await createFamily(server),
+  ];
   const ben = await connect(server.url, home.ben.token);
   const stranger = await connect(server.url, other.ben.token);
   const { version } = await home.addMedicine();

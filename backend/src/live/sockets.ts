@@ -79,7 +79,8 @@ export class Sockets implements OnModuleInit, OnModuleDestroy {
   private async roomsFor({ handshake }: Socket): Promise<string[]> {
     const { db } = this.database;
     const { token } = handshake.auth;
-    const caller = typeof token === 'string' && (await findCaller(db, { token }));
+    const caller =
+      typeof token === 'string' && (await findCaller(db, { token }));
     if (!caller) return [];
     const circles = await findCirclesOf(db, caller.userId);
     return [caller.userId, ...circles.map(({ id }) => id)];

@@ -12,6 +12,7 @@ import { signedOut, type Caller } from '../access/caller';
 import { GuessLimiter } from '../access/guess-limiter';
 import { passwordChangeLimits } from '../auth/auth-limits';
 import { hashNewPassword, matchesPassword } from '../auth/passwords';
+import { lockActingUser } from '../circles/arrival';
 import { Database } from '../db/database';
 import {
   endSessionsOf,
@@ -27,8 +28,10 @@ import {
   updateUser,
 } from '../db/queries/users';
 import type { UserRow } from '../db/schema/accounts';
+import { followProfile } from '../members/own-members';
 import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
+import { CircleWork } from '../records/circle-work';
 
 const wrongPassword = invalid('currentPassword', 'wrongPassword', {
   en: 'This is not your current password.',
@@ -42,6 +45,7 @@ export class MeService {
     private readonly clock: Clock,
     private readonly guesses: GuessLimiter,
     private readonly hints: LiveHints,
+    private readonly circles: CircleWork,
   ) {}
 
   async read({ userId }: Caller): Promise<User> {
@@ -52,9 +56,14 @@ export class MeService {
     { userId }: Caller,
     profile: z.output<typeof profileInput>,
   ): Promise<User> {
-    return unlessDeleted(
-      await updateProfile(this.database.db, userId, profile),
-    );
+    return this.circles.transaction(async (work) => {
+      const before = await lockActingUser(work, userId);
+      const after = unlessDeleted(
+        await updateProfile(work.tx, userId, profile),
+      );
+      await followProfile(work, { before, after });
+      return after;
+    });
   }
 
   /** Ends every session of the user but the one that asks. */

@@ -1,15 +1,13 @@
 import {
   actionTime,
-  compareText,
-  memberOfUser,
   withActivity,
   type activityInput,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import type { Caller } from '../access/caller';
-import { findCirclesOf } from '../db/queries/circles';
 import { CircleWork } from '../records/circle-work';
+import { lockOwnMembers } from './own-members';
 
 @Injectable()
 export class ActivityService {
@@ -23,11 +21,7 @@ export class ActivityService {
     return this.circles.transaction(async (work) => {
       const { now } = work;
       const actedAt = foreground ? actionTime(at, now) : null;
-      const rows = await findCirclesOf(work.tx, userId);
-      for (const { id } of rows.sort((a, b) => compareText(a.id, b.id))) {
-        const circle = await work.lock(id);
-        const member = circle && memberOfUser(circle, userId);
-        if (!circle || !member || member.leftAt) continue;
+      for (const { circle, member } of await lockOwnMembers(work, userId)) {
         const draft = withActivity(member, { actedAt, now });
         await circle.store([{ kind: 'members', id: member.id, draft }], {
           needsReview: foreground && member.livesAlone,

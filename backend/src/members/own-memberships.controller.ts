@@ -1,15 +1,30 @@
-import { activityInput } from '@family-care/domain';
-import { Controller, HttpCode, Put } from '@nestjs/common';
+import { accountDeletionInput, activityInput } from '@family-care/domain';
+import { Controller, Delete, HttpCode, Put } from '@nestjs/common';
 import type { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type Caller } from '../access/caller';
 import { Input } from '../http/schemas';
+import { AccountErasure } from './account-erasure';
 import { ActivityService } from './activity.service';
 
 /** The routes under `/me` that reach into the user's circles. */
 @Controller('me')
 export class OwnMembershipsController {
-  constructor(private readonly activity: ActivityService) {}
+  constructor(
+    private readonly activity: ActivityService,
+    private readonly erasure: AccountErasure,
+  ) {}
+
+  @Delete()
+  @HttpCode(204)
+  @Allow('signedIn')
+  deleteAccount(
+    @Acting() caller: Caller,
+    @Input(accountDeletionInput)
+    { successors }: z.output<typeof accountDeletionInput>,
+  ): Promise<void> {
+    return this.erasure.erase(caller, successors);
+  }
 
   @Put('activity')
   @HttpCode(204)

@@ -3,7 +3,15 @@ import { Injectable } from '@nestjs/common';
 import type { Work } from './circle-work';
 import type { LockedCircle } from './locked-circle';
 
-export type Leaving = { work: Work; circle: LockedCircle; member: Member };
+export type Leaving = {
+  work: Work;
+  circle: LockedCircle;
+  member: Member;
+  /** All that is held about the member is being erased. They may have left before. */
+  erased: boolean;
+  /** The circle itself is about to be erased. */
+  circleEnds: boolean;
+};
 export type Erasure = { work: Work; userId: string };
 
 type Hook<Event> = (event: Event) => Promise<unknown>;

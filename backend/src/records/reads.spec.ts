@@ -73,7 +73,7 @@ describe('changes', () => {
     const start = (await home.get('')).version;
     const stored = await storeNotes(2500, '2027-01-12T06:00:00.000Z');
     const pages = [];
-    for (let reply = { version: start, more: true }; reply.more; ) {
+    for (let reply = { version: start, more: true }; reply.more;) {
       reply = await home.get(`/changes?since=${reply.version}`);
       pages.push(reply.changes);
     }
@@ -81,12 +81,16 @@ describe('changes', () => {
     expect(pages.flat()).toEqual(stored);
   });
 
-  it("starts a phone with exactly the window that it keeps", async () => {
+  it('starts a phone with exactly the window that it keeps', async () => {
     await home.addMedicine();
     await weigh('2026-01-01T10:00:00Z');
     const latest = await weigh('2026-06-01T10:00:00Z');
     await weigh('2026-03-01T10:00:00Z');
-    await home.put('events', { kind: 'event', title: 'X', start: '2028-01-01' });
+    await home.put('events', {
+      kind: 'event',
+      title: 'X',
+      start: '2028-01-01',
+    });
     for (let days = 0; days < 4; days++) {
       await storeNotes(1, toIso(server.clock.now() - (30 + days) * DAY));
     }
@@ -166,7 +170,9 @@ describe('lists', () => {
     expect(await home.get('/medications')).toEqual([]);
     const medicine = await home.addMedicine();
     expect(await home.get('/medications')).toEqual([medicine]);
-    await home.ben.delete(`${home.path}/medications/${medicine.id}`).expect(200);
+    await home.ben
+      .delete(`${home.path}/medications/${medicine.id}`)
+      .expect(200);
     expect(await home.get('/medications')).toEqual([]);
   });
 

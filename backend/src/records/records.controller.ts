@@ -23,7 +23,11 @@ import { sendJson } from './send-json';
 import { WritesService } from './writes.service';
 
 const changesInput = z.object({
-  since: z.string().regex(/^\d{1,15}$/).transform(Number).optional(),
+  since: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number)
+    .optional(),
 });
 
 /** The record routes that don't follow the pattern of `kindControllers`. */

@@ -1,4 +1,9 @@
-import { parseWrite, type Kind, type Stored, type Write } from '@family-care/domain';
+import {
+  parseWrite,
+  type Kind,
+  type Stored,
+  type Write,
+} from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import type { CircleCaller } from '../access/caller';
 import { Database } from '../db/database';

@@ -44,7 +44,10 @@ it('stores each kind and answers with the record', async () => {
     absences: await home.put('absences', { memberId, reason: 'away' }),
     checkIns: await home.put('check-ins', { memberId }),
     notes: await home.put('notes', { text: `"Hola" \\ 'ñ' 👵\n</b>` }),
-    reminders: await home.put('reminders', { toMemberId: memberId, text: 'Hi' }),
+    reminders: await home.put('reminders', {
+      toMemberId: memberId,
+      text: 'Hi',
+    }),
     events: await home.put('events', {
       kind: 'event',
       title: 'Lunch',

@@ -6,7 +6,7 @@ import type { TestServer } from './test-server';
 export type TestFamily = Awaited<ReturnType<typeof createFamily>>;
 
 /** Ana (the admin), Ben, and Grandma, who is cared for in Madrid and has no account. */
-export async function createFamily(server: Pick<TestServer, 'signUp'>) {
+export async function createFamily(server: Pick<TestServer, 'signUp' | 'as'>) {
   const ana = await server.signUp({ name: 'Ana' });
   const ben = await server.signUp({ name: 'Ben' });
   const created = await ana.post('/circles', { name: 'Home' }).expect(201);
@@ -53,8 +53,20 @@ export async function createFamily(server: Pick<TestServer, 'signUp'>) {
     });
   }
 
+  async function pairingCode(memberId = grandma.id): Promise<string> {
+    const url = `${path}/members/${memberId}/pairing-code`;
+    return (await ana.post(url).expect(201)).body.code;
+  }
+
+  /** Grandma's own phone. */
+  async function pair(): Promise<SignedIn> {
+    const code = await pairingCode();
+    const { body } = await server.as().post('/auth/pair', { code }).expect(200);
+    return { ...server.as(body.token), ...body };
+  }
+
   return {
     ...{ ana, ben, anaMember, benMember, grandma, circle, path },
-    ...{ put, get, memberOf, invite, addMedicine },
+    ...{ put, get, memberOf, invite, addMedicine, pairingCode, pair },
   };
 }

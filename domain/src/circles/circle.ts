@@ -32,3 +32,9 @@ export const codeInput = z.object({
     code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase(),
   ),
 });
+
+export const pairingCodeSchema = z.object({
+  code: z.string(),
+  expiresAt: z.string(),
+});
+export type PairingCode = z.infer<typeof pairingCodeSchema>;

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { limits } from '../input/limits';
-import { movedOn } from '../input/refusal';
 import {
   alreadyHas,
   deletedRefusal,
@@ -13,7 +12,7 @@ import type { Draft } from '../records/stored';
 import { toIso } from '../time/instants';
 import { memberInput, type Member } from './member';
 import { withZone } from './member-time';
-import { departed, newMember, withCare } from './membership';
+import { departed, handOverFirst, newMember, withCare } from './membership';
 
 type Input = z.output<typeof memberInput>;
 
@@ -103,10 +102,7 @@ export const memberRule: RecordRule<Member, Input> = {
     if (existing.id !== context.actor.id) requireAdmin(context);
     if (existing.leftAt) return existing;
     if (existing.userId === context.circle.adminId) {
-      throw movedOn('handOverFirst', {
-        en: 'Hand the circle over to someone else before you leave.',
-        es: 'Cede el círculo a otra persona antes de salir.',
-      });
+      throw handOverFirst();
     }
     return departed(existing, context.now);
   },

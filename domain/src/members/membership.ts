@@ -1,3 +1,4 @@
+import { movedOn, type Refusal } from '../input/refusal';
 import { compareText } from '../lists';
 import type { CircleRecords } from '../records/kinds';
 import type { Draft } from '../records/stored';
@@ -71,6 +72,13 @@ export function withCare<Item extends Draft<Member>>(
         .filter(({ from, to }) => from < to)
     : [...member.uncaredSpans, { from: at, to: null }];
   return { ...member, isCaredFor, uncaredSpans };
+}
+
+export function handOverFirst(): Refusal {
+  return movedOn('handOverFirst', {
+    en: 'Hand the circle over to someone else before you leave.',
+    es: 'Cede el círculo a otra persona antes de salir.',
+  });
 }
 
 export function departed(member: Member, now: number): Member {

@@ -1,8 +1,4 @@
-import {
-  noRecords,
-  type CircleRecords,
-  type Kind,
-} from '@family-care/domain';
+import { noRecords, type CircleRecords, type Kind } from '@family-care/domain';
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';

@@ -1,0 +1,113 @@
+import { memberOfUser, noRecords, withChanges } from '@family-care/domain';
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { createFamily, type TestFamily } from '../testing/test-family';
+import { comingsAndGoings } from '../testing/test-inbox';
+import { useTestServer } from '../testing/test-server';
+
+const server = useTestServer();
+let home: TestFamily;
+
+beforeEach(async () => {
+  home = await createFamily(server);
+});
+
+async function tablesHolding(text: string) {
+  const { rows: tables } = await server.db.execute<{ tablename: string }>(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const holding = [];
+  for (const { tablename } of tables) {
+    const { rows } = await server.db.execute(
+      sql`select 1 from ${sql.identifier(tablename)} t where t::text ilike ${`%${text}%`}`,
+    );
+    if (rows.length > 0) holding.push(tablename);
+  }
+  return holding;
+}
+
+it('leaves nothing of the person in any table, and keeps what they wrote about others', async () => {
+  const person = {
+    name: 'Zuleima Quintanar',
+    email: 'zuleima@example.org',
+    phone: '+34 699 876 543',
+    policyNumber: 'POL-778899',
+  };
+  const zuleima = await server.signUp(person);
+  const former = await createFamily(server);
+  for (const family of [home, former]) {
+    const { id: memberId, displayName } = await family.invite(zuleima);
+    const care = { displayName, isCaredFor: true, allergies: 'Penicillin' };
+    await family.put('members', care, { id: memberId });
+    const { id } = await family.addMedicine({ memberId, name: 'Sintrom' });
+    const dose = { date: '2027-01-12', time: '09:00', status: 'taken' };
+    await family.put('doses', { ...dose, medicationId: id }, { by: zuleima });
+    await family.put('notes', { text: 'Dizzy spells', memberId });
+  }
+  const note = await home.put(
+    'notes',
+    { text: 'Gran is well' },
+    { by: zuleima },
+  );
+  await server.guest.post('/auth/magic-link', person).expect(204);
+  await server.runJobs();
+  const member = await home.memberOf(zuleima);
+  const left = await former.memberOf(zuleima);
+  await zuleima.delete(`${former.path}/members/${left.id}`).expect(200);
+  const before = await home.get('/changes');
+  const traces = [...Object.values(person), 'Penicillin', 'Sintrom', 'Dizzy'];
+  for (const trace of traces)
+    expect(await tablesHolding(trace)).not.toEqual([]);
+
+  await zuleima.delete('/me').expect(204);
+
+  for (const trace of traces) {
+    expect([trace, await tablesHolding(trace)]).toEqual([trace, []]);
+  }
+  await zuleima.get('/me').expect(401);
+  const { changes } = await home.get(`/changes?since=${before.version}`);
+  const phone = withChanges(noRecords(), [...before.changes, ...changes]);
+  expect(Object.values(phone.notes)).toEqual([note]);
+  expect(memberOfUser(phone, note.authorId)).toBeUndefined();
+  expect([phone.medications, phone.doses]).toEqual([{}, {}]);
+  expect(await comingsAndGoings(server, home.ben)).toContain(
+    `memberLeft ${member.id}`,
+  );
+  await server.signUp(person);
+});
+
+it('asks an admin for a successor, and changes nothing until there is one', async () => {
+  const { ana, ben, circle } = home;
+  const own = await ana.post('/circles', { name: 'Alone' }).expect(201);
+  const naming = (id: string) => ({ successors: { [circle.id]: id } });
+  const { body } = await ana.delete('/me').expect(409);
+  expect(body.code).toBe('handOverFirst');
+  await ana.delete('/me', naming(home.anaMember.id)).expect(409);
+  await ana.delete('/me', naming(home.grandma.id)).expect(422);
+  await ana.delete('/me', naming(randomUUID())).expect(422);
+  await ana.get(`/circles/${own.body.id}`).expect(200);
+
+  await ana.delete('/me', naming(home.benMember.id)).expect(204);
+  expect((await home.get('', ben)).adminId).toBe(ben.user.id);
+});
+
+it('erases a circle that is left with no user', async () => {
+  const grandma = await home.pair();
+  const codePath = `${home.path}/members/${home.grandma.id}/pairing-code`;
+  await home.ana.delete(codePath).expect(200);
+  await home.addMedicine();
+  await home.ben.delete('/me').expect(204);
+  await home.ana.delete('/me').expect(204);
+  expect(await tablesHolding(home.circle.id)).toEqual([]);
+  expect(await tablesHolding(grandma.user.id)).toEqual([]);
+});
+
+it('leaves the circle to a paired relative who is its last user', async () => {
+  const grandma = await home.pair();
+  const medicine = await home.addMedicine();
+  await home.ben.delete('/me').expect(204);
+  await home.ana.delete('/me').expect(204);
+  expect(await home.get('/medications', grandma)).toEqual([medicine]);
+  await grandma.delete('/me').expect(204);
+  expect(await tablesHolding(home.circle.id)).toEqual([]);
+});

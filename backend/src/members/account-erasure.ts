@@ -1,0 +1,111 @@
+import {
+  currentMembers,
+  departed,
+  handOverFirst,
+  type Member,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../access/caller';
+import { lockActingUser, tellCircle, type InCircle } from '../circles/arrival';
+import { successorIn } from '../circles/circles.service';
+import { deleteCircle } from '../db/queries/circles';
+import {
+  deleteInboxItemsAbout,
+  findCircleIdsEverOf,
+  findRecordsAbout,
+} from '../db/queries/traces';
+import { CircleWork } from '../records/circle-work';
+import { Departures } from '../records/departures';
+import type { LockedCircle } from '../records/locked-circle';
+import { MembersService, pairedUserOf } from './members.service';
+
+/**
+ * Who runs the circle once its admin is gone; null if no user is left. A paired
+ * relative who is the last user keeps it, and with it her medicines.
+ */
+function nextAdmin(circle: LockedCircle, chosen?: string): string | null {
+  const others = currentMembers(circle).filter(
+    ({ userId, access }) => access !== 'none' && userId !== circle.row.adminId,
+  );
+  if (!others.some(({ access }) => access === 'account')) {
+    return others[0]?.userId ?? null;
+  }
+  if (!chosen) throw handOverFirst();
+  const next = successorIn(circle, { memberId: chosen, field: 'successors' });
+  if (next === circle.row.adminId) throw handOverFirst();
+  return next;
+}
+
+@Injectable()
+export class AccountErasure {
+  constructor(
+    private readonly circles: CircleWork,
+    private readonly members: MembersService,
+    private readonly departures: Departures,
+  ) {}
+
+  /** `successors` names, by circle, the member who takes over from the user. */
+  erase({ userId }: Caller, successors: Record<string, string>): Promise<void> {
+    return this.circles.transaction(async (work) => {
+      await lockActingUser(work, userId);
+      const locked = [];
+      for (const id of await findCircleIdsEverOf(work.tx, userId)) {
+        locked.push(await work.lock(id));
+      }
+      for (const circle of locked.filter((each) => each !== undefined)) {
+        if (circle.row.adminId === userId) {
+          const adminId = nextAdmin(circle, successors[circle.row.id]);
+          if (!adminId) {
+            await this.eraseCircle({ work, circle });
+            continue;
+          }
+          await circle.update({ adminId });
+        }
+        for (const member of Object.values(circle.members)) {
+          if (member.userId !== userId) continue;
+          await this.eraseMember({ work, circle }, member);
+        }
+      }
+      await this.members.eraseUser(work, userId);
+    });
+  }
+
+  private async eraseMember(where: InCircle, member: Member): Promise<void> {
+    const { work, circle } = where;
+    const erased = true;
+    await (member.leftAt
+      ? this.departures.memberLeaves({
+          ...where,
+          member,
+          erased,
+          circleEnds: false,
+        })
+      : this.members.seeOut(where, {
+          member: departed(member, work.now),
+          erased,
+        }));
+
+    const about = { circleId: circle.row.id, memberId: member.id };
+    const doomed = await findRecordsAbout(work.tx, about);
+    await circle.store(doomed.map((record) => ({ ...record, draft: null })));
+    await deleteInboxItemsAbout(work.tx, about);
+    if (member.leftAt) return;
+    await tellCircle(where, { kind: 'memberLeft', memberId: member.id });
+  }
+
+  private async eraseCircle(where: InCircle): Promise<void> {
+    const { work, circle } = where;
+    for (const member of Object.values(circle.members)) {
+      await this.departures.memberLeaves({
+        ...where,
+        member,
+        erased: true,
+        circleEnds: true,
+      });
+    }
+    await deleteCircle(work.tx, circle.row.id);
+    for (const userId of currentMembers(circle).map(pairedUserOf)) {
+      if (userId) await this.members.eraseUser(work, userId);
+    }
+  }
+}

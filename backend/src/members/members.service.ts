@@ -1,0 +1,104 @@
+import {
+  leftBehind,
+  parseWrite,
+  windowStart,
+  type Member,
+  type Stored,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import type { CircleCaller } from '../access/caller';
+import { tellCircle, type InCircle } from '../circles/arrival';
+import { newInvite } from '../circles/codes';
+import { deleteMembership } from '../db/queries/circles';
+import { deletePairingCode } from '../db/queries/pairing-codes';
+import { deleteInboxItemsFor, deleteUser } from '../db/queries/traces';
+import { CircleWork, type Work } from '../records/circle-work';
+import { Departures } from '../records/departures';
+import { judgeWrite, replyTo } from '../records/judge-write';
+import type { Wanted } from '../records/locked-circle';
+
+/** The user who exists only as this member, having signed in by a pairing code. */
+export function pairedUserOf({ access, userId }: Member): string | null {
+  return access === 'account' ? null : userId;
+}
+
+@Injectable()
+export class MembersService {
+  constructor(
+    private readonly circles: CircleWork,
+    private readonly departures: Departures,
+  ) {}
+
+  /** The admin removes a member, or a member leaves. */
+  remove(caller: CircleCaller, id: string): Promise<Stored> {
+    const write = parseWrite({ method: 'DELETE', kind: 'members', id });
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('member', caller);
+      const { userId } = caller;
+      const attempt = { write, circle: circle.row, userId, now: work.now };
+      const outcome = await judgeWrite(work.tx, attempt);
+      if (outcome.changes.length > 0) {
+        const member = outcome.record as Member;
+        await this.seeOut({ work, circle }, { member, erased: false });
+        const news = { kind: 'memberLeft', memberId: member.id } as const;
+        await tellCircle({ work, circle }, news);
+        const pairedUser = pairedUserOf(member);
+        if (pairedUser) await this.eraseUser(work, pairedUser);
+      }
+      return replyTo(attempt, outcome);
+    });
+  }
+
+  /** Stores a member who has just left, and closes every way back in. */
+  async seeOut(
+    { work, circle }: InCircle,
+    { member, erased }: { member: Member; erased: boolean },
+  ): Promise<void> {
+    const { tx, now } = work;
+    const { id: memberId, userId, circleId } = member;
+    const records = await circle.load({
+      kinds: ['events', 'alerts'],
+      from: windowStart(now),
+    });
+    const { events, alerts } = leftBehind({ records, member, now });
+    await circle.store(
+      [
+        { kind: 'members', id: memberId, draft: member },
+        ...events.map((draft): Wanted => ({
+          kind: 'events',
+          id: draft.id,
+          draft,
+        })),
+        ...alerts.map((draft): Wanted => ({
+          kind: 'alerts',
+          id: draft.id,
+          draft,
+        })),
+      ],
+      { needsReview: true },
+    );
+    await circle.update(await newInvite(work));
+    await deletePairingCode(tx, memberId);
+    await deleteMembership(tx, { circleId, memberId });
+    await this.departures.memberLeaves({
+      work,
+      circle,
+      member,
+      erased,
+      circleEnds: false,
+    });
+    if (!userId) return;
+    await deleteInboxItemsFor(tx, { circleId, userId });
+    work.afterCommit((hints) => {
+      hints.inboxChanged(userId);
+      hints.dropUser(userId);
+    });
+  }
+
+  /** For a user who is in no circle any more. */
+  async eraseUser(work: Work, userId: string): Promise<void> {
+    await this.departures.userErased({ work, userId });
+    await deleteUser(work.tx, userId);
+    work.afterCommit((hints) => hints.dropUser(userId));
+  }
+}

@@ -1,0 +1,126 @@
+import { HOUR, toIso } from '@family-care/domain';
+import { CircleWork } from '../records/circle-work';
+import { createFamily, type TestFamily } from '../testing/test-family';
+import { comingsAndGoings } from '../testing/test-inbox';
+import { useTestServer } from '../testing/test-server';
+import { until, useSockets } from '../testing/test-socket';
+
+const connect = useSockets();
+const server = useTestServer();
+let home: TestFamily;
+
+beforeEach(async () => {
+  home = await createFamily(server);
+});
+
+const urlOf = ({ id }: { id: string }) => `${home.path}/members/${id}`;
+
+describe('removal', () => {
+  it('takes effect at once, and leaves what they wrote', async () => {
+    const { ana, ben, benMember } = home;
+    const note = await home.put('notes', { text: 'Bye' }, { by: ben });
+    await home.invite(await server.signUp());
+    const bens = await connect(server.url, ben.token);
+    const anas = await connect(server.url, ana.token);
+    const { body } = await ana.delete(urlOf(benMember)).expect(200);
+    await ana.delete(urlOf(benMember)).expect(200, body);
+
+    await ben.get(`${home.path}/changes`).expect(403);
+    await ben.get('/circles').expect(200, []);
+    expect(await comingsAndGoings(server, ben)).toEqual([]);
+    expect(await comingsAndGoings(server, ana)).toContain(
+      `memberLeft ${benMember.id}`,
+    );
+    expect(await home.get('/notes')).toEqual([note]);
+    expect(await home.memberOf(ben)).toBeUndefined();
+    const code = home.circle.inviteCode;
+    await ben.post('/circles/join', { code }).expect(403);
+
+    await until(() => bens.connections === 2);
+    const { version } = await home.addMedicine();
+    await until(() => anas.circles.at(-1)?.version === version);
+    expect(bens).toMatchObject({ circles: [], inbox: 1 });
+  });
+
+  it('is for the admin, or oneself; the admin hands over first', async () => {
+    const { ana, ben, anaMember, benMember, grandma } = home;
+    await ben.delete(urlOf(grandma)).expect(403);
+    const { body } = await ana.delete(urlOf(anaMember)).expect(409);
+    expect(body.code).toBe('handOverFirst');
+    await ana.patch(home.path, { adminMemberId: benMember.id }).expect(200);
+    await ana.delete(urlOf(anaMember)).expect(200);
+    await ana.get(home.path).expect(403);
+  });
+
+  it('gives someone who comes back the same membership', async () => {
+    await home.ben.delete(urlOf(home.benMember)).expect(200);
+    expect((await home.invite(home.ben)).id).toBe(home.benMember.id);
+  });
+
+  it("signs a paired phone out, and ends the member's code", async () => {
+    const grandma = await home.pair();
+    const code = await home.pairingCode();
+    await home.ana.delete(urlOf(home.grandma)).expect(200);
+    await grandma.get('/me').expect(401);
+    await server.guest.post('/auth/pair', { code }).expect(403);
+  });
+
+  it('frees the appointments and alerts that they had taken on', async () => {
+    const companionId = home.benMember.id;
+    for (const start of ['2027-01-11T09:00:00Z', '2027-01-20T09:00:00Z']) {
+      const appointment = { kind: 'appointment', title: 'GP', start };
+      await home.put('events', { ...appointment, companionId });
+    }
+    const id = `noActivity:${home.grandma.id}`;
+    const draft = {
+      ...{ kind: 'noActivity', memberId: home.grandma.id, subjectId: null },
+      ...{ date: null, time: null, handledBy: null, settledAt: null },
+      raisedAt: toIso(server.clock.now()),
+    };
+    await server.app.get(CircleWork).transaction(async (work) => {
+      const circle = await work.lock(home.circle.id);
+      await circle.store([{ kind: 'alerts', id, draft }]);
+    });
+    await home.put('alerts', { handling: true }, { id, by: home.ben });
+
+    await home.ana.delete(urlOf(home.benMember)).expect(200);
+    expect(await home.get('/events')).toMatchObject([
+      { companionId: null },
+      { companionId },
+    ]);
+    expect(await home.get('/alerts')).toMatchObject([{ handledBy: null }]);
+  });
+});
+
+it("carries a user's new name and phone into circles that had the old ones", async () => {
+  const { ben } = home;
+  const other = await createFamily(server);
+  const { id } = await other.invite(ben);
+  await other.put('members', { displayName: 'Uncle' }, { id });
+  const phone = '+34 611 111 111';
+  await ben.patch('/me', { name: 'Benito', phone }).expect(200);
+  expect([await home.memberOf(ben), await other.memberOf(ben)]).toMatchObject([
+    { displayName: 'Benito', phone },
+    { displayName: 'Uncle', phone },
+  ]);
+});
+
+it('moves activity for an app open, in every circle, and never backwards', async () => {
+  const { ben } = home;
+  const other = await createFamily(server);
+  await other.invite(ben);
+  server.clock.advance(3 * HOUR);
+  const now = server.clock.now();
+  const lastActivityAt = toIso(now - HOUR);
+  await ben.put('/me/activity', { at: lastActivityAt }).expect(204);
+  await ben.put('/me/activity', { at: toIso(now - 2 * HOUR) }).expect(204);
+  await ben.put('/me/activity', { foreground: false }).expect(204);
+  for (const family of [home, other]) {
+    expect(await family.memberOf(ben)).toMatchObject({
+      lastActivityAt,
+      lastConnectedAt: toIso(now),
+    });
+  }
+  await ben.put('/me/activity').expect(204);
+  expect((await home.memberOf(ben)).lastActivityAt).toBe(toIso(now));
+});

@@ -1,0 +1,38 @@
+import { memberOfUser, type Member, type User } from '@family-care/domain';
+import { findCirclesOf } from '../db/queries/circles';
+import type { Work } from '../records/circle-work';
+import type { LockedCircle } from '../records/locked-circle';
+
+type Profile = Pick<User, 'id' | 'name' | 'phone'>;
+
+/** Locks each circle that the user is in. */
+export async function lockOwnMembers(
+  work: Work,
+  userId: string,
+): Promise<{ circle: LockedCircle; member: Member }[]> {
+  const rows = await findCirclesOf(work.tx, userId);
+  const own = [];
+  for (const circleId of rows.map(({ id }) => id).sort()) {
+    const circle = await work.lock(circleId);
+    const member = circle && memberOfUser(circle, userId);
+    if (circle && member && !member.leftAt) own.push({ circle, member });
+  }
+  return own;
+}
+
+/** A new name or phone reaches each circle that has not been given another. */
+export async function followProfile(
+  work: Work,
+  { before, after }: { before: Profile; after: Profile },
+): Promise<void> {
+  if (before.name === after.name && before.phone === after.phone) return;
+  for (const { circle, member } of await lockOwnMembers(work, after.id)) {
+    const displayName =
+      member.displayName === before.name ? after.name : member.displayName;
+    const phone = member.phone === before.phone ? after.phone : member.phone;
+    if (displayName === member.displayName && phone === member.phone) continue;
+    const editedVersion = circle.row.version + 1;
+    const draft = { ...member, displayName, phone, editedVersion };
+    await circle.store([{ kind: 'members', id: member.id, draft }]);
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  codeInput,
+  localeOf,
+  memberSchema,
+  pairingCodeSchema,
+  sessionSchema,
+  type Member,
+  type PairingCode,
+  type Session,
+} from '@family-care/domain';
+import { Controller, Delete, HttpCode, Post, Req } from '@nestjs/common';
+import type { Request } from 'express';
+import type { z } from 'zod';
+import { Allow } from '../access/allow';
+import {
+  Acting,
+  Network,
+  type Caller,
+  type CircleCaller,
+} from '../access/caller';
+import { CodeGuesses } from '../circles/code-guesses';
+import { Input, PathInput, Replies } from '../http/schemas';
+import { PairingService } from './pairing.service';
+
+const CODE_PATH = 'circles/:circleId/members/:id/pairing-code';
+
+@Controller()
+export class PairingController {
+  constructor(
+    private readonly pairing: PairingService,
+    private readonly guesses: CodeGuesses,
+  ) {}
+
+  @Post(CODE_PATH)
+  @Allow('admin')
+  @Replies(pairingCodeSchema)
+  issueCode(
+    @Acting() caller: CircleCaller,
+    @PathInput('id') memberId: string,
+  ): Promise<PairingCode> {
+    return this.pairing.issueCode(caller, memberId);
+  }
+
+  @Delete(CODE_PATH)
+  @Allow('admin')
+  @Replies(memberSchema)
+  end(
+    @Acting() caller: CircleCaller,
+    @PathInput('id') memberId: string,
+  ): Promise<Member> {
+    return this.pairing.end(caller, memberId);
+  }
+
+  @Post('auth/pair')
+  @HttpCode(200)
+  @Allow('guest')
+  @Replies(sessionSchema)
+  signIn(
+    @Acting() caller: Caller | undefined,
+    @Input(codeInput) { code }: z.output<typeof codeInput>,
+    @Network() network: string,
+    @Req() request: Request,
+  ): Promise<Session> {
+    const locale = localeOf(request.headers['accept-language']);
+    const userId = caller?.userId;
+    const accountId = caller?.isPaired ? undefined : userId;
+    return this.guesses.attempt({ sort: 'pairing', network, userId }, () =>
+      this.pairing.signIn({ code, locale, accountId }),
+    );
+  }
+}

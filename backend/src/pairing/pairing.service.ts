@@ -1,0 +1,145 @@
+import {
+  DAY,
+  forbidden,
+  handOverFirst,
+  movedOn,
+  PAIRING_CODE_LENGTH,
+  toIso,
+  type Circle,
+  type Locale,
+  type Member,
+  type PairingCode,
+  type Session,
+} from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import type { Caller, CircleCaller } from '../access/caller';
+import { lockActingUser, seat, type InCircle } from '../circles/arrival';
+import { codeNotFound, randomCode } from '../circles/codes';
+import { deleteMembership, toCircle } from '../db/queries/circles';
+import {
+  deletePairingCode,
+  findPairingCode,
+  savePairingCode,
+} from '../db/queries/pairing-codes';
+import { endSessionsOf, startSession } from '../db/queries/sessions';
+import { findUser, insertUser, toUser } from '../db/queries/users';
+import type { UserRow } from '../db/schema/accounts';
+import { CircleWork, type Work } from '../records/circle-work';
+import type { LockedCircle } from '../records/locked-circle';
+import { claim } from './claim';
+
+const CODE_LIFE = DAY;
+
+const hasAccount = movedOn('hasAccount', {
+  en: 'This person signs in with their own account.',
+  es: 'Esta persona inicia sesión con su propia cuenta.',
+});
+
+function pairable({ members }: LockedCircle, memberId: string): Member {
+  const member = members[memberId];
+  if (!member || member.leftAt) throw forbidden();
+  if (member.access === 'account') throw hasAccount;
+  return member;
+}
+
+/** Uses up a code. A refusal later in the transaction gives it back. */
+async function spend(
+  work: Work,
+  code: string,
+): Promise<{ circle: LockedCircle; member: Member }> {
+  const found = await findPairingCode(work.tx, code);
+  const circle = found && (await work.lock(found.circleId));
+  // Somebody may have used it while we waited for the lock.
+  const unused = circle && (await findPairingCode(work.tx, code));
+  if (!circle || !unused || work.now >= Date.parse(unused.expiresAt)) {
+    throw codeNotFound;
+  }
+  await deletePairingCode(work.tx, unused.memberId);
+  return { circle, member: pairable(circle, unused.memberId) };
+}
+
+/** Pairing again gives the same user. */
+async function pair(
+  where: InCircle,
+  { member, locale }: { member: Member; locale: Locale },
+): Promise<UserRow> {
+  const { tx, now } = where.work;
+  const { id: memberId, displayName: name, phone, timeZone } = member;
+  const details = { name, phone, timeZone, locale, createdAt: toIso(now) };
+  const user = (await (member.userId
+    ? findUser(tx, member.userId)
+    : insertUser(tx, { ...details, id: randomUUID() })))!;
+  if (member.access === 'none') {
+    const paired = { ...member, access: 'paired' } as const;
+    await seat(where, { memberId, userId: user.id, member: paired });
+  }
+  return user;
+}
+
+@Injectable()
+export class PairingService {
+  constructor(private readonly circles: CircleWork) {}
+
+  issueCode(caller: CircleCaller, memberId: string): Promise<PairingCode> {
+    return this.circles.transaction(async (work) => {
+      const { circleId } = pairable(
+        await work.lockAs('admin', caller),
+        memberId,
+      );
+      const code = randomCode(PAIRING_CODE_LENGTH);
+      const expiresAt = toIso(work.now + CODE_LIFE);
+      await savePairingCode(work.tx, { code, circleId, memberId, expiresAt });
+      return { code, expiresAt };
+    });
+  }
+
+  /** Withdraws any code and signs the phone out. The member and records stay. */
+  end(caller: CircleCaller, memberId: string): Promise<Member> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('admin', caller);
+      const member = pairable(circle, memberId);
+      const { userId, circleId } = member;
+      if (userId === caller.userId) throw handOverFirst();
+      await deletePairingCode(work.tx, memberId);
+      if (!userId || member.access === 'none') return member;
+
+      const draft = { ...member, access: 'none' } as const;
+      await circle.store([{ kind: 'members', id: memberId, draft }]);
+      await deleteMembership(work.tx, { circleId, memberId });
+      await endSessionsOf(work.tx, { userId });
+      work.afterCommit((hints) => hints.dropUser(userId));
+      return circle.members[memberId]!;
+    });
+  }
+
+  /** Signs a phone in as the code's member: with `accountId`, as that account. */
+  signIn(phone: {
+    code: string;
+    locale: Locale;
+    accountId?: string;
+  }): Promise<Session> {
+    const { code, locale, accountId } = phone;
+    return this.circles.transaction(async (work) => {
+      const account = accountId && (await lockActingUser(work, accountId));
+      const { circle, member } = await spend(work, code);
+      if (account) await claim({ work, circle }, { member, user: account });
+      const user =
+        account || (await pair({ work, circle }, { member, locale }));
+      const session = { userId: user.id, now: work.now };
+      return {
+        token: await startSession(work.tx, session),
+        user: toUser(user),
+      };
+    });
+  }
+
+  join({ userId }: Caller, code: string): Promise<Circle> {
+    return this.circles.transaction(async (work) => {
+      const user = await lockActingUser(work, userId);
+      const { circle, member } = await spend(work, code);
+      await claim({ work, circle }, { member, user });
+      return toCircle(circle.row, userId);
+    });
+  }
+}

@@ -1,0 +1,100 @@
+import { DAY, HOUR } from '@family-care/domain';
+import { createFamily, type TestFamily } from '../testing/test-family';
+import { comingsAndGoings } from '../testing/test-inbox';
+import { useTestServer } from '../testing/test-server';
+import { until, useSockets } from '../testing/test-socket';
+
+const connect = useSockets();
+const server = useTestServer();
+let home: TestFamily;
+let codePath: string;
+
+beforeEach(async () => {
+  server.clock.advance(HOUR);
+  home = await createFamily(server);
+  codePath = `${home.path}/members/${home.grandma.id}/pairing-code`;
+});
+
+const pairWith = (code: string) => server.guest.post('/auth/pair', { code });
+
+it('signs a phone in as that same member, in that circle only', async () => {
+  const grandma = await home.pair();
+  expect(grandma.user).toMatchObject({ name: 'Grandma', email: null });
+  expect(await home.memberOf(grandma)).toMatchObject({
+    id: home.grandma.id,
+    access: 'paired',
+    isCaredFor: true,
+  });
+  expect(await home.get('/members', grandma)).toHaveLength(3);
+  expect(await comingsAndGoings(server, home.ben)).toEqual([
+    `memberJoined ${home.grandma.id}`,
+  ]);
+  const code = (await createFamily(server)).circle.inviteCode;
+  await grandma.post('/circles/join', { code }).expect(403);
+  await grandma.post('/circles', { name: 'Mine' }).expect(403);
+});
+
+it('takes a code once, as typed, also from two phones at once', async () => {
+  const code = await home.pairingCode();
+  expect(code).toMatch(/^[A-Z0-9]{10}$/);
+  const typed = code.toLowerCase().replace(/.{5}/, '$&-');
+  const replies = await Promise.all([pairWith(typed), pairWith(typed)]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
+});
+
+it('ends a code after 24 hours, or when it is replaced or withdrawn', async () => {
+  const expired = await home.pairingCode();
+  server.clock.advance(DAY);
+  await pairWith(expired).expect(403);
+  const replaced = await home.pairingCode();
+  const withdrawn = await home.pairingCode();
+  await pairWith(replaced).expect(403);
+  await home.ana.delete(codePath).expect(200);
+  await pairWith(withdrawn).expect(403);
+});
+
+it('gives no code for a member with an account', () =>
+  home.ana
+    .post(`${home.path}/members/${home.benMember.id}/pairing-code`)
+    .expect(409));
+
+it('keeps the member when a pairing ends, and pairs the same user again', async () => {
+  const grandma = await home.pair();
+  const note = await home.put('notes', { text: 'Hello' }, { by: grandma });
+  const heard = await connect(server.url, grandma.token);
+  const { body } = await home.ana.delete(codePath).expect(200);
+  expect(body).toMatchObject({ access: 'none', leftAt: null });
+  await grandma.get('/me').expect(401);
+  await until(() => heard.refusal);
+
+  const again = await home.pair();
+  expect(again.user.id).toBe(grandma.user.id);
+  expect(await home.get('/notes', again)).toEqual([note]);
+});
+
+it.each(['/circles/join', '/auth/pair'])(
+  'lets an account claim the membership through %s, with what she wrote',
+  async (route) => {
+    const paired = await home.pair();
+    const note = await home.put('notes', { text: 'Hello' }, { by: paired });
+    const rosa = await server.signUp({ name: 'Rosa' });
+    await rosa.post(route, { code: await home.pairingCode() }).expect(200);
+
+    expect(await home.get('/members', rosa)).toHaveLength(3);
+    expect(await home.memberOf(rosa)).toMatchObject({
+      id: home.grandma.id,
+      displayName: 'Grandma',
+      access: 'account',
+    });
+    await home.put('notes', { text: 'Mine' }, { id: note.id, by: rosa });
+    await paired.get('/me').expect(401);
+    await home.ana.post(codePath).expect(409);
+  },
+);
+
+it('does not let a member become the relative, and keeps the code', async () => {
+  const code = await home.pairingCode();
+  const { body } = await home.ana.post('/circles/join', { code }).expect(409);
+  expect(body.code).toBe('alreadyMember');
+  await pairWith(code).expect(200);
+});

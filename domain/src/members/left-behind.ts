@@ -1,0 +1,32 @@
+import type { Alert } from '../alerts/alert';
+import { isAllDay, type CalendarEvent } from '../calendar/calendar-event';
+import type { CircleRecords } from '../records/kinds';
+import { toIso } from '../time/instants';
+import type { Member } from './member';
+import { localDate } from './member-time';
+
+/**
+ * What a member who leaves had taken on, without them. The family must not go
+ * on believing that somebody is going along, or is seeing to an alert.
+ */
+export function leftBehind({
+  records,
+  member,
+  now,
+}: {
+  records: Pick<CircleRecords, 'events' | 'alerts'>;
+  member: Member;
+  now: number;
+}): { events: CalendarEvent[]; alerts: Alert[] } {
+  const isAhead = (event: CalendarEvent): boolean =>
+    event.start >= (isAllDay(event) ? localDate(member, now) : toIso(now));
+  return {
+    events: Object.values(records.events)
+      .filter((event) => event.companionId === member.id && isAhead(event))
+      .map((event) => ({ ...event, companionId: null })),
+    alerts: Object.values(records.alerts)
+      .filter(({ handledBy }) => handledBy && handledBy === member.userId)
+      .filter(({ settledAt }) => !settledAt)
+      .map((alert) => ({ ...alert, handledBy: null })),
+  };
+}
