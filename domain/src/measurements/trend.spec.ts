@@ -11,8 +11,8 @@ function trend(
     measure(circle.at(time), type, text);
   const { records, grandma: member } = circle;
   const readings = readingsOf(records.measurements, member.id);
-  const today = localDate(member, circle.at(now).now);
-  return trendOf({ readings, member, type, dayCount: 7, today });
+  const to = localDate(member, circle.at(now).now);
+  return trendOf({ readings, member, type, dayCount: 7, to });
 }
 
 const values = ({ points }) => points.map(({ value }) => value);

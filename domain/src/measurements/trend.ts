@@ -9,7 +9,11 @@ import {
   valuesOf,
   type FlagLimits,
 } from './flags';
-import type { Measurement, MeasurementType } from './measurement';
+import {
+  measurementTypes,
+  type Measurement,
+  type MeasurementType,
+} from './measurement';
 import { fromBaseUnit, inUnit, scales, toTenth } from './ranges';
 
 export type TrendPoint = {
@@ -27,10 +31,12 @@ export type TrendLine = {
   stats: { lowest: number; average: number; highest: number } | null;
 };
 
-/** One type's readings over a relative's last days, all in one unit. */
+/** One type's readings over some of a relative's days, all in one unit. */
 export type Trend = {
   type: MeasurementType;
   unit: string;
+  from: string;
+  to: string;
   days: { date: string; start: number; end: number }[];
   /** Newest first, as they were typed. */
   readings: Measurement[];
@@ -46,6 +52,12 @@ export function readingsOf(
   return Object.values(measurements)
     .filter((reading) => reading.memberId === memberId)
     .sort((a, b) => compareText(b.takenAt, a.takenAt) || b.version - a.version);
+}
+
+export function latestOfEachType(newestFirst: Measurement[]): Measurement[] {
+  return measurementTypes.flatMap(
+    (type) => newestFirst.find((reading) => reading.type === type) ?? [],
+  );
 }
 
 /** The unit of the newest reading of a type, or else the type's usual one. */
@@ -78,28 +90,28 @@ function statsOf(points: TrendPoint[]): TrendLine['stats'] {
   };
 }
 
-/** `readings` are the member's, newest first. The last of the days is `today`. */
+/** `readings` are the member's, newest first. The last of the days is `to`. */
 export function trendOf({
   readings: all,
   member,
   type,
   dayCount,
-  today,
+  to,
 }: {
   readings: Measurement[];
   member: Member;
   type: MeasurementType;
   dayCount: number;
-  today: string;
+  to: string;
 }): Trend {
-  const from = shiftDate(today, 1 - dayCount);
+  const from = shiftDate(to, 1 - dayCount);
   const midnight = (date: string): number =>
     localInstant(member, { date, time: '00:00' });
   const unit = lastUnit(all, type);
   const readings = all.filter((reading) => {
     if (reading.type !== type) return false;
     const date = localDate(member, Date.parse(reading.takenAt));
-    return date >= from && date <= today;
+    return date >= from && date <= to;
   });
 
   const lines = flagLimits(type, member.ownLimits).map((limits, index) => {
@@ -117,7 +129,9 @@ export function trendOf({
   return {
     type,
     unit,
-    days: datesFrom(from, today).map((date) => ({
+    from,
+    to,
+    days: datesFrom(from, to).map((date) => ({
       date,
       start: midnight(date),
       end: midnight(shiftDate(date, 1)),

@@ -7,14 +7,12 @@ const summaryOf = ({ records, grandma: member, now }) =>
 const names = (medicines) => medicines.map(({ medication }) => medication.name);
 
 function record(circle, { id }, date, status = 'taken') {
-  circle
-    .at(`${date} 09:05`)
-    .put('doses', {
-      medicationId: id,
-      date: `2027-${date}`,
-      time: '09:00',
-      status,
-    });
+  circle.at(`${date} 09:05`).put('doses', {
+    medicationId: id,
+    date: `2027-${date}`,
+    time: '09:00',
+    status,
+  });
 }
 
 test('a new relative has an empty summary of 30 days', () => {
@@ -35,7 +33,10 @@ test('doses are counted for each medicine, and one still to come is not held aga
   record(circle, medicine, '01-11', 'skipped');
   const { current, counts } = summaryOf(circle.at('01-13 08:00'));
   expect(counts).toMatchObject({ taken: 1, skipped: 1, missed: 1, settled: 3 });
-  expect(current[0].counts).toEqual(counts);
+  expect(current[0]).toMatchObject({
+    counts,
+    lastTaken: '2027-01-10T08:00:00.000Z',
+  });
 });
 
 test('a stopped, finished or deleted medicine is never current, and shows only if it had doses', () => {

@@ -1,9 +1,11 @@
 import { compareText, groupBy } from '../lists';
+import type { Measurement } from '../measurements/measurement';
 import {
-  measurementTypes,
-  type Measurement,
-} from '../measurements/measurement';
-import { readingsOf, trendOf, type Trend } from '../measurements/trend';
+  latestOfEachType,
+  readingsOf,
+  trendOf,
+  type Trend,
+} from '../measurements/trend';
 import {
   countDoses,
   doseHistory,
@@ -24,7 +26,12 @@ import type { CircleRecords } from '../records/kinds';
 import { shiftDate } from '../time/dates';
 import { toIso } from '../time/instants';
 
-export type SummaryMedicine = { medication: Medication; counts: DoseCounts };
+export type SummaryMedicine = {
+  medication: Medication;
+  counts: DoseCounts;
+  /** When the last dose that was taken was due, or taken if as needed. */
+  lastTaken: string | null;
+};
 
 /** What a doctor asks for, from the days that a phone keeps. */
 export type CareSummary = {
@@ -80,6 +87,9 @@ export function careSummary({
   const counted = (medication: Medication): SummaryMedicine => ({
     medication,
     counts: countDoses(doses.get(medication.id) ?? []),
+    lastTaken:
+      doses.get(medication.id)?.findLast(({ status }) => status === 'taken')
+        ?.scheduledAt ?? null,
   });
   const listed = medicationsOf(records, member.id);
   const current = listed.filter(
@@ -109,20 +119,15 @@ export function careSummary({
           (absence.to ?? since) >= since,
       )
       .sort((a, b) => compareText(a.from, b.from)),
-    readings: measurementTypes.flatMap((type) => {
-      const latest = readings.find((reading) => reading.type === type);
-      return latest
-        ? {
-            latest,
-            trend: trendOf({
-              readings,
-              member,
-              type,
-              dayCount: HISTORY_DAYS,
-              today: to,
-            }),
-          }
-        : [];
-    }),
+    readings: latestOfEachType(readings).map((latest) => ({
+      latest,
+      trend: trendOf({
+        readings,
+        member,
+        type: latest.type,
+        dayCount: HISTORY_DAYS,
+        to,
+      }),
+    })),
   };
 }

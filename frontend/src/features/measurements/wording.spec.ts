@@ -19,7 +19,7 @@ function trend(...readings) {
     member,
     type: readings[0].type,
     dayCount: 7,
-    today: '2027-01-12',
+    to: '2027-01-12',
   });
 }
 
@@ -61,6 +61,6 @@ test('a chart is put in words for screen readers', () => {
     reading('glucose', 'mg/dL', 100),
   );
   expect(wordsIn('en').chart(week)).toBe(
-    'Blood sugar. 2 readings in the last 7 days, 1 flagged. Lowest 100, Average 145, Highest 190 mg/dL',
+    'Blood sugar. 6 Jan – 12 Jan 2027. 2 readings, 1 flagged. Lowest 100, Average 145, Highest 190 mg/dL',
   );
 });

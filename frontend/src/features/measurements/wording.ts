@@ -22,13 +22,17 @@ export type ReadingWords = {
   value: (reading: Reading) => string;
   /** High; nothing for an unflagged reading, which is never called normal. */
   flag: (reading: Reading, own: OwnLimits) => string | undefined;
+  /** 150/85 mmHg (High) */
+  flagged: (reading: Reading, own: OwnLimits) => string;
   /** Blood pressure 150/85 mmHg (High) */
   whole: (reading: Reading, own: OwnLimits) => string;
   /** The names of a type's values, where it has two. */
   lanes: (type: MeasurementType) => string[];
   /** Flagged: below 70 or above 180 mg/dL */
   limits: (trend: Trend) => string | undefined;
-  /** 12 readings in the last 7 days, 2 flagged */
+  /** 6 Jan – 12 Jan 2027 */
+  period: (trend: Trend) => string;
+  /** 12 readings, 2 flagged */
   count: (trend: Trend) => string;
   /** A row for each line; none for a single reading. */
   stats: (
@@ -63,10 +67,12 @@ export function readingWords(locale: Locale, format: Format): ReadingWords {
       const flag = flagOf(reading, own);
       return flag ? t(`flags.${flag}`) : undefined;
     },
-    whole(reading, own) {
+    flagged(reading, own) {
       const flag = words.flag(reading, own);
-      return `${words.type(reading.type)} ${words.value(reading)}${flag ? ` (${flag})` : ''}`;
+      return `${words.value(reading)}${flag ? ` (${flag})` : ''}`;
     },
+    whole: (reading, own) =>
+      `${words.type(reading.type)} ${words.flagged(reading, own)}`,
     lanes: (type) => (type === 'bloodPressure' ? [t('upper'), t('lower')] : []),
     limits({ type, unit, lines }) {
       const names = words.lanes(type);
@@ -81,11 +87,11 @@ export function readingWords(locale: Locale, format: Format): ReadingWords {
         ? `${t('limits.shaded', { limits })} ${words.unit(unit)}`
         : undefined;
     },
-    count({ readings, days, flaggedCount }) {
-      if (readings.length === 0) return t('trend.none', { count: days.length });
+    period: ({ from, to }) => `${format.shortDate(from)} – ${format.date(to)}`,
+    count({ readings, flaggedCount }) {
+      if (readings.length === 0) return t('trend.none');
       const all = t('trend.count', {
         count: readings.length,
-        days: days.length,
       });
       return flaggedCount
         ? `${all}, ${t('trend.flagged', { count: flaggedCount })}`
@@ -113,9 +119,12 @@ export function readingWords(locale: Locale, format: Format): ReadingWords {
         return `${lane ? `${lane}: ` : ''}${all} ${words.unit(trend.unit)}`;
       }),
     chart: (trend) =>
-      [words.type(trend.type), words.count(trend), ...words.spread(trend)].join(
-        '. ',
-      ),
+      [
+        words.type(trend.type),
+        words.period(trend),
+        words.count(trend),
+        ...words.spread(trend),
+      ].join('. '),
   };
   return words;
 }

@@ -32,7 +32,7 @@ function chart(
     member,
     type,
     dayCount,
-    today: '2027-01-17',
+    to: '2027-01-17',
   });
   return chartGeometry(trend, { width, fontSize: 13 });
 }
