@@ -38,7 +38,8 @@ export class RequestUpkeep {
     }
   }
 
-  private async settleFor({ work, circle, member }: Leaving): Promise<void> {
+  private async settleFor(leaving: Leaving): Promise<void> {
+    const { work, circle, member, circleEnds } = leaving;
     const { id: circleId, adminId } = circle.row;
     const open = await lockRequests(work.tx, ['circleId', circleId], {
       openOnly: true,
@@ -50,7 +51,7 @@ export class RequestUpkeep {
       const current = requestAt(before, work.now);
       const passesToAdmin =
         current === before &&
-        adminId !== member.userId &&
+        !circleEnds &&
         ![null, member.id].includes(before.beneficiaryMemberId);
       const after = passesToAdmin
         ? { ...before, requesterId: adminId, version: before.version + 1 }

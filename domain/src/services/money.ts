@@ -4,12 +4,15 @@ import type { Locale } from '../input/wording';
 
 const MOST_CENTS = 10_000_000;
 
+// Making an Intl formatter costs far more than using one.
+const formatters: Record<string, Intl.NumberFormat> = {};
+
 export function formatEuros(cents: number, locale: Locale): string {
-  return new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency: 'EUR',
-    minimumFractionDigits: cents % 100 === 0 ? 0 : 2,
-  }).format(cents / 100);
+  const minimumFractionDigits = cents % 100 === 0 ? 0 : 2;
+  return (formatters[locale + minimumFractionDigits] ??= new Intl.NumberFormat(
+    locale,
+    { style: 'currency', currency: 'EUR', minimumFractionDigits },
+  )).format(cents / 100);
 }
 
 export const centsField = z.int().refine(

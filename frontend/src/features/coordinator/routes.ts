@@ -1,19 +1,27 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { CoordinatorScreen } from './coordinator-screen';
+import { QueuedRequestScreen } from './queued-request-screen';
 import { coordinatorStrings } from './strings';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Coordinator: undefined;
+    QueuedRequest: { requestId: string };
   }
 }
 
-export const coordinatorRoutes: Routes<'Coordinator'> = {
+export const coordinatorRoutes: Routes<'Coordinator' | 'QueuedRequest'> = {
   Coordinator: {
-    screen: UnbuiltScreen,
+    screen: CoordinatorScreen,
     path: 'coordinator',
     title: () => translate(coordinatorStrings)('titles.coordinator'),
+    access: 'signedIn',
+  },
+  QueuedRequest: {
+    screen: QueuedRequestScreen,
+    path: 'coordinator/requests/:requestId',
+    title: () => translate(coordinatorStrings)('titles.request'),
     access: 'signedIn',
   },
 };

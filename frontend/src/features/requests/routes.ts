@@ -1,6 +1,8 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { MyRequestsScreen } from './my-requests-screen';
+import { RequestScreen } from './request-screen';
+import { RequestServiceScreen } from './request-service-screen';
 import { requestsStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -10,6 +12,8 @@ declare module '../../navigation/route' {
       circleId?: string;
       memberId?: string;
       inHospital?: boolean;
+      /** The request that "Book again" copies. */
+      copyOf?: string;
     };
     MyRequests: undefined;
     Request: { requestId: string };
@@ -20,19 +24,19 @@ export const requestsRoutes: Routes<
   'RequestService' | 'MyRequests' | 'Request'
 > = {
   RequestService: {
-    screen: UnbuiltScreen,
+    screen: RequestServiceScreen,
     path: 'services/:serviceId/request',
     title: () => translate(requestsStrings)('titles.requestService'),
     parse: { inHospital: (text) => text === 'true' },
   },
   MyRequests: {
-    screen: UnbuiltScreen,
+    screen: MyRequestsScreen,
     path: 'requests',
     title: () => translate(requestsStrings)('titles.myRequests'),
     access: 'signedIn',
   },
   Request: {
-    screen: UnbuiltScreen,
+    screen: RequestScreen,
     path: 'requests/:requestId',
     title: () => translate(requestsStrings)('titles.request'),
     access: 'signedIn',

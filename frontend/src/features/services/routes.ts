@@ -1,7 +1,8 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { ServiceScreen } from './service-screen';
+import { ServicesScreen } from './services-screen';
 import { servicesStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -13,14 +14,14 @@ declare module '../../navigation/route' {
 
 export const servicesRoutes: Routes<'Services' | 'Service'> = {
   Services: {
-    screen: UnbuiltScreen,
+    screen: ServicesScreen,
     path: 'services',
     title: () => translate(servicesStrings)('titles.services'),
     access: 'anyone',
     tabIcon: HeartHandshake,
   },
   Service: {
-    screen: UnbuiltScreen,
+    screen: ServiceScreen,
     path: 'services/:serviceId',
     title: () => translate(servicesStrings)('titles.service'),
     access: 'anyone',

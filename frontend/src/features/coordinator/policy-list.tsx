@@ -1,0 +1,82 @@
+import { policyNumberField, type PolicyHolder } from '@family-care/domain';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import {
+  Panel,
+  SubmitButton,
+  Text,
+  TextField,
+  useAppForm,
+} from '../../components';
+import { useStrings } from '../../i18n';
+import { useClient, useResource } from '../../store';
+import { NotLoaded } from '../services/not-loaded';
+import { waitingPolicies } from './desk';
+import { PolicyRow } from './policy-row';
+import { coordinatorStrings } from './strings';
+
+const schema = z.object({ policyNumber: policyNumberField });
+
+function PolicySearch(): ReactElement {
+  const t = useStrings(coordinatorStrings);
+  const { request } = useClient();
+  const [found, setFound] = useState<PolicyHolder[]>();
+  const form = useAppForm({
+    schema,
+    defaultValues: { policyNumber: '' },
+    askBeforeDiscard: false,
+    onSubmit: async ({ policyNumber }) =>
+      setFound(
+        await request(
+          'GET',
+          `/requests/policies?policyNumber=${encodeURIComponent(policyNumber)}`,
+        ),
+      ),
+  });
+  return (
+    <Panel title={t('policies.find')} detail={t('policies.findHelp')}>
+      <TextField
+        form={form}
+        name="policyNumber"
+        kind="code"
+        label={t('policies.number')}
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} variant="tonal" label={t('policies.search')} />
+      {found?.length === 0 && (
+        <Text role="alert">{t('policies.notFound')}</Text>
+      )}
+      {found?.map((holder) => (
+        <PolicyRow
+          key={holder.userId}
+          holder={holder}
+          onDecided={(decided) =>
+            setFound(found.map((each) => (each === holder ? decided : each)))
+          }
+        />
+      ))}
+    </Panel>
+  );
+}
+
+export function PolicyList(): ReactElement {
+  const t = useStrings(coordinatorStrings);
+  const { value: holders, ...progress } = useResource(waitingPolicies);
+  if (!holders) return <NotLoaded {...progress} />;
+  return (
+    <>
+      <Panel title={t('policies.waiting')}>
+        {holders.length === 0 && (
+          <Text color="secondary">{t('policies.none')}</Text>
+        )}
+        {holders.map((holder) => (
+          <PolicyRow
+            key={`${holder.userId} ${holder.policyNumber}`}
+            holder={holder}
+          />
+        ))}
+      </Panel>
+      <PolicySearch />
+    </>
+  );
+}

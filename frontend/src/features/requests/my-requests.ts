@@ -1,0 +1,45 @@
+import { requestAt, visitStart, type NamedRequest } from '@family-care/domain';
+import { useMemo } from 'react';
+import {
+  defineResource,
+  selectResource,
+  useNow,
+  useResource,
+  type Client,
+  type Resource,
+} from '../../store';
+
+export const myRequests = defineResource({
+  name: 'myRequests',
+  load: ({ request, user }) =>
+    user ? request<NamedRequest[]>('GET', '/requests') : undefined,
+});
+
+/** Latest visit first, as the clock leaves them, so a cached list is right offline too. */
+export function useMyRequests(): ReturnType<
+  typeof useResource<NamedRequest[]>
+> {
+  const now = useNow();
+  const { value: stored, ...progress } = useResource(myRequests);
+  const value = useMemo(
+    () =>
+      stored
+        ?.map((request) => ({ ...request, ...requestAt(request, now) }))
+        .sort((a, b) => visitStart(b) - visitStart(a)),
+    [stored, now],
+  );
+  return { ...progress, value };
+}
+
+/** Puts the server's reply to a write in a list, which shows it at once. */
+export function keepRequest(
+  client: Client,
+  list: Resource<NamedRequest[]>,
+  saved: NamedRequest,
+): void {
+  const kept = selectResource(client.store.getState(), list) ?? [];
+  client.setResource(list, [
+    saved,
+    ...kept.filter(({ id }) => id !== saved.id),
+  ]);
+}

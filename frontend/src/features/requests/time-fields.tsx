@@ -1,0 +1,130 @@
+import {
+  earliestSlot,
+  minHoursOf,
+  MOST_HOURS,
+  offsetAt,
+  slots,
+  slotTimes,
+  type Service,
+} from '@family-care/domain';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  ChoiceField,
+  DateField,
+  IconButton,
+  Row,
+  TextField,
+  type AppForm,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { phoneTimeZone } from '../../platform/phone-settings';
+import { useNow, useResource } from '../../store';
+import { operatorContact } from '../services/catalogue';
+import { CallButton } from './call-button';
+import { requestFormStrings } from './form-strings';
+import type { RequestDraft } from './request-draft';
+import { requestsStrings } from './strings';
+import { useRequestWords } from './use-request-words';
+
+type Form = { form: AppForm<RequestDraft> };
+
+function HoursField({
+  form,
+  minHours,
+}: Form & { minHours: number }): ReactElement {
+  const t = useStrings(requestFormStrings);
+  const minimum = useStrings(requestsStrings)('hours', { count: minHours });
+  const hours =
+    parseInt(useWatch({ control: form.control, name: 'hours' })) || 0;
+
+  function step(by: number): void {
+    const next = Math.min(MOST_HOURS, Math.max(minHours, hours + by));
+    form.setValue('hours', String(next), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <TextField
+      form={form}
+      name="hours"
+      kind="integer"
+      label={t('hours')}
+      hint={t('minimum', { hours: minimum })}
+      trailing={
+        <Row gap={0}>
+          <IconButton
+            icon={Minus}
+            label={t('fewer')}
+            disabled={hours <= minHours}
+            onPress={() => step(-1)}
+          />
+          <IconButton
+            icon={Plus}
+            label={t('more')}
+            disabled={hours >= MOST_HOURS}
+            onPress={() => step(1)}
+          />
+        </Row>
+      }
+    />
+  );
+}
+
+/** When, and for how long, in the beneficiary's zone. */
+export function TimeFields({
+  form,
+  service,
+  timeZone,
+}: Form & { service: Service; timeZone: string }): ReactElement {
+  const t = useStrings(requestFormStrings);
+  const format = useFormat();
+  const words = useRequestWords();
+  const now = useNow();
+  const phone = useResource(operatorContact).value?.phone;
+  const { control, trigger } = form;
+  const [date, slot] = useWatch({ control, name: ['date', 'slot'] });
+  const earliest = earliestSlot({ now, timeZone });
+  const isElsewhere =
+    offsetAt(now, timeZone) !== offsetAt(now, phoneTimeZone());
+  const minHours = minHoursOf(service);
+
+  // The 48 hours depend on all three, and a person should know before sending.
+  useEffect(() => {
+    if (date) void trigger('date');
+  }, [trigger, date, slot, timeZone]);
+
+  return (
+    <>
+      <DateField
+        form={form}
+        name="date"
+        label={t('date')}
+        min={earliest.date}
+        hint={t('earliest', {
+          day: format.longDay(earliest.date),
+          time: slotTimes[earliest.slot].start,
+        })}
+      />
+      <ChoiceField
+        form={form}
+        name="slot"
+        label={t('slot')}
+        hint={
+          isElsewhere
+            ? t('slotZone', { zone: format.zone(timeZone) })
+            : undefined
+        }
+        options={slots.map((value) => ({ value, label: words.slot(value) }))}
+      />
+      {phone ? (
+        <CallButton phone={phone} label={t('sooner', { phone })} />
+      ) : null}
+      {minHours !== null && <HoursField form={form} minHours={minHours} />}
+    </>
+  );
+}

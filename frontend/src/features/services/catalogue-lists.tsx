@@ -1,0 +1,95 @@
+import {
+  serviceCategories,
+  serviceFinder,
+  type Service,
+} from '@family-care/domain';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Notice, Panel, RowCard } from '../../components';
+import { useLocale, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { ServiceCard } from './service-card';
+import { iconOf } from './service-icons';
+import { servicesStrings } from './strings';
+
+type Props = { services: Service[] };
+
+function ServicesPanel({
+  title,
+  services,
+}: Props & { title: string }): ReactElement | null {
+  if (services.length === 0) return null;
+  return (
+    <Panel title={title}>
+      {services.map((service) => (
+        <ServiceCard key={service.id} service={service} />
+      ))}
+    </Panel>
+  );
+}
+
+export function ByCategory({ services }: Props): ReactElement[] {
+  const t = useStrings(servicesStrings);
+  return serviceCategories.map((name) => (
+    <ServicesPanel
+      key={name}
+      title={t(`category.${name}`)}
+      services={services.filter(({ category }) => category === name)}
+    />
+  ));
+}
+
+export function ByNeed({ services }: Props): ReactElement {
+  const t = useStrings(servicesStrings);
+  const locale = useLocale();
+  // Health needs come first, and free advice is the way out at the end.
+  const rank = ({ category, pricing }: Service): number =>
+    Number(pricing === 'free') - Number(category === 'health');
+  return (
+    <Panel title={t('needsTitle')}>
+      {[...services]
+        .sort((a, b) => rank(a) - rank(b))
+        .flatMap((service) =>
+          service.needs.map((need) => (
+            <RowCard
+              key={service.id + need.en}
+              icon={iconOf(service)}
+              title={need[locale]}
+              detail={service.wording.name[locale]}
+              onPress={() => goTo('Service', { serviceId: service.id })}
+            />
+          )),
+        )}
+    </Panel>
+  );
+}
+
+export function SearchResults({
+  services,
+  query,
+}: Props & { query: string }): ReactElement {
+  const t = useStrings(servicesStrings);
+  const find = useMemo(() => serviceFinder(services), [services]);
+  const found = find(query);
+  if (found.length === 0) {
+    return (
+      <>
+        <Notice
+          announce
+          tone="info"
+          title={t('nothingFound')}
+          detail={t('nothingFoundHelp')}
+        />
+        <ByNeed services={services} />
+      </>
+    );
+  }
+  return (
+    <View aria-live="polite">
+      <ServicesPanel
+        title={t('found', { count: found.length })}
+        services={found}
+      />
+    </View>
+  );
+}

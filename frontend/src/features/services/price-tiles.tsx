@@ -1,0 +1,119 @@
+import { priceOf, type Service } from '@family-care/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Row, Text } from '../../components';
+import { useFormat, useLocale, useStrings } from '../../i18n';
+import { useUser } from '../../store';
+import { radius, space, useColors } from '../../theme';
+import { servicesStrings } from './strings';
+
+type TileProps = {
+  label: string;
+  cents: number;
+  unit: string;
+  applies: boolean;
+};
+
+function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
+  const t = useStrings(servicesStrings);
+  const colors = useColors();
+  const amount = useFormat().money(cents);
+  const ink = applies ? 'onAccentTint' : 'secondary';
+  const spoken = `${label} ${amount} ${unit}`;
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={applies ? `${t('price.yours')}: ${spoken}` : spoken}
+      gap={0}
+      style={[
+        styles.tile,
+        applies
+          ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
+          : { borderColor: colors.outline },
+      ]}
+    >
+      <Text variant="secondary" color={ink}>
+        {label}
+      </Text>
+      <Text variant="panelTitle" color={ink} style={applies && styles.bold}>
+        {amount}
+      </Text>
+      <Text variant="secondary" color={ink}>
+        {unit}
+      </Text>
+      {applies && (
+        <Row gap={space.tight}>
+          <Icon icon={CircleCheck} color={colors[ink]} size={16} />
+          <Text variant="secondary" color={ink} style={styles.bold}>
+            {t('price.yours')}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** Both prices, the one that applies marked. It follows the user's status, not the cached `price`. */
+export function PriceTiles({ service }: { service: Service }): ReactElement {
+  const t = useStrings(servicesStrings);
+  const format = useFormat();
+  const unit = service.wording.unit[useLocale()];
+  const customerStatus = useUser()?.customerStatus;
+  const price = priceOf({ prices: service, customerStatus });
+
+  if (!price) {
+    return (
+      <Row wrap style={styles.prices}>
+        <Text variant="strong" color="accent">
+          {t('price.onRequest')}
+        </Text>
+        <Text variant="secondary">
+          {t(service.pricing === 'free' ? 'price.free' : 'price.quote')}
+        </Text>
+      </Row>
+    );
+  }
+
+  const isCustomer = price.tier === 'customer';
+  const amount = format.money(price.saving);
+  const notes = [
+    price.saving > 0 &&
+      t(isCustomer ? 'price.youSave' : 'price.customersSave', { amount }),
+    service.samplePrice && t('price.sample'),
+  ].filter(Boolean);
+  return (
+    <Column gap={space.tight} style={styles.prices}>
+      <Row wrap style={styles.tiles}>
+        <Tile
+          label={t('price.standard')}
+          cents={price.standardTotal}
+          unit={unit}
+          applies={!isCustomer}
+        />
+        <Tile
+          label={t('price.customer')}
+          cents={price.customerTotal}
+          unit={unit}
+          applies={isCustomer}
+        />
+      </Row>
+      <Text variant="secondary">{notes.join(' · ')}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  prices: { marginTop: space.tight },
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 110,
+    paddingHorizontal: space.edge,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  bold: { fontWeight: '700' },
+});

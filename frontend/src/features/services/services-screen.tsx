@@ -1,0 +1,111 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import {
+  IconButton,
+  RowCard,
+  Screen,
+  SegmentedSwitch,
+  StatusLabel,
+  TextBox,
+} from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useClient, useResource, useUser } from '../../store';
+import { useMyRequests } from '../requests/my-requests';
+import { catalogue } from './catalogue';
+import { ByCategory, ByNeed, SearchResults } from './catalogue-lists';
+import { NotLoaded } from './not-loaded';
+import { OfflineNote } from './offline-note';
+import { PriceReason } from './price-reason';
+import { servicesStrings } from './strings';
+
+const views = ['all', 'needs'] as const;
+
+function MyRequestsRow(): ReactElement {
+  const t = useStrings(servicesStrings);
+  const { value = [] } = useMyRequests();
+  const count = value.filter(({ status }) => status === 'proposed').length;
+  return (
+    <RowCard
+      icon={ClipboardList}
+      title={t('myRequests')}
+      onPress={() => goTo('MyRequests')}
+    >
+      {count > 0 && (
+        <StatusLabel tone="warning" label={t('awaitingAnswer', { count })} />
+      )}
+    </RowCard>
+  );
+}
+
+export function ServicesScreen(): ReactElement {
+  const t = useStrings(servicesStrings);
+  const common = useStrings(commonStrings);
+  const { refresh } = useClient();
+  const user = useUser();
+  const { value: services, ...progress } = useResource(catalogue);
+  const [view, setView] = useState<(typeof views)[number]>('all');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+
+  if (!services) {
+    return (
+      <Screen>
+        <NotLoaded {...progress} />
+      </Screen>
+    );
+  }
+
+  const search = (
+    <TextBox
+      label={t('search')}
+      placeholder={t('searchExample')}
+      inputMode="search"
+      value={typed}
+      onChangeText={setTyped}
+      trailing={
+        typed ? (
+          <IconButton
+            icon={X}
+            label={common('clear', { label: t('search') })}
+            onPress={() => setTyped('')}
+          />
+        ) : null
+      }
+    />
+  );
+
+  return (
+    <Screen header={search} onRefresh={refresh}>
+      <OfflineNote detail={t('fromCache')} />
+      {query ? (
+        <>
+          <SearchResults services={services} query={query} />
+          <PriceReason />
+        </>
+      ) : (
+        <>
+          <SegmentedSwitch
+            label={t('titles.services')}
+            options={views.map((value) => ({
+              value,
+              label: t(`views.${value}`),
+            }))}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'all' ? (
+            <>
+              {user && <MyRequestsRow />}
+              <PriceReason />
+              <ByCategory services={services} />
+            </>
+          ) : (
+            <ByNeed services={services} />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
