@@ -1,0 +1,83 @@
+import { alreadyHas, type Stored } from '@family-care/domain';
+import { useState } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
+import type { z } from 'zod';
+import { useAppForm, type AppForm } from '../../components';
+import { useStrings } from '../../i18n';
+import { ApiError, newId } from '../../store';
+import { partStrings } from './part-strings';
+
+type Options<Item, Values, Input> = {
+  /** The record to edit; without one, the form adds a record. */
+  record: Item | undefined;
+  schema: z.ZodType<Input>;
+  blank: Values;
+  valuesOf: (record: Item) => Values;
+  toInput?: (values: Values) => unknown;
+  askBeforeDiscard?: boolean;
+  /** The record in words, by label, to tell what somebody else changed. */
+  describe: (record: Item) => Record<string, string | null>;
+  onSubmit: (input: Input, target: { id: string; version?: number }) => unknown;
+};
+
+/**
+ * A form for a record that others may change meanwhile. A stale save shows what
+ * they changed and takes it into the untouched fields; the next save counts.
+ */
+export function useEditForm<
+  Item extends Stored,
+  Values extends FieldValues,
+  Input,
+>({
+  record,
+  blank,
+  valuesOf,
+  describe,
+  onSubmit,
+  ...options
+}: Options<Item, Values, Input>): AppForm<Values> {
+  const t = useStrings(partStrings);
+  const [opened, setOpened] = useState(record);
+  const [id] = useState(() => record?.id ?? newId());
+  const [detail, setDetail] = useState<string>();
+
+  function catchUp(before: Item, current: Item): void {
+    const [was, is] = [valuesOf(before), valuesOf(current)];
+    for (const name of Object.keys(is) as Path<Values>[]) {
+      const isUntouched = alreadyHas<FieldValues>(form.getValues(), {
+        [name]: was[name],
+      });
+      if (isUntouched) form.setValue(name, is[name]);
+    }
+    const said = describe(before);
+    const lines = Object.entries(describe(current))
+      .filter(([label, value]) => value !== said[label])
+      .map(([label, value]) =>
+        t('changed.line', { label, value: value || t('changed.none') }),
+      );
+    setDetail([...lines, t('changed.next')].join('\n'));
+    setOpened(current);
+  }
+
+  const form: AppForm<Values> = useAppForm({
+    ...options,
+    defaultValues: opened ? valuesOf(opened) : blank,
+    async onSubmit(input) {
+      setDetail(undefined);
+      try {
+        await onSubmit(input, { id, version: opened?.version });
+      } catch (error) {
+        if (opened && error instanceof ApiError && error.code === 'stale') {
+          catchUp(opened, error.current as Item);
+        }
+        throw error;
+      }
+    },
+  });
+
+  const { failure } = form;
+  return {
+    ...form,
+    failure: failure && detail ? { ...failure, detail } : failure,
+  };
+}
