@@ -1,0 +1,64 @@
+import {
+  careSummary,
+  currentRounds,
+  noRecords,
+  withChanges,
+} from '@family-care/domain';
+import { makeCoordinator } from '../operator/coordinator';
+import { useTestServer } from '../testing/test-server';
+import { seedSampleFamily } from './sample-family';
+
+describe.each([
+  ['a winter morning', '2027-01-12T09:40:00Z'],
+  ['just after the midnight of a clock change', '2027-03-27T23:02:00Z'],
+])('the sample family on %s', (_, instant) => {
+  const server = useTestServer();
+
+  test('has a month behind it, something that needs a person, and a way in', async () => {
+    const now = Date.parse(instant);
+    const { people, members, circleId, guide } = await seedSampleFamily({
+      url: server.url,
+      now,
+      setClock: (at) => server.clock.set(at),
+      runJobs: () => server.runJobs(),
+      makeCoordinator: (email) => makeCoordinator(server.db, { email }),
+    });
+    const { changes } = await people.elena.call(
+      'GET',
+      `/circles/${circleId}/changes`,
+    );
+    const records = withChanges(noRecords(), changes);
+    const carmen = { records, member: members.carmen, now };
+
+    const summary = careSummary(carmen);
+    expect(summary.current).toHaveLength(9);
+    expect(summary.changes).toMatchObject([
+      { before: { dose: '20 mg' }, after: { dose: '10 mg' } },
+    ]);
+    expect(summary.counts.share).toBeGreaterThan(90);
+    expect(
+      currentRounds(carmen).filter(({ state }) => state === 'missed'),
+    ).toHaveLength(1);
+
+    const unread = (await people.ana.call('GET', '/me/inbox')).filter(
+      ({ seenAt }) => !seenAt,
+    );
+    expect(unread.map(({ kind }) => kind)).toEqual(
+      expect.arrayContaining(['missedDose', 'flaggedReading']),
+    );
+    expect(unread.length).toBeLessThan(8);
+
+    const requests = await Promise.all(
+      [people.ana, people.luis].map(({ call }) => call('GET', '/requests')),
+    );
+    expect(new Set(requests.flat().map(({ status }) => status))).toEqual(
+      new Set(['pending', 'proposed', 'confirmed', 'declined', 'completed']),
+    );
+
+    const code = /code (\S+)$/.exec(guide)[1];
+    const { body } = await server.guest
+      .post('/auth/pair', { code })
+      .expect(200);
+    expect(body.user.id).toBe(people.carmen.user.id);
+  });
+});
