@@ -1,18 +1,26 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { NoteFormScreen } from './note-form';
+import { NotesScreen } from './notes-tab';
 import { notesStrings } from './strings';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Notes: { circleId: string };
+    /** `text` is a start for the note. */
+    NoteForm: { circleId: string; memberId?: string; text?: string };
   }
 }
 
-export const notesRoutes: Routes<'Notes'> = {
+export const notesRoutes: Routes<'Notes' | 'NoteForm'> = {
   Notes: {
-    screen: UnbuiltScreen,
+    screen: NotesScreen,
     path: 'circles/:circleId/notes',
     title: () => translate(notesStrings)('titles.notes'),
+  },
+  NoteForm: {
+    screen: NoteFormScreen,
+    path: 'circles/:circleId/note',
+    title: () => translate(notesStrings)('titles.add'),
   },
 };

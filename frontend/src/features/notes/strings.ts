@@ -2,9 +2,57 @@ import { defineStrings } from '../../i18n/translate';
 
 export const notesStrings = defineStrings('notes', {
   en: {
-    titles: { notes: 'Notes' },
+    titles: { notes: 'Notes', add: 'New note', edit: 'Edit note' },
+    add: 'Add note',
+    edit: 'Edit the note of {{when}}',
+    edited: 'edited',
+    about: 'About {{name}}',
+    everyone: 'Whole circle',
+    older: 'Show older notes',
+    olderFailed: "Older notes couldn't be loaded",
+    empty: {
+      title: 'No notes yet',
+      detail:
+        'Write down what the doctor said, or how the day went. The whole circle can read it.',
+    },
+    form: {
+      text: 'Note',
+      hint: 'Everyone in the circle can read it.',
+      memberId: 'Who is it about?',
+      deleted: 'This note has been deleted. Saving writes it as a new one.',
+    },
+    remove: {
+      button: 'Delete the note of {{when}}',
+      title: 'Delete this note?',
+      message: "It goes for everyone, and can't be brought back.",
+      done: 'Note deleted',
+    },
   },
   es: {
-    titles: { notes: 'Notas' },
+    titles: { notes: 'Notas', add: 'Nueva nota', edit: 'Editar nota' },
+    add: 'Añadir nota',
+    edit: 'Editar la nota de {{when}}',
+    edited: 'editada',
+    about: 'Sobre {{name}}',
+    everyone: 'Todo el círculo',
+    older: 'Ver notas anteriores',
+    olderFailed: 'No se han podido cargar las notas anteriores',
+    empty: {
+      title: 'Aún no hay notas',
+      detail:
+        'Apunta lo que dijo el médico o cómo ha ido el día. Todo el círculo puede leerlo.',
+    },
+    form: {
+      text: 'Nota',
+      hint: 'Todo el círculo puede leerla.',
+      memberId: '¿Sobre quién es?',
+      deleted: 'Esta nota se ha eliminado. Al guardar se escribirá como nueva.',
+    },
+    remove: {
+      button: 'Eliminar la nota de {{when}}',
+      title: '¿Eliminar esta nota?',
+      message: 'Desaparece para todos y no se puede recuperar.',
+      done: 'Nota eliminada',
+    },
   },
 });

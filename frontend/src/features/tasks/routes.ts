@@ -1,18 +1,26 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
 import { tasksStrings } from './strings';
+import { TaskFormScreen } from './task-form-screen';
+import { TasksScreen } from './tasks-tab';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Tasks: { circleId: string };
+    TaskForm: { circleId: string; memberId?: string; taskId?: string };
   }
 }
 
-export const tasksRoutes: Routes<'Tasks'> = {
+export const tasksRoutes: Routes<'Tasks' | 'TaskForm'> = {
   Tasks: {
-    screen: UnbuiltScreen,
+    screen: TasksScreen,
     path: 'circles/:circleId/tasks',
     title: () => translate(tasksStrings)('titles.tasks'),
+  },
+  TaskForm: {
+    screen: TaskFormScreen,
+    path: 'circles/:circleId/task/:taskId?',
+    title: ({ taskId }) =>
+      translate(tasksStrings)(taskId ? 'titles.edit' : 'titles.add'),
   },
 };

@@ -1,9 +1,56 @@
+import { relativesOf } from '@family-care/domain';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { EmptyState, Screen } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo, type ScreenProps } from '../../navigation';
+import { useCircle, useClient } from '../../store';
+import { CircleGone } from '../shared/circle-gone';
+import { tasksStrings } from './strings';
+import { TaskBoard } from './task-board';
 
-export function TasksTab(_props: {
+/** One relative's tasks, or without `memberId` the whole circle's. */
+export function TasksTab({
+  circleId,
+  memberId,
+}: {
   circleId: string;
-  memberId: string;
+  memberId?: string;
 }): ReactElement {
-  return <Screen />;
+  const t = useStrings(tasksStrings);
+  const { refresh } = useClient();
+  const view = useCircle(circleId);
+  if (!view) return <CircleGone />;
+
+  const { records } = view;
+  const relatives = memberId
+    ? [records.members[memberId] ?? []].flat()
+    : relativesOf(records);
+  const hasTasks = Object.values(records.tasks).some((task) =>
+    relatives.some(({ id }) => id === task.memberId),
+  );
+  const add = relatives.length
+    ? {
+        label: t('add'),
+        onPress: () => goTo('TaskForm', { circleId, memberId }),
+      }
+    : undefined;
+
+  return (
+    <Screen add={add} onRefresh={refresh}>
+      {hasTasks ? (
+        <TaskBoard view={view} relatives={relatives} />
+      ) : (
+        <EmptyState
+          icon={ListChecks}
+          title={t('empty.title')}
+          detail={t(add ? 'empty.detail' : 'empty.noRelative')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TasksScreen({ route }: ScreenProps<'Tasks'>): ReactElement {
+  return <TasksTab circleId={route.params.circleId} />;
 }

@@ -1,0 +1,132 @@
+import { dateInZone, relativesOf } from '@family-care/domain';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  ChoiceChips,
+  IconButton,
+  Row,
+  Screen,
+  SegmentedSwitch,
+  Sheet,
+} from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo, type ScreenProps } from '../../navigation';
+import { phoneTimeZone } from '../../platform/phone-settings';
+import { useCircles, useClient, useNow } from '../../store';
+import { memberOptions } from '../shared/member-options';
+import { Agenda } from './agenda';
+import { MonthView } from './month-view';
+import { linkedDate } from './place-events';
+import { calendarStrings } from './strings';
+
+const views = ['month', 'agenda'] as const;
+
+export function CalendarScreen({
+  route: { params },
+}: ScreenProps<'Calendar'>): ReactElement {
+  const t = useStrings(calendarStrings);
+  const { refresh } = useClient();
+  const circles = useCircles();
+  const today = dateInZone(useNow(), phoneTimeZone());
+  const [shown, setShown] = useState<(typeof views)[number]>('month');
+  const [picked, setPicked] = useState(linkedDate(params?.date));
+  const [filterId, setFilterId] = useState('');
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  // Whoever is sent to a day must see all of it.
+  useEffect(() => {
+    const date = linkedDate(params?.date);
+    if (!date) return;
+    setPicked(date);
+    setShown('month');
+    setFilterId('');
+  }, [params]);
+
+  const relatives = circles.flatMap(({ records }) => relativesOf(records));
+  const relative = relatives.find(({ id }) => id === filterId);
+  const memberId = relative?.id;
+  const selected = picked ?? today;
+  const isMonth = shown === 'month';
+
+  function add(): void {
+    const circleId =
+      relative?.circleId ?? params?.circleId ?? circles[0]?.circle.id;
+    if (circleId)
+      goTo('EventForm', {
+        circleId,
+        memberId,
+        date: isMonth ? selected : today,
+      });
+  }
+
+  const header = (
+    <>
+      <Row>
+        <View style={{ flex: 1 }}>
+          <SegmentedSwitch
+            label={t('views.label')}
+            options={views.map((value) => ({
+              value,
+              label: t(`views.${value}`),
+            }))}
+            value={shown}
+            onChange={setShown}
+          />
+        </View>
+        {relatives.length > 0 && (
+          <IconButton
+            icon={ListFilter}
+            label={t('filter.label')}
+            onPress={() => setIsChoosing(true)}
+          />
+        )}
+      </Row>
+      {relative && (
+        <Button
+          variant="tonal"
+          icon={X}
+          label={t('filter.only', { name: relative.displayName })}
+          spokenLabel={`${t('filter.only', { name: relative.displayName })}. ${t('filter.clear')}`}
+          onPress={() => setFilterId('')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      layout={isMonth ? 'list' : 'fill'}
+      add={{ label: t('add'), onPress: add }}
+      onRefresh={refresh}
+    >
+      {isMonth ? (
+        <MonthView
+          {...{ circles, memberId, today, selected }}
+          onSelect={setPicked}
+        />
+      ) : (
+        <Agenda {...{ circles, memberId, today }} />
+      )}
+      {isChoosing && (
+        <Sheet title={t('filter.label')} onClose={() => setIsChoosing(false)}>
+          <ChoiceChips
+            label={t('filter.label')}
+            options={[
+              { value: '', label: t('filter.everyone') },
+              ...memberOptions(relatives),
+            ]}
+            value={memberId ?? ''}
+            onChange={(id) => {
+              setFilterId(id);
+              setIsChoosing(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { EventKind } from '@family-care/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import HouseHeart from 'lucide-react-native/icons/house-heart';
+import Star from 'lucide-react-native/icons/star';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components';
+import { useEventColors } from '../../theme/event-colors';
+
+export const kindIcons: Record<EventKind, LucideIcon> = {
+  appointment: Stethoscope,
+  professionalVisit: HouseHeart,
+  event: Star,
+  annotation: StickyNote,
+};
+
+/** A kind's icon on its colour, so that neither has to be told apart alone. */
+export function KindMark({
+  kind,
+  size,
+}: {
+  kind: EventKind;
+  size: number;
+}): ReactElement {
+  const { ink, tint } = useEventColors()[kind];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 4,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: tint,
+      }}
+    >
+      <Icon
+        icon={kindIcons[kind]}
+        color={ink}
+        size={Math.max(14, size * 0.55)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,132 @@
+import { monthOf, weekdayOf, type EventOnDay } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Tappable, Text } from '../../components';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { radius, space, useColors } from '../../theme';
+import { KindMark } from './kind-mark';
+import { calendarStrings } from './strings';
+
+type Props = {
+  weeks: string[][];
+  days: Map<string, EventOnDay[]>;
+  today: string;
+  selected: string;
+  onSelect: (date: string) => void;
+};
+
+// Seven columns can't widen; the list under the grid takes any text size.
+const mostScale = 1.3;
+const markSize = 18;
+
+function DayCell({
+  date,
+  days,
+  today,
+  selected,
+  onSelect,
+}: Props & { date: string }): ReactElement {
+  const t = useStrings(calendarStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const colors = useColors();
+  const events = days.get(date) ?? [];
+  const marked = events.slice(0, events.length > 2 ? 1 : 2);
+  const isToday = date === today;
+  const inMonth = monthOf(date) === monthOf(selected);
+  const spoken = [
+    isToday && common('today'),
+    format.longDay(date),
+    t('events', { count: events.length }),
+    ...new Set(events.map(({ event }) => t(`kinds.${event.kind}`))),
+  ];
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={date === selected}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, date === selected && { borderColor: colors.accent }]}
+    >
+      <View
+        style={[styles.number, isToday && { backgroundColor: colors.accent }]}
+      >
+        <Text
+          variant={inMonth ? 'strong' : 'secondary'}
+          color={isToday ? 'onAccent' : undefined}
+          maxFontSizeMultiplier={mostScale}
+        >
+          {Number(date.slice(8))}
+        </Text>
+      </View>
+      <Row gap={2} style={styles.marks}>
+        {marked.map(({ event }) => (
+          <KindMark key={event.id} kind={event.kind} size={markSize} />
+        ))}
+        {events.length > marked.length && (
+          <Text maxFontSizeMultiplier={1} numberOfLines={1} style={styles.more}>
+            +{events.length - marked.length}
+          </Text>
+        )}
+      </Row>
+    </Tappable>
+  );
+}
+
+export function MonthGrid(props: Props): ReactElement {
+  const format = useFormat();
+  const { weeks, selected } = props;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={format.month(selected)}
+      style={styles.grid}
+    >
+      <Row aria-hidden gap={0}>
+        {weeks[0]?.map((date) => (
+          <Text
+            key={date}
+            variant="secondary"
+            maxFontSizeMultiplier={mostScale}
+            style={styles.weekday}
+          >
+            {format.weekday(weekdayOf(date), 'short')}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week[0]} gap={0}>
+          {week.map((date) => (
+            <DayCell key={date} date={date} {...props} />
+          ))}
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Nearly edge to edge, so that a day is 44 wide on the narrowest phone.
+  grid: { marginHorizontal: space.tight - space.edge },
+  weekday: { flex: 1, textAlign: 'center', paddingBottom: space.tight },
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: 1,
+    paddingVertical: 1,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  number: {
+    minWidth: 26,
+    minHeight: 26,
+    borderRadius: 13,
+    paddingHorizontal: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  marks: { height: markSize },
+  more: { fontSize: 12, lineHeight: markSize, fontWeight: '600' },
+});

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { addButtonSize } from '../../components/add-button';
+import { focusableScroll } from '../../platform/page';
+import { useClient } from '../../store';
+import { space } from '../../theme';
+
+/** Draws only the rows near the window. For a `fill` screen with an add button. */
+export function LongList<Item>(props: FlatListProps<Item>): ReactElement {
+  const { refresh } = useClient();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function pull(): Promise<void> {
+    setRefreshing(true);
+    await refresh();
+    setRefreshing(false);
+  }
+
+  return (
+    <FlatList
+      {...focusableScroll}
+      windowSize={9}
+      refreshing={refreshing}
+      onRefresh={pull}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: space.edge,
+    padding: space.edge,
+    paddingBottom: addButtonSize + 2 * space.block,
+  },
+});

@@ -1,0 +1,40 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row, Text } from '../../components';
+
+type Step = { label: string; onPress: () => void; disabled?: boolean };
+
+type Props = {
+  title: string;
+  detail?: string;
+  previous: Step;
+  next: Step;
+  action?: ReactNode;
+};
+
+/** Names the day or month in view, beside the arrows that change it. */
+export function Stepper({
+  title,
+  detail,
+  previous,
+  next,
+  action,
+}: Props): ReactElement {
+  return (
+    <Row gap={0}>
+      <View aria-live="polite" style={styles.words}>
+        <Text variant="panelTitle" heading={2}>
+          {title.charAt(0).toUpperCase() + title.slice(1)}
+        </Text>
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
+      </View>
+      {action}
+      <IconButton icon={ChevronLeft} {...previous} />
+      <IconButton icon={ChevronRight} {...next} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1, paddingLeft: 12 } });

@@ -1,0 +1,221 @@
+import {
+  currentMembers,
+  localDate,
+  recurrences,
+  relativesOf,
+  taskInput,
+  zoneAt,
+  type Task,
+  type TaskPlan,
+} from '@family-care/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactElement } from 'react';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  Screen,
+  SubmitButton,
+  Text,
+  TextField,
+  TimeField,
+  useSnackbar,
+  WeekdaysField,
+} from '../../components';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { goBack, type ScreenProps } from '../../navigation';
+import { useCircle, useClient, useNow, type CircleView } from '../../store';
+import { CircleGone } from '../shared/circle-gone';
+import { memberOptions } from '../shared/member-options';
+import { useDelete } from '../shared/use-delete';
+import { useEditForm } from '../shared/use-edit-form';
+import { useKept } from '../shared/use-kept';
+import { useNames } from '../shared/use-names';
+import { useZoneHint } from '../shared/use-zone-hint';
+import { DoersField } from './doers-field';
+import { tasksStrings } from './strings';
+import { useRepeats } from './use-repeats';
+
+type Values = Pick<TaskPlan, 'title' | 'recurrence' | 'assigneeIds'> & {
+  memberId: string;
+  weekdays: number[];
+  dueTime: string;
+  date: string;
+};
+
+type Props = { view: CircleView; memberId?: string; task?: Task };
+
+function TaskForm({
+  view: { circle, records, me },
+  memberId,
+  task,
+}: Props): ReactElement {
+  const t = useStrings(tasksStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const repeats = useRepeats();
+  const names = useNames(records);
+  const zoneHint = useZoneHint();
+  const snackbar = useSnackbar();
+  const remove = useDelete();
+  const { write } = useClient();
+  const now = useNow();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const relatives = relativesOf(records);
+  const members = currentMembers(records);
+  const settledId =
+    task?.memberId ??
+    memberId ??
+    (relatives.length === 1 ? relatives[0]?.id : undefined);
+  const today = localDate(records.members[settledId ?? ''] ?? me, now);
+
+  const form = useEditForm({
+    record: task,
+    askBeforeDiscard: !isDeleted,
+    schema: taskInput,
+    blank: {
+      memberId: settledId ?? '',
+      title: '',
+      recurrence: 'none',
+      weekdays: [],
+      dueTime: '',
+      date: today,
+      assigneeIds: [],
+    },
+    valuesOf: (saved): Values => ({
+      memberId: saved.memberId,
+      title: saved.title,
+      recurrence: saved.recurrence,
+      weekdays: saved.weekdays ?? [],
+      dueTime: saved.dueTime ?? '',
+      date: (saved.recurrence === 'none' && saved.date) || today,
+      assigneeIds: saved.assigneeIds.filter((id) =>
+        members.some((member) => member.id === id),
+      ),
+    }),
+    toInput: (values) => ({
+      ...values,
+      memberId: values.memberId || undefined,
+      assigneeIds: values.assigneeIds.slice(
+        0,
+        values.recurrence === 'none' ? 1 : undefined,
+      ),
+      date:
+        values.recurrence === 'none'
+          ? values.date
+          : task?.recurrence === values.recurrence
+            ? task.date
+            : null,
+    }),
+    describe: (saved) => ({
+      [t('form.title')]: saved.title,
+      [t('labels.repeats')]: repeats(saved),
+      [t('form.date')]: saved.date && format.day(saved.date),
+      [t('labels.time')]: saved.dueTime,
+      [t('labels.doers')]: format.list(saved.assigneeIds.map(names.ofMember)),
+    }),
+    async onSubmit(input, { id, version }) {
+      await write(circle.id, {
+        method: 'PUT',
+        kind: 'tasks',
+        id,
+        body: { ...input, version },
+      });
+      snackbar(task ? common('saved') : t('added'));
+      goBack();
+    },
+  });
+  const { recurrence, memberId: chosenId } = form.watch();
+  const isOneOff = recurrence === 'none';
+
+  // After the render that drops the question about unsaved text.
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
+
+  function deleteTask(record: Task): void {
+    const words = {
+      title: t('remove.title', { title: record.title }),
+      message: t('remove.message'),
+      done: t('remove.done'),
+    };
+    void remove({
+      kind: 'tasks',
+      record,
+      words,
+      onDeleted: () => setIsDeleted(true),
+    });
+  }
+
+  return (
+    <Screen layout="form" footer={<SubmitButton form={form} />}>
+      <TextField
+        form={form}
+        name="title"
+        label={t('form.title')}
+        placeholder={t('form.example')}
+        autoFocus={!task}
+      />
+      {!settledId && (
+        <ChoiceField
+          form={form}
+          name="memberId"
+          label={t('form.memberId')}
+          options={memberOptions(relatives)}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="recurrence"
+        label={t('form.recurrence')}
+        options={recurrences.map((value) => ({
+          value,
+          label: t(`repeats.${value}`),
+        }))}
+      />
+      {recurrence === 'weekly' && (
+        <WeekdaysField form={form} name="weekdays" label={t('form.weekdays')} />
+      )}
+      {isOneOff && (
+        <DateField
+          form={form}
+          name="date"
+          label={t('form.date')}
+          hint={t('form.carriesOver')}
+        />
+      )}
+      <TimeField
+        optional
+        form={form}
+        name="dueTime"
+        label={t('form.dueTime')}
+        hint={zoneHint(zoneAt(records.members[chosenId] ?? me, now))}
+      />
+      <DoersField
+        form={form}
+        name="assigneeIds"
+        members={members}
+        takesTurns={!isOneOff}
+      />
+      {task && <Text variant="secondary">{t('form.pastDays')}</Text>}
+      {task && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('remove.button')}
+          onPress={() => deleteTask(task)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TaskFormScreen({
+  route,
+}: ScreenProps<'TaskForm'>): ReactElement {
+  const { circleId, memberId, taskId } = route.params;
+  const view = useCircle(circleId);
+  const task = useKept(view?.records.tasks[taskId ?? '']);
+  if (!view || (taskId && !task)) return <CircleGone />;
+  return <TaskForm view={view} memberId={memberId} task={task} />;
+}

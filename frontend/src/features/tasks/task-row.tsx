@@ -1,0 +1,147 @@
+import { localDate, zoneOn, type DayTask } from '@family-care/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import {
+  CheckRow,
+  IconButton,
+  RowCard,
+  StatusLabel,
+  Text,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useNow, type CircleView } from '../../store';
+import { UnsentMark } from '../shared/unsent-mark';
+import { useDayName } from '../shared/use-day-name';
+import { useNames } from '../shared/use-names';
+import { useTheirTime } from '../shared/use-their-time';
+import { tasksStrings } from './strings';
+import { useRepeats } from './use-repeats';
+import { useTick } from './use-tick';
+
+type Props = { task: DayTask; view: CircleView; saysForWhom: boolean };
+
+function useTaskFacts({ task, view, saysForWhom }: Props): {
+  detail: string;
+  today: string;
+  doneBy: string | null;
+  edit: () => void;
+} {
+  const t = useStrings(tasksStrings);
+  const format = useFormat();
+  const theirTime = useTheirTime();
+  const repeats = useRepeats();
+  const names = useNames(view.records);
+  const now = useNow();
+  const { completion, dueAt, date, taskId } = task;
+  const relative = view.records.members[task.memberId] ?? view.me;
+  const zone = zoneOn(relative, date);
+  const tick = completion?.done && completion;
+  const isSameDay =
+    tick && localDate(relative, Date.parse(tick.doneAt)) === date;
+  return {
+    detail: [
+      saysForWhom && t('forRelative', { name: relative.displayName }),
+      dueAt && theirTime(dueAt, zone),
+      task.recurrence !== 'none' && repeats(task),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    today: localDate(relative, now),
+    doneBy: tick
+      ? t('doneBy', {
+          name: names.ofUser(tick.doneBy),
+          time: (isSameDay ? format.time : format.dayAndTime)(
+            tick.doneAt,
+            zone,
+          ),
+        })
+      : null,
+    edit: () => goTo('TaskForm', { circleId: view.circle.id, taskId }),
+  };
+}
+
+function Lateness({
+  task,
+  today,
+}: {
+  task: DayTask;
+  today: string;
+}): ReactElement {
+  const t = useStrings(tasksStrings);
+  const format = useFormat();
+  if (task.date < today)
+    return <StatusLabel tone="neutral" label={t('notDone')} />;
+  const label =
+    task.dueDate < today
+      ? t('overdueSince', { day: format.shortDate(task.dueDate) })
+      : t('overdue');
+  return <StatusLabel tone="warning" label={label} />;
+}
+
+export function TaskRow(props: Props): ReactElement {
+  const { task, view } = props;
+  const t = useStrings(tasksStrings);
+  const names = useNames(view.records);
+  const tick = useTick(view.circle.id);
+  const { detail, today, doneBy, edit } = useTaskFacts(props);
+  const {
+    title,
+    recurrence,
+    turns: [, next],
+  } = task;
+  const recurs = recurrence !== 'none';
+  const content = {
+    title,
+    detail,
+    trailing: (
+      <IconButton icon={Pencil} label={t('edit', { title })} onPress={edit} />
+    ),
+    children: (
+      <>
+        {next && recurs && (
+          <Text variant="secondary">
+            {t('nextTurn', { name: names.ofMember(next) })}
+          </Text>
+        )}
+        {doneBy && (
+          <Text variant="secondary" color="done">
+            {doneBy}
+          </Text>
+        )}
+        {task.overdue && <Lateness task={task} today={today} />}
+        {view.unsent.has(task.completion?.id ?? '') && <UnsentMark />}
+      </>
+    ),
+  };
+  // A recurring task can't be ticked before its day.
+  if (recurs && task.date > today) return <RowCard {...content} />;
+  return (
+    <CheckRow
+      {...content}
+      checked={task.done}
+      onChange={(done) => tick(task, done)}
+    />
+  );
+}
+
+export function UpcomingTaskRow(props: Props): ReactElement {
+  const { task, view } = props;
+  const dayName = useDayName();
+  const names = useNames(view.records);
+  const { detail, today, edit } = useTaskFacts(props);
+  const [doer] = task.turns;
+  return (
+    <RowCard
+      title={task.title}
+      detail={detail}
+      pressIcon={Pencil}
+      onPress={edit}
+    >
+      <Text variant="secondary" color="accent">
+        {dayName(task.date, today)}
+        {doer && ` · ${names.ofMember(doer)}`}
+      </Text>
+    </RowCard>
+  );
+}
