@@ -1,6 +1,6 @@
 import { memberOfUser, noRecords, withChanges } from '@family-care/domain';
-import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { everyTable } from '../testing/every-table';
 import { createFamily, type TestFamily } from '../testing/test-family';
 import { comingsAndGoings } from '../testing/test-inbox';
 import { useTestServer } from '../testing/test-server';
@@ -13,17 +13,9 @@ beforeEach(async () => {
 });
 
 async function tablesHolding(text: string) {
-  const { rows: tables } = await server.db.execute<{ tablename: string }>(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const holding = [];
-  for (const { tablename } of tables) {
-    const { rows } = await server.db.execute(
-      sql`select 1 from ${sql.identifier(tablename)} t where t::text ilike ${`%${text}%`}`,
-    );
-    if (rows.length > 0) holding.push(tablename);
-  }
-  return holding;
+  return Object.entries(await everyTable(server.db))
+    .filter(([, rows]) => rows.toLowerCase().includes(text.toLowerCase()))
+    .map(([table]) => table);
 }
 
 it('leaves nothing of the person in any table, and keeps what they wrote about others', async () => {

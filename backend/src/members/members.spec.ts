@@ -1,5 +1,5 @@
 import { HOUR, toIso } from '@family-care/domain';
-import { CircleWork } from '../records/circle-work';
+import { raiseAlert } from '../testing/test-alert';
 import { createFamily, type TestFamily } from '../testing/test-family';
 import { comingsAndGoings } from '../testing/test-inbox';
 import { useTestServer } from '../testing/test-server';
@@ -71,16 +71,7 @@ describe('removal', () => {
       const appointment = { kind: 'appointment', title: 'GP', start };
       await home.put('events', { ...appointment, companionId });
     }
-    const id = `noActivity:${home.grandma.id}`;
-    const draft = {
-      ...{ kind: 'noActivity', memberId: home.grandma.id, subjectId: null },
-      ...{ date: null, time: null, handledBy: null, settledAt: null },
-      raisedAt: toIso(server.clock.now()),
-    };
-    await server.app.get(CircleWork).transaction(async (work) => {
-      const circle = await work.lock(home.circle.id);
-      await circle.store([{ kind: 'alerts', id, draft }]);
-    });
+    const id = await raiseAlert(server, home.grandma);
     await home.put('alerts', { handling: true }, { id, by: home.ben });
 
     await home.ana.delete(urlOf(home.benMember)).expect(200);

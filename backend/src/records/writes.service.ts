@@ -1,6 +1,7 @@
 import {
   parseWrite,
   type Kind,
+  type Reminder,
   type Stored,
   type Write,
 } from '@family-care/domain';
@@ -10,6 +11,7 @@ import { Database } from '../db/database';
 import { commitChanges } from '../db/queries/commit';
 import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
+import { ReviewService } from '../review/review.service';
 import { CircleWork } from './circle-work';
 import { judgeWrite, replyTo, type Attempt } from './judge-write';
 import type { Wanted } from './locked-circle';
@@ -21,10 +23,21 @@ export class WritesService {
     private readonly clock: Clock,
     private readonly hints: LiveHints,
     private readonly circles: CircleWork,
+    private readonly review: ReviewService,
   ) {}
 
-  /** Takes no lock, unless another writer got in first. */
   async write(
+    caller: CircleCaller,
+    write: Write<Kind, unknown>,
+  ): Promise<Stored> {
+    const record = await this.store(caller, write);
+    return write.kind === 'reminders' && write.method === 'PUT'
+      ? this.review.sendIfDue(record as Reminder)
+      : record;
+  }
+
+  /** Takes no lock, unless another writer got in first. */
+  private async store(
     caller: CircleCaller,
     request: Write<Kind, unknown>,
   ): Promise<Stored> {

@@ -1,0 +1,152 @@
+import type { SignedIn } from '../../testing/api-client';
+import { raiseAlert } from '../../testing/test-alert';
+import type { Call, Expectation } from './route-call';
+import type { Role, Scene } from './scene';
+
+export const inCircle: Role[] = ['member', 'relative', 'admin'];
+
+const TODAY = '2027-01-12';
+const SOON = '2027-01-20T09:00:00Z';
+
+type BodyOf = (scene: Scene) => Call['body'] | Promise<Call['body']>;
+
+/** A body for each kind, naming every id that the kind can refer to. */
+const bodies: Record<string, BodyOf> = {
+  members: () => ({
+    displayName: 'Grandpa',
+    isCaredFor: true,
+    livesAlone: true,
+    timeZone: 'Europe/Madrid',
+    contacts: [{ name: 'Doctor', phone: '600 000 000' }],
+    ownLimits: { heartRateLow: 45, heartRateHigh: 110, oxygenLow: 90 },
+  }),
+  absences: ({ grandma }) => ({
+    memberId: grandma.id,
+    reason: 'away',
+    from: SOON,
+    to: '2027-01-21T09:00:00Z',
+  }),
+  'check-ins': ({ grandma }) => ({ memberId: grandma.id, recordedAt: null }),
+  medications: ({ grandma }) => ({
+    memberId: grandma.id,
+    name: 'Enalapril',
+    dose: '5 mg',
+    times: ['09:00'],
+    startDate: TODAY,
+    endDate: null,
+    weekdays: null,
+    everyDays: null,
+  }),
+  async doses({ addMedicine, put }) {
+    const medicationId = (await addMedicine()).id;
+    const dose = { medicationId, date: TODAY, time: '09:00', recordedAt: null };
+    const seen = await put('doses', { ...dose, status: 'skipped' });
+    return { ...dose, status: 'taken', replaces: seen.id };
+  },
+  measurements: ({ grandma }) => ({
+    memberId: grandma.id,
+    type: 'bloodPressure',
+    value1: 150,
+    value2: 80,
+    unit: 'mmHg',
+    takenAt: `${TODAY}T06:00:00Z`,
+    updatedAt: null,
+  }),
+  tasks: ({ grandma, benMember }) => ({
+    memberId: grandma.id,
+    title: 'Walk',
+    recurrence: 'weekly',
+    weekdays: [2],
+    dueTime: '10:00',
+    date: null,
+    assigneeIds: [benMember.id],
+  }),
+  notes: ({ grandma }) => ({
+    memberId: grandma.id,
+    text: 'Hi',
+    updatedAt: null,
+  }),
+  reminders: ({ grandma }) => ({
+    toMemberId: grandma.id,
+    text: 'Drink water',
+    sendAt: SOON,
+  }),
+  events: ({ grandma, benMember }) => ({
+    kind: 'appointment',
+    title: 'Doctor',
+    start: SOON,
+    end: null,
+    memberId: grandma.id,
+    companionId: benMember.id,
+  }),
+};
+
+async function existing(kind: string, scene: Scene, by: SignedIn) {
+  const body = await bodies[kind](scene);
+  const { id } = await scene.put(kind, body, { by });
+  return { params: { id }, body };
+}
+
+async function onAlert({ server, grandma }: Scene) {
+  const id = await raiseAlert(server, grandma);
+  return { params: { id }, body: { handling: true } };
+}
+
+function routesOfKind(kind: string): [string, Expectation][] {
+  const path = `/circles/:circleId/${kind}`;
+  const writers: Role[] = kind === 'members' ? ['admin'] : inCircle;
+  const isKept = ['doses', 'check-ins', 'alerts'].includes(kind);
+  const prepare = (scene: Scene, owner: SignedIn) =>
+    kind === 'alerts' ? onAlert(scene) : existing(kind, scene, owner);
+  const renaming = async (scene: Scene, owner: SignedIn) => {
+    const { params, body } = await prepare(scene, owner);
+    const change = kind === 'members' && { displayName: 'Abuelo' };
+    return { params, body: { ...body, ...change } };
+  };
+  const removing = async (scene: Scene, owner: SignedIn) => ({
+    params: (await prepare(scene, owner)).params,
+  });
+  return [
+    [`GET ${path}`, listing],
+    [`PUT ${path}/:id`, { allowed: writers, prepare: renaming }],
+    [
+      `DELETE ${path}/:id`,
+      { allowed: isKept ? [] : writers, prepare: removing },
+    ],
+  ];
+}
+
+const listing: Expectation = {
+  allowed: inCircle,
+  prepare: ({ grandma }) => ({
+    query: {
+      memberId: grandma.id,
+      from: TODAY,
+      to: TODAY,
+      before: SOON,
+      beforeId: grandma.id,
+      limit: 10,
+    },
+  }),
+};
+
+export const recordRoutes: Record<string, Expectation> = {
+  ...Object.fromEntries(
+    [...Object.keys(bodies), 'alerts'].flatMap(routesOfKind),
+  ),
+  'GET /circles/:circleId/completions': listing,
+  'GET /circles/:circleId/changes': {
+    allowed: inCircle,
+    prepare: () => ({ query: { since: 1 } }),
+  },
+  'PUT /circles/:circleId/tasks/:id/completions/:date': {
+    allowed: inCircle,
+    prepare: async (scene) => ({
+      params: {
+        ...(await existing('tasks', scene, scene.ana)).params,
+        date: TODAY,
+      },
+      body: { done: true, doneAt: null },
+    }),
+  },
+};

@@ -1,0 +1,24 @@
+import { toIso, type Member } from '@family-care/domain';
+import { randomUUID } from 'node:crypto';
+import { CircleWork } from '../records/circle-work';
+import type { TestServer } from './test-server';
+
+/** Stores an open alert about a member, with no cause behind it. Returns its id. */
+export async function raiseAlert(server: TestServer, member: Member) {
+  const id = `noActivity:${randomUUID()}`;
+  await server.app.get(CircleWork).transaction(async (work) => {
+    const circle = await work.lock(member.circleId);
+    const draft = {
+      kind: 'noActivity' as const,
+      memberId: member.id,
+      subjectId: null,
+      date: null,
+      time: null,
+      raisedAt: toIso(work.now),
+      handledBy: null,
+      settledAt: null,
+    };
+    await circle.store([{ kind: 'alerts', id, draft }]);
+  });
+  return id;
+}
