@@ -1,0 +1,147 @@
+import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
+import {
+  atDesk,
+  button,
+  confirmAtDesk,
+  confirmed,
+  familyWithGrandma,
+  field,
+  openService,
+  sendRequest,
+  shown,
+} from './testing/service-steps';
+
+test.use({ environment: { OPERATOR_PHONE: '900 100 200' } });
+
+test('10. a confirmed request is on the calendar, read-only, and its requester is told', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, circle, ask } = await familyWithGrandma(server);
+  await ask({ answers: { diabetes: 'yes' }, comments: 'Ring twice' });
+  await ask({ serviceId: 'hourly-care', hours: 4, date: '2027-01-15' });
+  const phone = await openPhone({ as: ana, path: '/app/requests' });
+  await expect(button(phone, /^Podiatry.*Pending/)).toBeVisible();
+
+  const desk = await openPhone({
+    as: await server.signUpCoordinator(),
+    ...atDesk,
+  });
+  await expect(desk.getByRole('heading', { level: 2 })).toHaveText([
+    /Friday 15 January/,
+    /Wednesday 20 January/,
+  ]);
+  await expectAccessible(desk);
+  await screenshot(desk, 'desk-queue');
+  await confirmAtDesk(desk, 'Podiatry');
+
+  await expect(
+    button(phone, /^Podiatry.*Wed 20 Jan, 10:00.*Confirmed/),
+  ).toBeVisible();
+  await expectAccessible(phone);
+  await screenshot(phone, 'requests');
+  expect(await ana.call('GET', '/me/inbox')).toMatchObject([
+    { kind: 'request', facts: { status: 'confirmed' } },
+  ]);
+  expect(await ana.call('GET', `/circles/${circle.id}/events`)).toMatchObject([
+    { title: 'Podiatry · Laura Gil' },
+  ]);
+});
+
+test('11. twelve hours before a confirmed visit, Cancel is disabled', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ask } = await familyWithGrandma(server);
+  await confirmed(await server.signUpCoordinator(), await ask());
+  server.clock.set('2027-01-19T21:00:00Z');
+  const phone = await openPhone({ as: ana, path: '/app/requests' });
+  await button(phone, /^Podiatry/).click();
+  await expect(button(phone, 'Cancel request')).toBeDisabled();
+  await expect(shown(phone, /more than 24 hours ahead/)).toBeVisible();
+  await expect(button(phone, 'Call 900 100 200')).toBeVisible();
+  await expectAccessible(phone);
+  await screenshot(phone, 'request-close');
+});
+
+test('a new time is proposed, accepted from another zone, and then cancelled', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ask } = await familyWithGrandma(server);
+  const { id } = await ask({ answers: { diabetes: 'yes' } });
+  const phone = await openPhone({
+    as: ana,
+    path: `/app/requests/${id}`,
+    timezoneId: 'America/Mexico_City',
+  });
+  const desk = await openPhone({
+    as: await server.signUpCoordinator(),
+    ...atDesk,
+  });
+  await button(desk, /^Podiatry/).click();
+  await expect(shown(desk, 'Do they have diabetes?')).toBeVisible();
+  await screenshot(desk, 'desk-request');
+  await button(desk, 'Propose new time').click();
+  await field(desk, 'Day').fill('2027-01-21');
+  await field(desk, 'Start time').fill('16:30');
+  await expectAccessible(desk);
+  await screenshot(desk, 'desk-propose');
+  await button(desk, 'Send proposal').click();
+
+  await expect(shown(phone, /Thu 21 Jan, 16:30.*Madrid.*09:30/)).toBeVisible();
+  await screenshot(phone, 'request-proposed');
+  await button(phone, 'Accept this time').click();
+  await expect(
+    shown(phone, 'The visit is on the family calendar.'),
+  ).toBeVisible();
+  await button(phone, 'Cancel request').click();
+  await button(phone, 'Cancel request').last().click();
+  await expect(shown(phone, 'You cancelled this request.')).toBeVisible();
+
+  await desk.reload();
+  await desk.getByRole('tab', { name: 'Visits' }).click();
+  await expect(desk.getByRole('heading', { name: 'Called off' })).toBeVisible();
+});
+
+test('the second of two coordinators is told that the request has changed', async ({
+  server,
+  openPhone,
+}) => {
+  const { ask } = await familyWithGrandma(server);
+  const request = await ask();
+  const desk = await openPhone({
+    as: await server.signUpCoordinator(),
+    ...atDesk,
+  });
+  await button(desk, /^Podiatry/).click();
+  await button(desk, 'Decline').click();
+  await field(desk, 'Reason').fill('Nobody is free');
+  await confirmed(await server.signUpCoordinator('Carla'), request);
+  await button(desk, 'Decline request').click();
+  await expect(shown(desk, /has changed since you opened it/)).toBeVisible();
+  await expect(shown(desk, 'Laura Gil')).toBeVisible();
+});
+
+test('company in hospital asks for the hospital and room, and a quote for a description', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana } = await familyWithGrandma(server);
+  const phone = await openPhone({
+    as: ana,
+    path: '/app/services/hourly-care/request?inHospital=true',
+  });
+  await sendRequest(phone, { 'Hospital name': 'La Paz', Room: '412' });
+  await button(phone, /^Hourly care.*Pending/).click();
+  await expect(shown(phone, '412')).toBeVisible();
+
+  await phone.goto('/');
+  await openService(phone, 'Custom quotes');
+  await sendRequest(phone, { Address: 'Calle Mayor 1' });
+  await expect(shown(phone, 'Describe what you need.')).toBeVisible();
+  await sendRequest(phone, { 'Describe what you need': 'Paint the hall' });
+  await expect(
+    button(phone, /^Custom quotes.*Pending.*On request/),
+  ).toBeVisible();
+});

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { expect, type JourneyServer, type Person } from './fixtures';
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+/** Screens under the one in view stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function field(page: Page, label: string) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** Ana, who looks after Grandma in the circle "Home". */
+export async function familyWithGrandma(server: JourneyServer) {
+  const ana = await server.signUp('Ana');
+  const circle = await ana.call('POST', '/circles', { name: 'Home' });
+  const grandma = await ana.call(
+    'PUT',
+    `/circles/${circle.id}/members/${randomUUID()}`,
+    { displayName: 'Grandma', isCaredFor: true },
+  );
+
+  /** Asks through the API for podiatry for Grandma, on the morning of 20 January. */
+  function ask(fields = {}) {
+    return ana.call('PUT', `/requests/${randomUUID()}`, {
+      serviceId: 'podiatry',
+      circleId: circle.id,
+      beneficiaryMemberId: grandma.id,
+      address: 'Calle Mayor 1, Madrid',
+      date: '2027-01-20',
+      slot: 'morning',
+      ...fields,
+    });
+  }
+
+  return { ana, circle, grandma, ask };
+}
+
+/** Confirms through the API, for 10:00 in Madrid on 20 January. */
+export function confirmed(coordinator: Person, { id }: { id: string }) {
+  return coordinator.call('POST', `/requests/${id}/confirm`, {
+    confirmedStart: '2027-01-20T09:00:00Z',
+    professionalName: 'Laura Gil',
+  });
+}
+
+export async function openService(phone: Page, name: string) {
+  await phone.getByRole('tab', { name: 'Services', exact: true }).click();
+  await button(phone, new RegExp(`^${name}`)).click();
+}
+
+export function expectOwnPrice(phone: Page, price: string) {
+  const name = `Your price: ${price} per`;
+  return expect(phone.getByRole('group', { name }).first()).toBeVisible();
+}
+
+export async function addPolicyNumber(phone: Page, policyNumber: string) {
+  await button(phone, /^(Add|Change) policy number/)
+    .first()
+    .click();
+  await phone
+    .getByRole('textbox', { name: 'Policy number' })
+    .fill(policyNumber);
+  await button(phone, 'Send for checking').click();
+  await expect(shown(phone, 'We are checking your policy')).toBeVisible();
+}
+
+export async function verifyPolicy(desk: Page, holder: string) {
+  await desk.getByRole('tab', { name: 'Policies' }).click();
+  await button(desk, `Verify the policy of ${holder}`).click();
+  await expect(shown(desk, 'No policy is waiting')).toBeVisible();
+}
+
+/** Fills fields of the request form by label, and sends it. */
+export async function sendRequest(phone: Page, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) {
+    await field(phone, label).fill(value);
+  }
+  await button(phone, 'Send request').click();
+}
+
+export async function confirmAtDesk(desk: Page, service: string) {
+  await button(desk, new RegExp(`^${service}`)).click();
+  await button(desk, 'Confirm').click();
+  await field(desk, 'Start time').fill('10:00');
+  await field(desk, "Professional's name").fill('Laura Gil');
+  await button(desk, 'Confirm visit').click();
+  await expect(shown(desk, 'Visit confirmed')).toBeVisible();
+}
+
+export const atDesk = {
+  path: '/app/coordinator',
+  viewport: { width: 1280, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+};
