@@ -4,6 +4,7 @@ export * from './alarms/plan-alarms';
 export * from './alerts/alert';
 export * from './alerts/alert-headline';
 export * from './alerts/cause';
+export * from './alerts/pressing';
 export * from './alerts/review';
 export * from './alerts/silence';
 export * from './calendar/calendar-event';

@@ -14,6 +14,8 @@ import { DAY, MINUTE } from '../time/instants';
 /** iOS keeps no more pending notifications than this. */
 export const MOST_ALARMS = 64;
 const PLANNED_WEEKS = 4;
+/** The id of the alarm which says that the plan has run out. */
+export const PLAN_ENDS = 'planEnds';
 
 export type Alarm = {
   id: string;
@@ -84,7 +86,7 @@ function reminderAlarm(reminder: Reminder, records: CircleRecords): Alarm {
 
 function lastCall(at: number): Alarm {
   return {
-    id: 'planEnds',
+    id: PLAN_ENDS,
     at,
     title: { en: 'Open Family Care', es: 'Abre Family Care' },
     body: {

@@ -1,5 +1,59 @@
+import { relativesOf, ringsFor } from '@family-care/domain';
 import type { ReactElement } from 'react';
+import { Panel, SwitchRow, Text, useAction } from '../../components';
+import { useStrings } from '../../i18n';
+import { notifier } from '../../platform/notifications';
+import { useCircles, useClient, usePreference, useUser } from '../../store';
+import { alarmChoices } from './alarm-choices';
+import { PermissionBanner } from './permission-banner';
+import { alarmsStrings } from './strings';
+import { askPermission, usePermission } from './use-permission';
 
 export function AlarmSettings(): ReactElement | null {
-  return null;
+  const t = useStrings(alarmsStrings);
+  const user = useUser();
+  const circles = useCircles();
+  const { updateMe } = useClient();
+  const { run } = useAction();
+  const permission = usePermission();
+  const [byUser, setByUser] = usePreference(alarmChoices);
+  if (!user || circles.length === 0) return null;
+
+  const userId = user.id;
+  const choices = byUser[userId] ?? {};
+
+  function choose(memberId: string, rings: boolean): void {
+    setByUser({ ...byUser, [userId]: { ...choices, [memberId]: rings } });
+    if (rings && permission === 'askable') void run(askPermission);
+  }
+
+  return (
+    <Panel title={t('title')}>
+      <PermissionBanner />
+      {circles
+        .flatMap(({ records }) => relativesOf(records))
+        .map((member) => (
+          <SwitchRow
+            key={member.id}
+            label={
+              member.userId === userId
+                ? t('ownAlarms')
+                : t('alarmsFor', { name: member.displayName })
+            }
+            hint={t(notifier.ringsWhenClosed ? 'onThisPhone' : 'inThisTab')}
+            value={ringsFor(member, { userId, choices })}
+            onChange={(rings) => choose(member.id, rings)}
+          />
+        ))}
+      {user.email && (
+        <SwitchRow
+          label={t('email')}
+          hint={t('emailHint')}
+          value={user.emailAlerts}
+          onChange={(emailAlerts) => run(() => updateMe({ emailAlerts }))}
+        />
+      )}
+      <Text variant="secondary">{t('limits')}</Text>
+    </Panel>
+  );
 }

@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../../platform/ids';
 import type {
   LocalNotification,
   NotificationEvent,
 } from '../../platform/notification-types';
 import { notifier } from '../../platform/notifications';
+import { storage } from '../../platform/storage';
 
 export type DevicePlatform = 'ios' | 'android' | 'web';
 
@@ -37,8 +37,8 @@ export function localPushChannel(device: Device): PushChannel {
   return {
     async registerDevice(userId, platform) {
       const key = `deviceToken:${userId}`;
-      const token = (await AsyncStorage.getItem(key)) ?? randomUUID();
-      await AsyncStorage.setItem(key, token);
+      const token = (await storage.getItem(key)) ?? newId();
+      await storage.setItem(key, token);
       await device.storeToken({ platform, token });
       return token;
     },
@@ -46,7 +46,7 @@ export function localPushChannel(device: Device): PushChannel {
     async send(toUserId, body, details) {
       const isAllowed = (await notifier.permission()) === 'granted';
       if (!isAllowed || toUserId !== device.userId()) return false;
-      const plain = { id: randomUUID(), title: 'Family Care', data: {} };
+      const plain = { id: newId(), title: 'Family Care', data: {} };
       return notifier.post({ ...plain, ...details, body }).then(
         () => true,
         () => false,

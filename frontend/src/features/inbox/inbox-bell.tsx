@@ -1,17 +1,55 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tappable, Text } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
+import { selectInbox, useAppState } from '../../store';
+import { useColors } from '../../theme';
 import { inboxStrings } from './strings';
 
 export function InboxBell(): ReactElement {
   const t = useStrings(inboxStrings);
+  const colors = useColors();
+  const count = useAppState(
+    (state) => selectInbox(state).filter(({ seenAt }) => !seenAt).length,
+  );
   return (
-    <IconButton
-      icon={Bell}
-      label={t('titles.inbox')}
+    <Tappable
+      aria-label={count ? t('bell', { count }) : t('titles.inbox')}
       onPress={() => goTo('Inbox')}
-    />
+      style={styles.bell}
+    >
+      <Icon icon={Bell} color={colors.accent} size={24} />
+      {count > 0 && (
+        <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+          <Text
+            color="onAccent"
+            maxFontSizeMultiplier={1.3}
+            style={styles.count}
+          >
+            {Math.min(count, 99)}
+          </Text>
+        </View>
+      )}
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  bell: { alignItems: 'center' },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderRadius: 12,
+  },
+  count: {
+    fontSize: 12,
+    lineHeight: 18,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+});

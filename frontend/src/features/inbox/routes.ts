@@ -1,6 +1,6 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { InboxScreen } from './inbox-screen';
 import { inboxStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -11,7 +11,7 @@ declare module '../../navigation/route' {
 
 export const inboxRoutes: Routes<'Inbox'> = {
   Inbox: {
-    screen: UnbuiltScreen,
+    screen: InboxScreen,
     path: 'inbox',
     title: () => translate(inboxStrings)('titles.inbox'),
     access: 'signedIn',

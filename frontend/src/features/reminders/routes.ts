@@ -1,6 +1,6 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { SendReminderScreen } from './send-reminder-screen';
 import { remindersStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -11,7 +11,7 @@ declare module '../../navigation/route' {
 
 export const remindersRoutes: Routes<'SendReminder'> = {
   SendReminder: {
-    screen: UnbuiltScreen,
+    screen: SendReminderScreen,
     path: 'circles/:circleId/relatives/:memberId/reminder',
     title: () => translate(remindersStrings)('titles.sendReminder'),
   },

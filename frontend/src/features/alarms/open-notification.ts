@@ -1,0 +1,25 @@
+import { PLAN_ENDS } from '@family-care/domain';
+import { goTo, type Target } from '../../navigation';
+import type { NotificationEvent } from '../../platform/notification-types';
+import { selectCircle, selectInbox, type Client } from '../../store';
+import { dosesTarget, itemTarget } from '../inbox/item-target';
+import { notificationId } from './announce-inbox';
+
+/** Opens what a tapped notification is about. */
+export async function openNotification(
+  client: Client,
+  { id, data: { circleId, memberId } }: NotificationEvent,
+): Promise<void> {
+  await client.open();
+  const state = client.store.getState();
+  const item = selectInbox(state).find((each) => notificationId(each) === id);
+  const view = selectCircle(state, item?.circleId ?? circleId);
+  const isDoses =
+    view && memberId && view.records.members[memberId]?.isCaredFor;
+  const alarmTarget = isDoses ? dosesTarget(view, memberId) : undefined;
+  const target: Target | undefined = item
+    ? itemTarget(item, view)
+    : alarmTarget;
+  if (id !== PLAN_ENDS) goTo(...(target ?? (['Inbox'] as Target)));
+  if (item) await client.sendReceipt(item.id, 'seen');
+}

@@ -1,0 +1,106 @@
+import {
+  planAlarms,
+  reminderAlarmId,
+  type Alarm,
+  type Locale,
+} from '@family-care/domain';
+import { phoneLocale } from '../../platform/phone-settings';
+import { storage } from '../../platform/storage';
+import {
+  languagePreference,
+  selectCircles,
+  selectInbox,
+  selectPreference,
+  selectSession,
+  selectUser,
+  type Client,
+} from '../../store';
+import { takingTurns } from '../../sync/turns';
+import { alarmChoices } from './alarm-choices';
+import {
+  announceInbox,
+  confirmReminders,
+  loudItems,
+  notificationId,
+} from './announce-inbox';
+import { localPushChannel, type PushChannel } from './push-channel';
+import { dismissAllBut, scheduleAlarms } from './schedule-alarms';
+import { checkPermission } from './use-permission';
+
+const RUNG_KEY = 'rung';
+
+export function pushChannelOf(client: Client): PushChannel {
+  return localPushChannel({
+    userId: () => selectUser(client.store.getState())?.id,
+    storeToken: (device) => client.request('PUT', '/me/device-token', device),
+  });
+}
+
+function plannedAlarms(client: Client, userId: string): Alarm[] {
+  const state = client.store.getState();
+  return planAlarms({
+    circles: selectCircles(state).map(({ records }) => records),
+    choices: selectPreference(state, alarmChoices)[userId] ?? {},
+    userId,
+    now: client.now(),
+  });
+}
+
+async function clearAll(locale: Locale): Promise<void> {
+  await scheduleAlarms({ alarms: [], locale, now: Date.now() });
+  await dismissAllBut([]);
+  await storage.multiRemove([RUNG_KEY]);
+}
+
+/** Says which inbox items could be shown. */
+async function ring(
+  client: Client,
+  { userId, locale }: { userId: string; locale: Locale },
+): Promise<(itemId: string) => boolean> {
+  const isAllowed = (await checkPermission()) === 'granted';
+  const alarms = isAllowed ? plannedAlarms(client, userId) : [];
+  const now = client.now();
+  const { set, cancelled } = await scheduleAlarms({ alarms, locale, now });
+
+  // A reminder that rings from the plan must not ring again from the inbox.
+  const stored = (await storage.getItem(RUNG_KEY)) ?? '[]';
+  const rung = new Set<string>([...JSON.parse(stored), ...set]);
+  for (const id of cancelled) rung.delete(id);
+  const channel = pushChannelOf(client);
+  const failed = await announceInbox({ client, channel, userId, locale, rung });
+
+  const state = client.store.getState();
+  const known = new Set([
+    ...selectInbox(state).map(notificationId),
+    ...selectCircles(state).flatMap(({ records }) =>
+      Object.keys(records.reminders).map(reminderAlarmId),
+    ),
+  ]);
+  const kept = JSON.stringify([...rung].filter((id) => known.has(id)));
+  if (kept !== stored) await storage.setItem(RUNG_KEY, kept);
+  const loud = loudItems({ client, userId }).map(notificationId);
+  await dismissAllBut([...alarms.map(({ id }) => id), ...loud]);
+  return (itemId) => isAllowed && !failed.has(itemId);
+}
+
+async function update(client: Client): Promise<{ receipts?: Promise<void> }> {
+  const state = client.store.getState();
+  const { status, user, circlesLoaded } = selectSession(state);
+  const locale = selectPreference(state, languagePreference) ?? phoneLocale();
+  if (status === 'signedOut') await clearAll(locale);
+  // Until the circles are known, the alarms that the phone holds are the best there are.
+  if (!user || !circlesLoaded) return {};
+  const wasShown = await ring(client, { userId: user.id, locale });
+  return { receipts: confirmReminders(client, wasShown) };
+}
+
+const inTurn = takingTurns();
+
+/**
+ * Brings the phone's alarms and notifications in line with the store. Updates
+ * take turns, but none waits for another's network.
+ */
+export async function updateNotifications(client: Client): Promise<void> {
+  const { receipts } = await inTurn(() => update(client));
+  await receipts;
+}

@@ -1,0 +1,80 @@
+import {
+  isPressing,
+  type InboxItem,
+  type InboxKind,
+} from '@family-care/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Pill from 'lucide-react-native/icons/pill';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Row, RowCard, StatusLabel, Text } from '../../components';
+import { useFormat, useLocale, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useCircle, useNow } from '../../store';
+import { AlertActions } from './alert-actions';
+import { itemTarget } from './item-target';
+import { itemTitle } from './item-title';
+import { inboxStrings } from './strings';
+import { useItemDetail } from './use-item-detail';
+
+const icons: Partial<Record<InboxKind, LucideIcon>> = {
+  reminder: Bell,
+  request: HandHeart,
+  policy: ShieldCheck,
+  note: StickyNote,
+  medicationChange: Pill,
+  appointment: CalendarDays,
+  memberJoined: Users,
+  memberLeft: Users,
+};
+
+export function ItemRow({
+  item,
+  isNew,
+}: {
+  item: InboxItem;
+  isNew: boolean;
+}): ReactElement {
+  const t = useStrings(inboxStrings);
+  const locale = useLocale();
+  const format = useFormat();
+  const now = useNow();
+  const view = useCircle(item.circleId);
+  const records = view?.records;
+  const detail = useItemDetail(item, records);
+  const alert = records?.alerts[item.subjectId ?? ''];
+  const target = itemTarget(item, view);
+  const canAct =
+    alert && isPressing(alert, now) && alert.memberId !== view?.me.id;
+
+  return (
+    <RowCard
+      icon={icons[item.kind] ?? TriangleAlert}
+      title={itemTitle(item, { records, locale })}
+      onPress={target && (() => goTo(...target))}
+      actions={
+        canAct && (
+          <AlertActions
+            circleId={alert.circleId}
+            memberId={alert.memberId}
+            kind={alert.kind}
+            alertId={alert.id}
+          />
+        )
+      }
+    >
+      {detail ? <Text>{detail}</Text> : null}
+      <Row wrap>
+        <Text variant="secondary">{format.age(item.createdAt, now)}</Text>
+        {isNew && <StatusLabel tone="info" icon={Bell} label={t('unread')} />}
+        {alert?.settledAt && <StatusLabel tone="done" label={t('settled')} />}
+      </Row>
+    </RowCard>
+  );
+}

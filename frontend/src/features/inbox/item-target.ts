@@ -1,0 +1,45 @@
+import type { InboxItem } from '@family-care/domain';
+import type { Target } from '../../navigation';
+import type { CircleView } from '../../store';
+
+/** Where a relative's doses are recorded: on her own screen, if she is the one looking. */
+export function dosesTarget(
+  { circle, me }: CircleView,
+  memberId: string,
+): Target {
+  if (me.id === memberId && me.isCaredFor) return ['MyDay'];
+  return ['Relative', { circleId: circle.id, memberId, tab: 'medication' }];
+}
+
+/** The screen that an item is about, if there still is one. */
+export function itemTarget(
+  { kind, subjectId, memberId }: InboxItem,
+  view: CircleView | undefined,
+): Target | undefined {
+  if (kind === 'policy') return ['Services'];
+  if (kind === 'request' && subjectId) {
+    return ['Request', { requestId: subjectId }];
+  }
+  if (!view) return undefined;
+  const circleId = view.circle.id;
+  const isRelative = memberId && view.records.members[memberId]?.isCaredFor;
+  const relative = isRelative ? { circleId, memberId } : undefined;
+
+  switch (kind) {
+    case 'reminder':
+      return view.me.isCaredFor ? ['MyDay'] : undefined;
+    case 'memberJoined':
+    case 'memberLeft':
+      return ['Circle', { circleId }];
+    case 'note':
+      return ['Notes', { circleId }];
+    case 'appointment':
+      return subjectId && view.records.events[subjectId]
+        ? ['EventDetail', { circleId, eventId: subjectId }]
+        : undefined;
+    case 'flaggedReading':
+      return relative && ['Relative', { ...relative, tab: 'measurements' }];
+    default:
+      return relative && ['Relative', { ...relative, tab: 'medication' }];
+  }
+}

@@ -1,0 +1,99 @@
+import {
+  compareText,
+  progressOf,
+  zoneAt,
+  type Member,
+  type Reminder,
+  type ReminderProgress,
+} from '@family-care/domain';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  Panel,
+  RowCard,
+  StatusLabel,
+  useAction,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { useClient, type CircleView } from '../../store';
+import type { Tone } from '../../theme';
+import { useNames } from '../shared/use-names';
+import { useTheirTime } from '../shared/use-their-time';
+import { remindersStrings } from './strings';
+
+const MOST_PAST = 10;
+
+const tones: Record<ReminderProgress, Tone> = {
+  scheduled: 'neutral',
+  cancelled: 'neutral',
+  sent: 'info',
+  onPhone: 'info',
+  seen: 'done',
+  inboxOnly: 'warning',
+  noPhone: 'warning',
+};
+
+type Props = { view: CircleView; member: Member };
+
+function ReminderRow({
+  view,
+  member,
+  reminder,
+}: Props & { reminder: Reminder }): ReactElement {
+  const t = useStrings(remindersStrings);
+  const format = useFormat();
+  const names = useNames(view.records);
+  const theirTime = useTheirTime();
+  const { write } = useClient();
+  const { run, busy } = useAction();
+  const { id, text, sendAt, fromUserId, status } = reminder;
+  const progress = progressOf(reminder);
+  const zone = zoneAt(member, Date.parse(sendAt));
+  const mayCancel = view.isAdmin || fromUserId === view.me.userId;
+  const cancel = (): Promise<void> =>
+    write(view.circle.id, { method: 'DELETE', kind: 'reminders', id });
+
+  return (
+    <RowCard
+      title={text}
+      detail={t('from', {
+        when: theirTime(sendAt, zone, format.dayAndTime(sendAt, zone)),
+        name: names.ofUser(fromUserId),
+      })}
+      actions={
+        status === 'scheduled' &&
+        mayCancel && (
+          <Button
+            variant="text"
+            label={t('cancel')}
+            spokenLabel={t('cancelThis', { text })}
+            busy={busy}
+            onPress={() => run(cancel)}
+          />
+        )
+      }
+    >
+      <StatusLabel tone={tones[progress]} label={t(`progress.${progress}`)} />
+    </RowCard>
+  );
+}
+
+/** A relative's scheduled reminders, and how far the latest others have come. */
+export function SentReminders({ view, member }: Props): ReactElement | null {
+  const t = useStrings(remindersStrings);
+  const reminders = Object.values(view.records.reminders)
+    .filter(({ toMemberId }) => toMemberId === member.id)
+    .sort((a, b) => compareText(b.sendAt, a.sendAt) || b.version - a.version);
+  const past = reminders.filter(({ status }) => status !== 'scheduled');
+  const older = new Set(past.slice(MOST_PAST));
+  if (reminders.length === 0) return null;
+  return (
+    <Panel title={t('recent')} name={member.displayName}>
+      {reminders
+        .filter((reminder) => !older.has(reminder))
+        .map((reminder) => (
+          <ReminderRow key={reminder.id} {...{ view, member, reminder }} />
+        ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+import { useAction } from '../../components';
+
+/** Opens the dialler with a number as it was typed. */
+export function useCall(): (phone: string) => Promise<void> {
+  const { run } = useAction();
+  return (phone) =>
+    run(() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`));
+}
