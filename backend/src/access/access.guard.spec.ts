@@ -34,26 +34,22 @@ let people;
 async function addCircle(id, members) {
   const createdAt = toIso(server.clock.now());
   const adminId = members[0].user.id;
-  await server.db
-    .insert(circles)
-    .values({
-      id,
-      name: 'Home',
-      inviteCode: id,
-      inviteExpiresAt: createdAt,
-      adminId,
-      version: 7,
-      createdAt,
-    });
-  await server.db
-    .insert(memberships)
-    .values(
-      members.map(({ user }) => ({
-        circleId: id,
-        userId: user.id,
-        memberId: `of ${user.id}`,
-      })),
-    );
+  await server.db.insert(circles).values({
+    id,
+    name: 'Home',
+    inviteCode: id,
+    inviteExpiresAt: createdAt,
+    adminId,
+    version: 7,
+    createdAt,
+  });
+  await server.db.insert(memberships).values(
+    members.map(({ user }) => ({
+      circleId: id,
+      userId: user.id,
+      memberId: `of ${user.id}`,
+    })),
+  );
 }
 
 beforeAll(async () => {

@@ -58,15 +58,13 @@ beforeAll(async () => {
     .put(`/circles/${circle.id}/notes/${randomUUID()}`, { text })
     .expect(200);
   const createdAt = toIso(server.clock.now());
-  await server.db
-    .insert(users)
-    .values(
-      Array.from({ length: 2500 }, () => ({
-        id: randomUUID(),
-        name: text,
-        createdAt,
-      })),
-    );
+  await server.db.insert(users).values(
+    Array.from({ length: 2500 }, () => ({
+      id: randomUUID(),
+      name: text,
+      createdAt,
+    })),
+  );
   file = join(server.dataDir, 'whole.gz');
   await writeBackup(server.db, file);
   target = await openTestDatabase();

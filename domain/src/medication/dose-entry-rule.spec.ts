@@ -12,19 +12,17 @@ function setUp(fields = {}) {
   const circle = testCircle();
   const medicine = circle.addMedicine(fields);
   const record = (at, entry = {}, by = ANA) =>
-    circle
-      .at(at)
-      .put(
-        'doses',
-        {
-          medicationId: medicine.id,
-          date: '2027-01-12',
-          time: medicine.times[0],
-          status: 'taken',
-          ...entry,
-        },
-        { by },
-      );
+    circle.at(at).put(
+      'doses',
+      {
+        medicationId: medicine.id,
+        date: '2027-01-12',
+        time: medicine.times[0],
+        status: 'taken',
+        ...entry,
+      },
+      { by },
+    );
   const undo = (at, { id }, by = ANA) =>
     record(at, { status: 'undone', replaces: id }, by);
   const dose = () => circle.doses('2027-01-12')[0];

@@ -67,11 +67,23 @@ export function currentRounds({
       return round.date === today || round.at - now <= ASK_IF_EARLIER_THAN;
     }
     // One that was just recorded stays too, so that it can be undone.
-    const isFresh = round.doses.some(
-      ({ recordedAt }) =>
-        recordedAt && now - Date.parse(recordedAt) < MISSED_AFTER,
-    );
+    const isFresh = round.doses.some((dose) => isJustRecorded(dose, now));
     const isRecent = now < round.at + MISSED_AFTER + MISSED_FLAG_LASTS;
     return isRecent && (round.open.length > 0 || isFresh);
   });
+}
+
+/** Every dose was taken as planned, long enough ago that nobody is still at it. */
+export function isSettled({ doses }: Round, now: number): boolean {
+  return doses.every(
+    (dose) =>
+      dose.status === 'taken' &&
+      !dose.conflict &&
+      !dose.mismatch &&
+      !isJustRecorded(dose, now),
+  );
+}
+
+export function isJustRecorded({ recordedAt }: Dose, now: number): boolean {
+  return recordedAt !== null && now - Date.parse(recordedAt) < MISSED_AFTER;
 }

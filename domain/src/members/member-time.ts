@@ -76,16 +76,18 @@ export function isPaused(pauses: Span[], instant: number): boolean {
   return pauses.some((span) => spanCovers(span, instant));
 }
 
-export function absenceAt({
-  absences,
-  memberId,
-  now,
-}: {
+type Moment = {
   absences: Record<string, Absence>;
   memberId: string;
   now: number;
-}): Absence | undefined {
-  return Object.values(absences).find(
+};
+
+export function absencesAt({ absences, memberId, now }: Moment): Absence[] {
+  return Object.values(absences).filter(
     (absence) => absence.memberId === memberId && spanCovers(absence, now),
   );
+}
+
+export function absenceAt(moment: Moment): Absence | undefined {
+  return absencesAt(moment)[0];
 }

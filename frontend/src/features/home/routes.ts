@@ -1,7 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { HomeScreen } from './home-screen';
 import { homeStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -12,7 +12,7 @@ declare module '../../navigation/route' {
 
 export const homeRoutes: Routes<'Home'> = {
   Home: {
-    screen: UnbuiltScreen,
+    screen: HomeScreen,
     path: 'home',
     title: () => translate(homeStrings)('titles.home'),
     tabIcon: House,

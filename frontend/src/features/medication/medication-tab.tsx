@@ -1,9 +1,78 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import {
+  DAY,
+  LATEST_RECORDING,
+  localDate,
+  shiftDate,
+} from '@family-care/domain';
+import Pill from 'lucide-react-native/icons/pill';
+import { useState, type ReactElement } from 'react';
+import { Column, EmptyState, Screen } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useClient, useNow } from '../../store';
+import { AbsenceNotice } from '../absence/absence-notice';
+import { Stepper } from '../shared/stepper';
+import { SyncLine } from '../shared/sync-line';
+import { useDayName } from '../shared/use-day-name';
+import type { Subject } from '../shared/with-relative';
+import { DayDoses } from './day-doses';
+import { MedicineList } from './medicine-list';
+import { medicationStrings } from './strings';
 
-export function MedicationTab(_props: {
-  circleId: string;
-  memberId: string;
-}): ReactElement {
-  return <Screen />;
+export function MedicationTab(subject: Subject): ReactElement {
+  const { view, member } = subject;
+  const t = useStrings(medicationStrings);
+  const dayName = useDayName();
+  const { refresh } = useClient();
+  const today = localDate(member, useNow());
+  const [earlier, setEarlier] = useState<string>();
+  const date = earlier ?? today;
+  const add = {
+    label: t('titles.add'),
+    onPress: () =>
+      goTo('MedicationForm', { circleId: view.circle.id, memberId: member.id }),
+  };
+  const hasAny = Object.values(view.records.medications).some(
+    ({ memberId }) => memberId === member.id,
+  );
+
+  function step(days: number): void {
+    const next = shiftDate(date, days);
+    setEarlier(next < today ? next : undefined);
+  }
+
+  return (
+    <Screen add={hasAny ? add : undefined} onRefresh={refresh}>
+      <AbsenceNotice {...subject} />
+      {hasAny ? (
+        <>
+          <Column gap={0}>
+            <SyncLine circleId={view.circle.id} />
+            <Stepper
+              title={dayName(date, today)}
+              previous={{
+                label: t('day.earlier'),
+                disabled: date <= shiftDate(today, -LATEST_RECORDING / DAY),
+                onPress: () => step(-1),
+              }}
+              next={{
+                label: t('day.later'),
+                disabled: !earlier,
+                onPress: () => step(1),
+              }}
+            />
+          </Column>
+          <DayDoses key={date} {...subject} date={date} />
+          <MedicineList {...subject} />
+        </>
+      ) : (
+        <EmptyState
+          icon={Pill}
+          title={t('empty.title')}
+          detail={t('empty.detail', { name: member.displayName })}
+          action={add}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,22 +1,28 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { MedicationFormScreen } from './form/medication-form-screen';
+import { MedicationScreen } from './medication-screen';
 import { medicationStrings } from './strings';
+
+type Relative = { circleId: string; memberId: string };
 
 declare module '../../navigation/route' {
   interface RouteParams {
-    MedicationForm: {
-      circleId: string;
-      memberId: string;
-      medicationId?: string;
-    };
+    Medication: Relative & { medicationId: string };
+    MedicationForm: Relative & { medicationId?: string };
   }
 }
 
-export const medicationRoutes: Routes<'MedicationForm'> = {
+export const medicationRoutes: Routes<'Medication' | 'MedicationForm'> = {
+  Medication: {
+    screen: MedicationScreen,
+    path: 'circles/:circleId/relatives/:memberId/medicines/:medicationId',
+    title: () => translate(medicationStrings)('titles.medicine'),
+  },
   MedicationForm: {
-    screen: UnbuiltScreen,
-    path: 'circles/:circleId/relatives/:memberId/medicine/:medicationId?',
-    title: () => translate(medicationStrings)('titles.medicationForm'),
+    screen: MedicationFormScreen,
+    path: 'circles/:circleId/relatives/:memberId/medicine-form',
+    title: ({ medicationId }) =>
+      translate(medicationStrings)(medicationId ? 'titles.edit' : 'titles.add'),
   },
 };

@@ -1,22 +1,26 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { ReviewMedicinesScreen } from '../absence/review-medicines-screen';
+import { absenceStrings } from '../absence/strings';
+import { RelativeScreen, type RelativeTab } from './relative-screen';
 import { relativeStrings } from './strings';
 
 declare module '../../navigation/route' {
   interface RouteParams {
-    Relative: {
-      circleId: string;
-      memberId: string;
-      tab?: 'medication' | 'measurements' | 'tasks' | 'notes';
-    };
+    Relative: { circleId: string; memberId: string; tab?: RelativeTab };
+    ReviewMedicines: { circleId: string; memberId: string };
   }
 }
 
-export const relativeRoutes: Routes<'Relative'> = {
+export const relativeRoutes: Routes<'Relative' | 'ReviewMedicines'> = {
   Relative: {
-    screen: UnbuiltScreen,
+    screen: RelativeScreen,
     path: 'circles/:circleId/relatives/:memberId',
     title: () => translate(relativeStrings)('titles.relative'),
+  },
+  ReviewMedicines: {
+    screen: ReviewMedicinesScreen,
+    path: 'circles/:circleId/relatives/:memberId/review',
+    title: () => translate(absenceStrings)('review.title'),
   },
 };

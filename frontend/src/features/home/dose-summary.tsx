@@ -1,0 +1,128 @@
+import {
+  toIso,
+  zoneOn,
+  type RelativeStatus,
+  type Round,
+} from '@family-care/domain';
+import Pill from 'lucide-react-native/icons/pill';
+import type { ReactElement } from 'react';
+import { Button, Row, RowCard, StatusLabel, Text } from '../../components';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useNow } from '../../store';
+import { statusLooks } from '../medication/dose-status';
+import { StaleWarning } from '../medication/stale-warning';
+import { TakeRoundButton } from '../medication/take-round-button';
+import {
+  decidingEntries,
+  useDoseActions,
+} from '../medication/use-dose-actions';
+import { useMedicineWords } from '../medication/wording';
+import { UnsentMark } from '../shared/unsent-mark';
+import { useTheirTime } from '../shared/use-their-time';
+import type { Subject } from '../shared/with-relative';
+import { homeStrings } from './strings';
+
+const statuses = ['taken', 'pending', 'skipped', 'missed'] as const;
+
+/** A round in its hour: one tap records it, and one takes that back. */
+function RoundAtHand({
+  round,
+  ...subject
+}: Subject & { round: Round }): ReactElement | null {
+  const { view, member } = subject;
+  const t = useStrings(homeStrings);
+  const common = useStrings(commonStrings);
+  const theirTime = useTheirTime();
+  const { undo } = useDoseActions(view, member);
+  const time = theirTime(
+    toIso(round.at),
+    zoneOn(member, round.date),
+    round.time,
+  );
+
+  if (round.open.length > 0) {
+    return (
+      <>
+        <StaleWarning circleId={view.circle.id} />
+        <RowCard
+          title={t('doses.due', { time })}
+          actions={<TakeRoundButton {...subject} round={round} />}
+        >
+          {round.open.map(({ id, name, dose }) => (
+            <Text key={id} variant="secondary">{`${name} · ${dose}`}</Text>
+          ))}
+        </RowCard>
+      </>
+    );
+  }
+  const mine = decidingEntries(round.doses).filter(
+    ({ recordedBy }) => recordedBy === view.me.userId,
+  );
+  if (mine.length === 0) return null;
+  return (
+    <RowCard
+      title={t('doses.recorded', { time: round.time })}
+      trailing={
+        <Button
+          variant="text"
+          label={common('undo')}
+          onPress={() => undo(mine)}
+        />
+      }
+    >
+      {mine.some(({ id }) => view.unsent.has(id)) && <UnsentMark />}
+    </RowCard>
+  );
+}
+
+export function DoseSummary({
+  status,
+  ...subject
+}: Subject & { status: RelativeStatus }): ReactElement {
+  const { view, member } = subject;
+  const t = useStrings(homeStrings);
+  const format = useFormat();
+  const words = useMedicineWords();
+  const now = useNow();
+  const { today, next, atHand } = status;
+
+  return (
+    <>
+      {atHand.map((round) => (
+        <RoundAtHand key={round.id} {...subject} round={round} />
+      ))}
+      <RowCard
+        icon={Pill}
+        title={t('doses.title')}
+        onPress={() =>
+          goTo('Relative', { circleId: view.circle.id, memberId: member.id })
+        }
+      >
+        <Row wrap gap={4}>
+          {statuses
+            .filter(
+              (name) =>
+                today[name] > 0 || name === 'taken' || name === 'pending',
+            )
+            .map((name) => (
+              <StatusLabel
+                key={name}
+                icon={statusLooks[name].icon}
+                tone={today[name] > 0 ? statusLooks[name].tone : 'neutral'}
+                label={t(`doses.${name}`, { count: today[name] })}
+              />
+            ))}
+        </Row>
+        {next?.state === 'ahead' && (
+          <Text variant="secondary">
+            {t('doses.next', {
+              when: words.briefMoment(member, next.at, now),
+              names: format.list(next.open.map(({ name }) => name)),
+            })}
+          </Text>
+        )}
+      </RowCard>
+    </>
+  );
+}

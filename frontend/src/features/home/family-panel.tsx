@@ -1,0 +1,51 @@
+import { currentMembers, relativesOf } from '@family-care/domain';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Panel, RowCard } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import type { CircleView } from '../../store';
+import { homeStrings } from './strings';
+
+/** What belongs to the whole circle rather than to one relative. */
+export function FamilyPanel({
+  view: { circle, records },
+}: {
+  view: CircleView;
+}): ReactElement {
+  const t = useStrings(homeStrings);
+  const format = useFormat();
+  const circleId = circle.id;
+  const members = currentMembers(records);
+  const isAlone = members.filter(({ userId }) => userId).length === 1;
+
+  return (
+    <Panel title={t('family.title')} name={circle.name}>
+      <RowCard
+        icon={isAlone ? UserPlus : Users}
+        title={t(isAlone ? 'family.invite' : 'family.members')}
+        detail={
+          isAlone
+            ? t('family.inviteDetail')
+            : format.list(members.map(({ displayName }) => displayName))
+        }
+        onPress={() => goTo('Circle', { circleId })}
+      />
+      <RowCard
+        icon={StickyNote}
+        title={t('family.notes')}
+        onPress={() => goTo('Notes', { circleId })}
+      />
+      {relativesOf(records).length > 0 && (
+        <RowCard
+          icon={ListChecks}
+          title={t('family.tasks')}
+          onPress={() => goTo('Tasks', { circleId })}
+        />
+      )}
+    </Panel>
+  );
+}

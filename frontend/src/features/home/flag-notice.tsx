@@ -1,0 +1,99 @@
+import { sortedSet, type Concern } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { Button, Notice } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useNow } from '../../store';
+import { useReadingWords } from '../measurements/use-reading-words';
+import { medicationStrings } from '../medication/strings';
+import { useMissedNote } from '../medication/use-missed-note';
+import { capitalised, useMedicineWords } from '../medication/wording';
+import type { Subject } from '../shared/with-relative';
+import { homeStrings } from './strings';
+
+function useFlagWords(
+  { member }: Subject,
+  flag: Concern,
+): { title: string; detail: string } {
+  const t = useStrings(homeStrings);
+  const medicine = useStrings(medicationStrings);
+  const format = useFormat();
+  const words = useMedicineWords();
+  const readingWords = useReadingWords();
+  const missedNote = useMissedNote(member);
+  const now = useNow();
+
+  switch (flag.kind) {
+    case 'missedDose': {
+      const times = format.list(
+        flag.rounds.map(({ at }) => words.briefMoment(member, at, now)),
+      );
+      const isOne = flag.rounds.flatMap(({ open }) => open).length === 1;
+      const title = t(isOne ? 'flags.missedOne' : 'flags.missed', { times });
+      return { title: capitalised(title), detail: missedNote };
+    }
+    case 'noActivity': {
+      const when = words.moment(member, flag.since, now);
+      return {
+        title: t('flags.noActivity'),
+        detail: t('flags.noActivityDetail', { when }),
+      };
+    }
+    case 'flaggedReading': {
+      const lines = flag.readings.map(
+        (r) =>
+          `${readingWords.whole(r, member.ownLimits)}, ${format.age(r.takenAt, now)}`,
+      );
+      return { title: t('flags.reading'), detail: lines.join('\n') };
+    }
+    default: {
+      const isTwice = flag.doses.some(
+        ({ conflict }) => conflict === 'takenTwice',
+      );
+      const conflict = isTwice ? 'takenTwice' : 'disagree';
+      const doses = flag.doses.map(
+        ({ name, scheduledAt }) =>
+          `${name} (${words.briefMoment(member, Date.parse(scheduledAt), now)})`,
+      );
+      return {
+        title: medicine(
+          `dose.${flag.kind === 'doseMismatch' ? 'mismatch' : conflict}`,
+        ),
+        detail: format.list(sortedSet(doses)),
+      };
+    }
+  }
+}
+
+export function FlagNotice({
+  flag,
+  ...subject
+}: Subject & { flag: Concern }): ReactElement {
+  const t = useStrings(homeStrings);
+  const place = {
+    circleId: subject.view.circle.id,
+    memberId: subject.member.id,
+  };
+  const isReading = flag.kind === 'flaggedReading';
+  return (
+    <Notice
+      {...useFlagWords(subject, flag)}
+      tone={flag.kind === 'doseMismatch' ? 'warning' : 'danger'}
+      actions={
+        <>
+          {flag.kind !== 'noActivity' && (
+            <Button
+              label={t(isReading ? 'flags.seeReadings' : 'flags.seeDoses')}
+              onPress={() =>
+                goTo('Relative', {
+                  ...place,
+                  tab: isReading ? 'measurements' : 'medication',
+                })
+              }
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

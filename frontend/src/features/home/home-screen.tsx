@@ -1,0 +1,76 @@
+import { relativesOf, relativeStatus, worstFirst } from '@family-care/domain';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { Button, EmptyState, Screen } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useCircles, useClient, useNow, type CircleView } from '../../store';
+import { SyncLine } from '../shared/sync-line';
+import { useNames } from '../shared/use-names';
+import { FamilyPanel } from './family-panel';
+import { RelativeCard } from './relative-card';
+import { homeStrings } from './strings';
+
+function NobodyYet({
+  view: { circle, records, isAdmin },
+}: {
+  view: CircleView;
+}): ReactElement {
+  const t = useStrings(homeStrings);
+  const name = useNames(records).ofUser(circle.adminId);
+  const add = {
+    label: t('empty.action'),
+    onPress: () => goTo('MemberForm', { circleId: circle.id }),
+  };
+  return (
+    <EmptyState
+      icon={HeartHandshake}
+      title={t('empty.title')}
+      detail={isAdmin ? t('empty.detail') : t('empty.waiting', { name })}
+      action={isAdmin ? add : undefined}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const t = useStrings(homeStrings);
+  const { refresh } = useClient();
+  const circles = useCircles();
+  const now = useNow();
+  const relatives = circles
+    .flatMap((view) =>
+      relativesOf(view.records).map((member) => ({
+        view,
+        member,
+        status: relativeStatus({ records: view.records, member, now }),
+      })),
+    )
+    .sort((a, b) => worstFirst(a.status, b.status));
+  const own = circles.find(({ isAdmin }) => isAdmin) ?? circles[0];
+
+  return (
+    <Screen onRefresh={refresh}>
+      <SyncLine />
+      {circles.some(({ me }) => me.isCaredFor) && (
+        <Button
+          large
+          icon={Sun}
+          label={t('family.myDay')}
+          onPress={() => goTo('MyDay')}
+        />
+      )}
+      {relatives.length === 0 && own && <NobodyYet view={own} />}
+      {relatives.map((relative) => (
+        <RelativeCard
+          key={relative.member.id}
+          {...relative}
+          namesCircle={circles.length > 1}
+        />
+      ))}
+      {circles.map((view) => (
+        <FamilyPanel key={view.circle.id} view={view} />
+      ))}
+    </Screen>
+  );
+}

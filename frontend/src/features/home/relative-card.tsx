@@ -1,0 +1,104 @@
+import {
+  localTime,
+  taskProgress,
+  tasksOn,
+  zoneAt,
+  type RelativeStatus,
+} from '@family-care/domain';
+import Activity from 'lucide-react-native/icons/activity';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import {
+  Column,
+  Icon,
+  Panel,
+  Row,
+  RowCard,
+  StatusLabel,
+  Tappable,
+  Text,
+} from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useFreshness, useNow } from '../../store';
+import { AbsenceNotice } from '../absence/absence-notice';
+import { LatestReadings } from '../measurements/latest-readings';
+import type { Subject } from '../shared/with-relative';
+import { DoseSummary } from './dose-summary';
+import { FlagNotice } from './flag-notice';
+import { homeStrings } from './strings';
+
+type Props = Subject & { status: RelativeStatus; namesCircle: boolean };
+
+export function RelativeCard({
+  status,
+  namesCircle,
+  ...subject
+}: Props): ReactElement {
+  const { view, member } = subject;
+  const t = useStrings(homeStrings);
+  const format = useFormat();
+  const now = useNow();
+  const { isStale } = useFreshness(view.circle.id);
+  const place = { circleId: view.circle.id, memberId: member.id };
+  const { displayName, lastActivityAt, livesAlone } = member;
+  const time = localTime(member, now);
+  const facts = [
+    namesCircle && view.circle.name,
+    livesAlone && t('livesAlone'),
+    lastActivityAt
+      ? t('active', { age: format.age(lastActivityAt, now) })
+      : t('noActivityYet'),
+    time !== format.time(now) &&
+      t('localTime', { time, zone: format.zone(zoneAt(member, now)) }),
+  ];
+  const isCalm =
+    !isStale &&
+    status.flags.length === 0 &&
+    !status.absence &&
+    status.next?.state !== 'due';
+
+  return (
+    <Panel>
+      <Tappable onPress={() => goTo('Relative', place)}>
+        <Row>
+          <Column gap={0} style={{ flex: 1 }}>
+            <Text variant="panelTitle" color="accent" heading={2}>
+              {displayName}
+            </Text>
+            <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+          </Column>
+          <Icon icon={ChevronRight} />
+        </Row>
+      </Tappable>
+      {isCalm && <StatusLabel tone="done" label={t('calm')} />}
+      {isStale && (
+        <StatusLabel
+          tone="warning"
+          label={t('stale', { age: format.age(view.syncedAt, now) })}
+        />
+      )}
+      <AbsenceNotice {...subject} />
+      {status.flags.map((flag) => (
+        <FlagNotice key={flag.kind} {...subject} flag={flag} />
+      ))}
+      <DoseSummary {...subject} status={status} />
+      <RowCard
+        icon={Activity}
+        title={t('measurements')}
+        onPress={() => goTo('Relative', { ...place, tab: 'measurements' })}
+      >
+        <LatestReadings {...place} />
+      </RowCard>
+      <RowCard
+        icon={ListChecks}
+        title={t(
+          'tasks',
+          taskProgress(tasksOn({ records: view.records, member, now })),
+        )}
+        onPress={() => goTo('Relative', { ...place, tab: 'tasks' })}
+      />
+    </Panel>
+  );
+}

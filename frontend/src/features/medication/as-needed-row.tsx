@@ -1,0 +1,77 @@
+import {
+  localDate,
+  recentUse,
+  takenAt,
+  type Medication,
+} from '@family-care/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Button, RowCard, Text, useAction, useConfirm } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { useClient, useNow } from '../../store';
+import type { Subject } from '../shared/with-relative';
+import { asNeededRecordingOf } from './dose-writes';
+import { medicationStrings } from './strings';
+import { useMedicineWords } from './wording';
+
+export function AsNeededRow({
+  view,
+  member,
+  medication,
+}: Subject & { medication: Medication }): ReactElement {
+  const t = useStrings(medicationStrings);
+  const format = useFormat();
+  const words = useMedicineWords();
+  const client = useClient();
+  const confirm = useConfirm();
+  const { run } = useAction();
+  const now = useNow();
+  const { id: medicationId, name, dose, instructions } = medication;
+  const { last, inLastDay } = recentUse({
+    records: view.records,
+    member,
+    medicationId,
+    now,
+  });
+  const lastLine = last
+    ? t('asNeeded.last', {
+        when: words.moment(member, takenAt(last), now),
+        age: format.age(takenAt(last), now),
+      })
+    : t('asNeeded.never');
+  const countLine = t('asNeeded.count', { count: inLastDay });
+
+  // Each entry is one more dose, so a second tap must never pass unnoticed.
+  async function record(): Promise<void> {
+    const question = {
+      title: t('asNeeded.again'),
+      message: `${lastLine}. ${countLine}.`,
+      confirmLabel: t('asNeeded.record'),
+    };
+    if (inLastDay > 0 && !(await confirm(question))) return;
+    const date = localDate(member, client.now());
+    await client.write(
+      view.circle.id,
+      asNeededRecordingOf(medication, { date, lastSeen: last }),
+    );
+  }
+
+  return (
+    <RowCard
+      title={name}
+      detail={[dose, instructions].filter(Boolean).join(' · ')}
+      actions={
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('asNeeded.record')}
+          spokenLabel={t('asNeeded.recordSpoken', { name })}
+          onPress={() => run(record)}
+        />
+      }
+    >
+      <Text variant="secondary">{lastLine}</Text>
+      <Text variant="secondary">{countLine}</Text>
+    </RowCard>
+  );
+}

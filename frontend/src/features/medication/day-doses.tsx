@@ -1,0 +1,100 @@
+import {
+  currentRounds,
+  dosesBetween,
+  localDate,
+  medicationsOf,
+  roundsOf,
+  runsOn,
+  scheduleOn,
+} from '@family-care/domain';
+import { useState, type ReactElement } from 'react';
+import { Panel, Text } from '../../components';
+import { useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import type { Subject } from '../shared/with-relative';
+import { AsNeededRow } from './as-needed-row';
+import { DoseRow, type OpenDose } from './dose-row';
+import { DoseSheet } from './dose-sheet';
+import { RoundPanel } from './round-panel';
+import { SkipSheet } from './skip-sheet';
+import { medicationStrings } from './strings';
+
+type Opened = { doseId: string; sheet: Parameters<OpenDose>[1] };
+
+/** One of the relative's days, as rounds and as-needed doses. */
+export function DayDoses({
+  date,
+  ...subject
+}: Subject & { date: string }): ReactElement {
+  const {
+    view: { records },
+    member,
+  } = subject;
+  const t = useStrings(medicationStrings);
+  const now = useNow();
+  const [opened, setOpened] = useState<Opened>();
+  const isToday = date === localDate(member, now);
+
+  const doses = dosesBetween({ records, member, from: date, to: date, now });
+  const rounds = isToday
+    ? currentRounds({ records, member, now })
+    : roundsOf(doses, now);
+  const takenAsNeeded = doses.filter(({ asNeeded }) => asNeeded);
+  const onOffer = medicationsOf(records, member.id).filter(
+    (medication) =>
+      isToday &&
+      runsOn(medication, date) &&
+      scheduleOn(medication, date)?.asNeeded &&
+      medication.startDate <= date,
+  );
+  const hasAsNeeded = onOffer.length + takenAsNeeded.length > 0;
+
+  const onOpen: OpenDose = ({ id }, sheet) => setOpened({ doseId: id, sheet });
+  const close = (): void => setOpened(undefined);
+  const dose = [
+    ...rounds.flatMap((round) => round.doses),
+    ...takenAsNeeded,
+  ].find(({ id }) => id === opened?.doseId);
+
+  return (
+    <>
+      {rounds.length === 0 && !hasAsNeeded && (
+        <Text color="secondary">{t('day.nothing')}</Text>
+      )}
+      {rounds.map((round) => (
+        <RoundPanel
+          key={round.id}
+          {...subject}
+          round={round}
+          shownDate={date}
+          onOpen={onOpen}
+        />
+      ))}
+      {hasAsNeeded && (
+        <Panel title={t('asNeeded.title')}>
+          {onOffer.map((medication) => (
+            <AsNeededRow
+              key={medication.id}
+              {...subject}
+              medication={medication}
+            />
+          ))}
+          {takenAsNeeded.map((taken) => (
+            <DoseRow key={taken.id} {...subject} dose={taken} onOpen={onOpen} />
+          ))}
+        </Panel>
+      )}
+      {dose && opened?.sheet === 'entries' && (
+        <DoseSheet
+          {...subject}
+          dose={dose}
+          onSkip={() => onOpen(dose, 'skip')}
+          onClose={close}
+        />
+      )}
+      {dose && opened?.sheet === 'skip' && (
+        <SkipSheet {...subject} dose={dose} onClose={close} />
+      )}
+    </>
+  );
+}

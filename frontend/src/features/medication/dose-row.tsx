@@ -1,0 +1,96 @@
+import { recordingTiming, type Dose } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { Button, CheckRow, RowCard, StatusLabel } from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import { UnsentMark } from '../shared/unsent-mark';
+import type { Subject } from '../shared/with-relative';
+import { DoseStatus } from './dose-status';
+import { EntryLine } from './entry-line';
+import { medicationStrings } from './strings';
+import { decidingEntries, useDoseActions } from './use-dose-actions';
+
+export type OpenDose = (dose: Dose, sheet: 'entries' | 'skip') => void;
+
+export function isRecordable({ scheduledAt }: Dose, now: number): boolean {
+  const timing = recordingTiming(Date.parse(scheduledAt), now);
+  return timing === 'fine' || timing === 'early';
+}
+
+/** A tap records an open dose. On a recorded one it only shows more, so a double tap is harmless. */
+export function DoseRow({
+  dose,
+  onOpen,
+  ...subject
+}: Subject & { dose: Dose; onOpen: OpenDose }): ReactElement {
+  const t = useStrings(medicationStrings);
+  const common = useStrings(commonStrings);
+  const now = useNow();
+  const { take, undo } = useDoseActions(subject.view, subject.member);
+  const { name, status, conflict } = dose;
+  const detail = [dose.dose, dose.instructions].filter(Boolean).join(' · ');
+
+  if (!dose.entryId) {
+    const isUndoUnsent = dose.entries.some(({ id }) =>
+      subject.view.unsent.has(id),
+    );
+    const lines = (
+      <>
+        {status === 'missed' && <DoseStatus status={status} />}
+        {isUndoUnsent && <UnsentMark />}
+      </>
+    );
+    if (!isRecordable(dose, now)) {
+      return (
+        <RowCard title={name} detail={detail}>
+          {lines}
+        </RowCard>
+      );
+    }
+    return (
+      <CheckRow
+        title={name}
+        detail={detail}
+        checked={false}
+        onChange={() => take([dose])}
+        trailing={
+          <Button
+            variant="text"
+            label={t('dose.skip')}
+            spokenLabel={t('dose.skipSpoken', { name })}
+            onPress={() => onOpen(dose, 'skip')}
+          />
+        }
+      >
+        {lines}
+      </CheckRow>
+    );
+  }
+
+  const deciding = decidingEntries([dose]);
+  return (
+    <RowCard
+      title={name}
+      detail={detail}
+      onPress={() => onOpen(dose, 'entries')}
+      trailing={
+        !conflict && (
+          <Button
+            variant="text"
+            label={common('undo')}
+            spokenLabel={t('dose.undoSpoken', { name })}
+            onPress={() => undo(deciding)}
+          />
+        )
+      }
+    >
+      {conflict && <StatusLabel tone="danger" label={t(`dose.${conflict}`)} />}
+      {dose.mismatch && (
+        <StatusLabel tone="warning" label={t('dose.mismatch')} />
+      )}
+      {(conflict ? dose.conflicting : deciding).map((entry) => (
+        <EntryLine key={entry.id} {...subject} entry={entry} />
+      ))}
+    </RowCard>
+  );
+}

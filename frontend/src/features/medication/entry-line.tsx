@@ -1,0 +1,35 @@
+import type { DoseEntry } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { Row, Text } from '../../components';
+import { useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import { useNames } from '../shared/use-names';
+import { UnsentMark } from '../shared/unsent-mark';
+import type { Subject } from '../shared/with-relative';
+import { DoseStatus } from './dose-status';
+import { medicationStrings } from './strings';
+import { useMedicineWords } from './wording';
+
+/** What one person recorded, and when. */
+export function EntryLine({
+  view,
+  member,
+  entry,
+}: Subject & { entry: DoseEntry }): ReactElement {
+  const t = useStrings(medicationStrings);
+  const words = useMedicineWords();
+  const nameOf = useNames(view.records).ofUser;
+  const now = useNow();
+  const name = nameOf(entry.recordedBy);
+  const when = words.briefMoment(member, Date.parse(entry.recordedAt), now);
+  return (
+    <>
+      <Row wrap gap={6}>
+        <DoseStatus status={entry.status === 'taken' ? 'taken' : 'skipped'} />
+        <Text variant="secondary">{t('dose.by', { name, when })}</Text>
+        {view.unsent.has(entry.id) && <UnsentMark />}
+      </Row>
+      {entry.reason ? <Text variant="secondary">{entry.reason}</Text> : null}
+    </>
+  );
+}

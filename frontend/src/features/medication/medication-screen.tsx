@@ -1,0 +1,119 @@
+import {
+  localDate,
+  medicationChanges,
+  medicationState,
+  type Medication,
+} from '@family-care/domain';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  Panel,
+  RowCard,
+  Screen,
+  StatusLabel,
+  Text,
+} from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { useScreenTitle } from '../../navigation';
+import { useNow } from '../../store';
+import { CircleGone } from '../shared/circle-gone';
+import { useNames } from '../shared/use-names';
+import { withRelative, type Subject } from '../shared/with-relative';
+import { HistoryPanel } from './history-panel';
+import { medicationStrings } from './strings';
+import { useMedicineActions } from './use-medicine-actions';
+import { useMedicineWords } from './wording';
+
+function MedicineDetail({
+  medication,
+  ...subject
+}: Subject & { medication: Medication }): ReactElement {
+  const { view, member } = subject;
+  const t = useStrings(medicationStrings);
+  const common = useStrings(commonStrings);
+  const words = useMedicineWords();
+  const now = useNow();
+  const nameOf = useNames(view.records).ofUser;
+  const actions = useMedicineActions(subject, medication);
+  const today = localDate(member, now);
+  const state = medicationState(medication, today);
+  useScreenTitle(medication.name);
+
+  return (
+    <Screen>
+      <Panel title={medication.dose} name={member.displayName}>
+        <RowCard
+          title={words.schedule(medication, today)}
+          detail={medication.instructions ?? undefined}
+          actions={
+            <>
+              <Button
+                variant="tonal"
+                icon={Pencil}
+                label={common('edit')}
+                onPress={actions.edit}
+              />
+              {state === 'current' && (
+                <Button
+                  variant="outlined"
+                  icon={Pause}
+                  label={t('stop.action')}
+                  onPress={actions.stop}
+                />
+              )}
+              {state === 'stopped' && (
+                <Button
+                  icon={Play}
+                  label={t('stop.resume')}
+                  onPress={actions.resume}
+                />
+              )}
+            </>
+          }
+        >
+          {state !== 'current' && (
+            <StatusLabel tone="neutral" label={t(`list.${state}`)} />
+          )}
+        </RowCard>
+      </Panel>
+      <HistoryPanel {...subject} medicationId={medication.id} />
+      <Panel title={t('changes')}>
+        {medicationChanges(medication).map((change, index) => (
+          <RowCard key={index}>
+            {words.change(change).map((line) => (
+              <Text key={line}>{line}</Text>
+            ))}
+            <Text variant="secondary">
+              {t('dose.by', {
+                name: nameOf(change.after.changedBy),
+                when: words.moment(
+                  member,
+                  Date.parse(change.after.changedAt),
+                  now,
+                ),
+              })}
+            </Text>
+          </RowCard>
+        ))}
+      </Panel>
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={common('delete')}
+        onPress={actions.remove}
+      />
+    </Screen>
+  );
+}
+
+export const MedicationScreen = withRelative<'Medication'>(
+  ({ params, ...subject }) => {
+    const medication = subject.view.records.medications[params.medicationId];
+    if (!medication || medication.deletedAt) return <CircleGone />;
+    return <MedicineDetail {...subject} medication={medication} />;
+  },
+);

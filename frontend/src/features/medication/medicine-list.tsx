@@ -1,0 +1,51 @@
+import {
+  localDate,
+  medicationsOf,
+  medicationState,
+  type Medication,
+} from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { Panel, RowCard, StatusLabel } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useNow } from '../../store';
+import type { Subject } from '../shared/with-relative';
+import { medicationStrings } from './strings';
+import { useMedicineWords } from './wording';
+
+export function MedicineList({ view, member }: Subject): ReactElement {
+  const t = useStrings(medicationStrings);
+  const words = useMedicineWords();
+  const today = localDate(member, useNow());
+  const place = { circleId: view.circle.id, memberId: member.id };
+  const all = medicationsOf(view.records, member.id);
+  const current = all.filter((m) => medicationState(m, today) === 'current');
+  const past = all.filter((medication) => !current.includes(medication));
+
+  function row(medication: Medication): ReactElement {
+    const state = medicationState(medication, today);
+    return (
+      <RowCard
+        key={medication.id}
+        title={medication.name}
+        detail={`${medication.dose} · ${words.schedule(medication, today)}`}
+        onPress={() =>
+          goTo('Medication', { ...place, medicationId: medication.id })
+        }
+      >
+        {state !== 'current' && (
+          <StatusLabel tone="neutral" label={t(`list.${state}`)} />
+        )}
+      </RowCard>
+    );
+  }
+
+  return (
+    <>
+      {current.length > 0 && (
+        <Panel title={t('list.title')}>{current.map(row)}</Panel>
+      )}
+      {past.length > 0 && <Panel title={t('list.past')}>{past.map(row)}</Panel>}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  recordingTiming,
+  type Dose,
+  type DoseEntry,
+  type Member,
+} from '@family-care/domain';
+import { useAction, useConfirm } from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { useClient, type CircleView } from '../../store';
+import { useNames } from '../shared/use-names';
+import { recordingOf, undoingOf } from './dose-writes';
+import { medicationStrings } from './strings';
+import { useMedicineWords } from './wording';
+
+export type DoseActions = {
+  /** Records the doses of one round, or a single one, as taken. */
+  take: (doses: Dose[]) => Promise<void>;
+  /** Throws on failure, since a form shows it. False if the person backed out. */
+  skip: (dose: Dose, reason: string | null) => Promise<boolean>;
+  undo: (entries: DoseEntry[]) => Promise<void>;
+};
+
+/** The entries that decide these doses, which an undo would cancel. */
+export function decidingEntries(doses: Dose[]): DoseEntry[] {
+  return doses.flatMap(({ entries, entryId }) =>
+    entries.filter(({ id }) => id === entryId),
+  );
+}
+
+export function useDoseActions(view: CircleView, member: Member): DoseActions {
+  const [t, common] = [
+    useStrings(medicationStrings),
+    useStrings(commonStrings),
+  ];
+  const words = useMedicineWords();
+  const nameOf = useNames(view.records).ofUser;
+  const client = useClient();
+  const confirm = useConfirm();
+  const { run } = useAction();
+
+  async function isMeant([first]: Dose[]): Promise<boolean> {
+    if (!first) return false;
+    const [at, now] = [Date.parse(first.scheduledAt), client.now()];
+    if (recordingTiming(at, now) !== 'early') return true;
+    return confirm({
+      title: t('early.title'),
+      message: t('early.message', { when: words.moment(member, at, now) }),
+      confirmLabel: t('early.confirm'),
+    });
+  }
+
+  async function mayUndo(entries: DoseEntry[]): Promise<boolean> {
+    const other = entries.find((e) => e.recordedBy !== view.me.userId);
+    if (!other) return true;
+    const name = nameOf(other.recordedBy);
+    return confirm({
+      title: t('undoOther.title', { name }),
+      message: t('undoOther.message', { name }),
+      confirmLabel: common('undo'),
+      destructive: true,
+    });
+  }
+
+  return {
+    take: (doses) =>
+      run(async () => {
+        if (!(await isMeant(doses))) return;
+        const writes = doses.map((dose) => recordingOf(dose, 'taken'));
+        await client.write(view.circle.id, writes);
+      }),
+    async skip(dose, reason) {
+      if (!(await isMeant([dose]))) return false;
+      await client.write(view.circle.id, recordingOf(dose, 'skipped', reason));
+      return true;
+    },
+    undo: (entries) =>
+      run(async () => {
+        if (!(await mayUndo(entries))) return;
+        await client.write(view.circle.id, entries.map(undoingOf));
+      }),
+  };
+}

@@ -1,0 +1,66 @@
+import { defineStrings } from '../../i18n/translate';
+
+export const medicineWordingStrings = defineStrings('medicineWording', {
+  en: {
+    asNeeded: 'As needed',
+    daily: 'Every day at {{times}}',
+    weekdays: '{{days}} at {{times}}',
+    interval: 'Every {{days}} days at {{times}}',
+    from: '{{schedule}}, from {{date}}',
+    until: '{{schedule}}, until {{date}}',
+    status: {
+      pending: 'Pending',
+      taken: 'Taken',
+      skipped: 'Skipped',
+      missed: 'Missed',
+    },
+    day: {
+      yesterday: 'yesterday {{time}}',
+      today: 'today {{time}}',
+      tomorrow: 'tomorrow {{time}}',
+    },
+    change: {
+      added: 'Added: {{dose}}, {{schedule}}',
+      stopped: 'Stopped',
+      resumed: 'Resumed',
+      name: 'Name changed from {{before}} to {{after}}',
+      dose: 'Amount changed from {{before}} to {{after}}',
+      schedule: 'New schedule from {{date}}: {{schedule}}',
+      instructions: 'New instructions: {{text}}',
+      noInstructions: 'Instructions removed',
+      endDate: 'Last day set to {{date}}',
+      noEndDate: 'Last day removed',
+    },
+  },
+  es: {
+    asNeeded: 'Si lo necesita',
+    daily: 'Cada día a las {{times}}',
+    weekdays: '{{days}} a las {{times}}',
+    interval: 'Cada {{days}} días a las {{times}}',
+    from: '{{schedule}}, desde el {{date}}',
+    until: '{{schedule}}, hasta el {{date}}',
+    status: {
+      pending: 'Pendiente',
+      taken: 'Tomada',
+      skipped: 'Omitida',
+      missed: 'Sin anotar',
+    },
+    day: {
+      yesterday: 'ayer {{time}}',
+      today: 'hoy {{time}}',
+      tomorrow: 'mañana {{time}}',
+    },
+    change: {
+      added: 'Añadido: {{dose}}, {{schedule}}',
+      stopped: 'Suspendido',
+      resumed: 'Reanudado',
+      name: 'Nombre cambiado de {{before}} a {{after}}',
+      dose: 'Cantidad cambiada de {{before}} a {{after}}',
+      schedule: 'Nueva pauta desde el {{date}}: {{schedule}}',
+      instructions: 'Nuevas indicaciones: {{text}}',
+      noInstructions: 'Indicaciones eliminadas',
+      endDate: 'Último día: {{date}}',
+      noEndDate: 'Ya no tiene último día',
+    },
+  },
+});

@@ -1,0 +1,123 @@
+import {
+  daysBetween,
+  localDate,
+  localTime,
+  type ChangedAspect,
+  type Dose,
+  type Locale,
+  type MedicationChange,
+  type Member,
+  type Prescription,
+  type Schedule,
+} from '@family-care/domain';
+import { useMemo } from 'react';
+import { translate, useFormat, useLocale, type Format } from '../../i18n';
+import { medicineWordingStrings } from './wording-strings';
+
+export type MedicineWords = {
+  /** Every day at 09:00 and 21:00 */
+  pattern: (schedule: Schedule) => string;
+  /** The same, with its first day while that is ahead, and its last. */
+  schedule: (prescription: Prescription, today: string) => string;
+  status: (status: Dose['status']) => string;
+  /** A line for each thing that a revision changed. */
+  change: (change: MedicationChange) => string[];
+  /** "today 09:00", on the relative's clock. */
+  moment: (member: Member, at: number, now: number) => string;
+  /** The same without "today". */
+  briefMoment: (member: Member, at: number, now: number) => string;
+};
+
+const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
+
+export function capitalised(text: string): string {
+  return text.replace(/^./, (first) => first.toUpperCase());
+}
+
+export function medicineWords(locale: Locale, format: Format): MedicineWords {
+  const t = translate(medicineWordingStrings, locale);
+
+  function pattern({
+    asNeeded,
+    weekdays,
+    everyDays,
+    ...rest
+  }: Schedule): string {
+    if (asNeeded) return t('asNeeded');
+    const times = format.list(rest.times);
+    if (weekdays && weekdays.length < 7) {
+      const days = format.list(weekdays.map((day) => format.weekday(day)));
+      return t('weekdays', { days: capitalised(days), times });
+    }
+    return everyDays && everyDays > 1
+      ? t('interval', { days: everyDays, times })
+      : t('daily', { times });
+  }
+
+  function changed(
+    aspect: ChangedAspect,
+    { before, after }: MedicationChange,
+  ): string {
+    const { dose, instructions: text, endDate } = after;
+    switch (aspect) {
+      case 'added':
+        return t('change.added', {
+          dose,
+          schedule: pattern(after).toLowerCase(),
+        });
+      case 'name':
+      case 'dose':
+        return t(`change.${aspect}`, {
+          before: before[aspect],
+          after: after[aspect],
+        });
+      case 'schedule': {
+        const first = [after.scheduleFrom, after.startDate].sort()[1] ?? '';
+        const date = format.shortDate(first);
+        return t('change.schedule', { date, schedule: pattern(after) });
+      }
+      case 'instructions':
+        return text
+          ? t('change.instructions', { text })
+          : t('change.noInstructions');
+      case 'endDate':
+        return endDate
+          ? t('change.endDate', { date: format.shortDate(endDate) })
+          : t('change.noEndDate');
+      default:
+        return t(`change.${aspect}`);
+    }
+  }
+
+  function moment(member: Member, at: number, now: number): string {
+    const [date, time] = [localDate(member, at), localTime(member, at)];
+    const day = nearDays[daysBetween(localDate(member, now), date) + 1];
+    return day ? t(`day.${day}`, { time }) : `${format.day(date)}, ${time}`;
+  }
+
+  return {
+    pattern,
+    moment,
+    schedule(prescription, today) {
+      const { startDate, endDate, everyDays } = prescription;
+      let schedule = pattern(prescription);
+      if (startDate > today || everyDays) {
+        schedule = t('from', { schedule, date: format.shortDate(startDate) });
+      }
+      return endDate
+        ? t('until', { schedule, date: format.shortDate(endDate) })
+        : schedule;
+    },
+    status: (status) => t(`status.${status}`),
+    change: (change) => change.aspects.map((aspect) => changed(aspect, change)),
+    briefMoment: (member, at, now) =>
+      localDate(member, at) === localDate(member, now)
+        ? localTime(member, at)
+        : moment(member, at, now),
+  };
+}
+
+export function useMedicineWords(): MedicineWords {
+  const [locale, format] = [useLocale(), useFormat()];
+  return useMemo(() => medicineWords(locale, format), [locale, format]);
+}

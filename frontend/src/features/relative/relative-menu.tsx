@@ -1,0 +1,75 @@
+import { absenceAt } from '@family-care/domain';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { IconButton, RowCard, Sheet } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useNow } from '../../store';
+import { requestCompanionship } from '../absence/absence-notice';
+import { AbsenceSheet } from '../absence/absence-sheet';
+import { absenceStrings } from '../absence/strings';
+import type { Subject } from '../shared/with-relative';
+import { relativeStrings } from './strings';
+
+export function RelativeMenu({ view, member }: Subject): ReactElement {
+  const t = useStrings(relativeStrings);
+  const absence = useStrings(absenceStrings);
+  const now = useNow();
+  const [sheet, setSheet] = useState<'menu' | 'absence'>();
+  const place = { circleId: view.circle.id, memberId: member.id };
+  const isAway = absenceAt({
+    absences: view.records.absences,
+    memberId: member.id,
+    now,
+  });
+  const close = (): void => setSheet(undefined);
+  const closeAnd = (open: () => void) => () => {
+    close();
+    open();
+  };
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('more')}
+        onPress={() => setSheet('menu')}
+      />
+      {sheet === 'menu' && (
+        <Sheet title={member.displayName} onClose={close}>
+          {!isAway && (
+            <RowCard
+              icon={Pause}
+              title={absence('start.title')}
+              onPress={() => setSheet('absence')}
+            />
+          )}
+          <RowCard
+            icon={Hospital}
+            title={t('companionship')}
+            onPress={closeAnd(() => requestCompanionship(place))}
+          />
+          <RowCard
+            icon={HandHeart}
+            title={t('services')}
+            onPress={closeAnd(() => goTo('Services'))}
+          />
+          {view.isAdmin && (
+            <RowCard
+              icon={Pencil}
+              title={t('details')}
+              onPress={closeAnd(() => goTo('MemberForm', place))}
+            />
+          )}
+        </Sheet>
+      )}
+      {sheet === 'absence' && (
+        <AbsenceSheet view={view} member={member} onClose={close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, SegmentedSwitch } from '../../components';
+import { commonStrings, useStrings } from '../../i18n';
+import { goTo, useScreenTitle, type RouteParams } from '../../navigation';
+import { maxPageWidth, space } from '../../theme';
+import { MeasurementsTab } from '../measurements/measurements-tab';
+import { MedicationTab } from '../medication/medication-tab';
+import { NotesTab } from '../notes/notes-tab';
+import { withRelative, type Subject } from '../shared/with-relative';
+import { TasksTab } from '../tasks/tasks-tab';
+import { RelativeMenu } from './relative-menu';
+import { relativeStrings } from './strings';
+
+const tabs = ['medication', 'measurements', 'tasks', 'notes'] as const;
+export type RelativeTab = (typeof tabs)[number];
+
+function Relative({
+  view,
+  member,
+  params,
+}: Subject & { params: RouteParams['Relative'] }): ReactElement {
+  const t = useStrings(relativeStrings);
+  const common = useStrings(commonStrings);
+  const navigation = useNavigation();
+  const tab = tabs.find((name) => name === params.tab) ?? 'medication';
+  const place = { circleId: view.circle.id, memberId: member.id };
+  useScreenTitle(member.displayName);
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => <RelativeMenu view={view} member={member} />,
+    });
+  }, [navigation, view, member]);
+
+  return (
+    <>
+      <View style={styles.top}>
+        <SegmentedSwitch
+          label={common('sections')}
+          options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={(chosen) => navigation.setParams({ tab: chosen } as never)}
+        />
+        <Row wrap gap={0} style={styles.shortcuts}>
+          <Button
+            variant="text"
+            icon={BellRing}
+            label={t('remind')}
+            onPress={() => goTo('SendReminder', place)}
+          />
+          <Button
+            variant="text"
+            icon={FileText}
+            label={t('summary')}
+            onPress={() => goTo('CareSummary', place)}
+          />
+        </Row>
+      </View>
+      {tab === 'medication' && <MedicationTab view={view} member={member} />}
+      {tab === 'measurements' && <MeasurementsTab {...place} />}
+      {tab === 'tasks' && <TasksTab {...place} />}
+      {tab === 'notes' && <NotesTab {...place} />}
+    </>
+  );
+}
+
+export const RelativeScreen = withRelative<'Relative'>(Relative);
+
+const styles = StyleSheet.create({
+  top: {
+    width: '100%',
+    maxWidth: maxPageWidth,
+    alignSelf: 'center',
+    paddingHorizontal: space.edge,
+  },
+  shortcuts: { justifyContent: 'space-evenly' },
+});
