@@ -1,8 +1,8 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import { persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStorage } from '../sync/surroundings';
-import { insisting } from '../sync/turns';
 import { accountSlice } from './account-slice';
+import { CarefulStorage } from './careful-storage';
 import { circlesReducer } from './circles-reducer';
 import { deviceSlice } from './device-slice';
 import { outboxReducer } from './outbox-reducer';
@@ -19,22 +19,6 @@ const reducer = combineReducers({
 export type State = ReturnType<typeof reducer>;
 export type AppStore = Store<State>;
 
-/** After a failed read, redux-persist would save the defaults over what is stored. */
-function neverOverwritingUnread(storage: KeyValueStorage): Storage {
-  let wasRead = false;
-  return {
-    async getItem(key: string) {
-      const value = await insisting(() => storage.getItem(key));
-      wasRead = true;
-      return value;
-    },
-    async setItem(key: string, value: string) {
-      if (wasRead) await storage.setItem(key, value);
-    },
-    removeItem: (key: string) => storage.multiRemove([key]),
-  };
-}
-
 type OpenedStore = {
   store: AppStore;
   rehydrated: Promise<void>;
@@ -43,11 +27,12 @@ type OpenedStore = {
 
 /** redux-persist keeps the small slices. The circles and the outbox need to know when a write failed. */
 export function openStore(storage: KeyValueStorage): OpenedStore {
+  const careful = new CarefulStorage(storage);
   const config = {
     key: 'app',
     version: 1,
     whitelist: ['device', 'account'],
-    storage: neverOverwritingUnread(storage),
+    storage: careful,
     // With a timeout, a slow read counts as an empty one.
     timeout: 0,
     stateReconciler: (stored: Partial<State>, _: State, fresh: State) => ({
@@ -64,6 +49,8 @@ export function openStore(storage: KeyValueStorage): OpenedStore {
   });
   let onRehydrated: () => void;
   const rehydrated = new Promise<void>((resolve) => (onRehydrated = resolve));
-  const { flush } = persistStore(store, null, () => onRehydrated());
+  const persistor = persistStore(store, null, () => onRehydrated());
+  const flush = (): Promise<void> =>
+    persistor.flush().then(() => careful.retry());
   return { store, rehydrated, flush };
 }

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { ApiError } from '../api/api';
 import { isPending } from '../sync/outbox-entry';
-import type { HistoryKind, HistoryQuery } from '../sync/writer';
+import type { HistoryKind, HistoryQuery } from '../sync/history';
 import { useAppState, useConnection } from './hooks';
 import { layOver } from './overlay';
 import { useClient } from './provider';
@@ -59,7 +59,7 @@ export function useHistory<K extends HistoryKind>(
   { circleId, kind }: { circleId: string; kind: K },
   query: HistoryQuery | null,
 ): Progress & { records: Record<string, RecordOf<K>> } {
-  const { fetchHistory } = useClient();
+  const { fetchHistory, wasDeleted } = useClient();
   const stored = useAppState((state) => state.circles[circleId]?.records[kind]);
   const entries = useAppState(
     ({ outbox }) =>
@@ -80,9 +80,11 @@ export function useHistory<K extends HistoryKind>(
   // A change to this kind may have been to one of the older records.
   const progress = useLoading(load, stored);
   const records = useMemo(() => {
-    const older = fetched.filter((record) => record.circleId === circleId);
+    const older = fetched.filter(
+      (record) => record.circleId === circleId && !wasDeleted(record.id),
+    );
     const all = Object.fromEntries(older.map((record) => [record.id, record]));
     return stored ? layOver({ ...all, ...stored }, entries) : {};
-  }, [fetched, stored, entries, circleId]);
+  }, [fetched, stored, entries, circleId, wasDeleted]);
   return { ...progress, records: records as Record<string, RecordOf<K>> };
 }

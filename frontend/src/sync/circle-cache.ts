@@ -74,6 +74,7 @@ export class CircleCache {
           this.markUnsaved(circleId, covered),
         );
       }
+      await this.outbox.tidy();
     });
   }
 

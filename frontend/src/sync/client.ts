@@ -16,11 +16,11 @@ import type { Resource } from '../store/resources';
 import { selectNotSaved } from '../store/selectors';
 import type { AppStore } from '../store/store';
 import { Engine } from './engine';
+import type { History } from './history';
 import type { Link, Request } from './link';
 import type { AnyWrite, PendingEntry } from './outbox-entry';
 import type { Surroundings } from './surroundings';
 import { allOf, ignore } from './turns';
-import type { Writer } from './writer';
 
 type Receipt = z.input<typeof inboxReceiptInput>['receipt'];
 
@@ -88,8 +88,11 @@ export class Client {
   };
 
   /** Records from before the cache's window. They are not kept. */
-  fetchHistory: Writer['fetchHistory'] = async (target, query) =>
-    this.engine.requireSync().writer.fetchHistory(target, query);
+  fetchHistory: History['fetch'] = async (target, query) =>
+    this.engine.requireSync().history.fetch(target, query);
+
+  wasDeleted = (id: string): boolean =>
+    this.engine.sync?.puller.deleted.has(id) ?? false;
 
   retryNotSaved = async (key: string): Promise<void> => {
     const sync = this.engine.requireSync();

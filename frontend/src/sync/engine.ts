@@ -139,8 +139,8 @@ export class Engine {
     stops.push(
       watchNetwork((hasNetwork) => {
         this.link.noteNetwork(hasNetwork);
-        const { connection } = this.store.getState().status;
-        if (hasNetwork && (!hadNetwork || connection !== 'online')) this.wake();
+        // Android reports again on every change of signal strength.
+        if (hasNetwork && !hadNetwork) this.wake();
         hadNetwork = hasNetwork;
       }),
       watchForeground((isInForeground) => {

@@ -53,6 +53,19 @@ test('a failed disk write is an error, and nothing of it is shown or sent', asyn
   expect(notesSent()).toEqual([]);
 });
 
+test('half of a failed batch is cleared once the disk works again', async () => {
+  const { ana, circleId, clock } = family;
+  let writes = 0;
+  ana.storage.fails = ({ isWrite, key }) =>
+    isWrite && key.startsWith('outbox/') && ++writes >= 2;
+  const failed = ana.client.write(circleId, [note('One'), note('Two')]);
+  await expect(failed).rejects.toMatchObject({ code: 'storage' });
+  ana.storage.fails = () => false;
+  await clock.advance(MINUTE);
+  expect(ana.storage.keys('outbox/')).toEqual([]);
+  expect(notesSent()).toEqual([]);
+});
+
 test('a rule refuses offline too, in the chosen language, and queues none of the batch', async () => {
   const { ana, circleId, grandma } = family;
   ana.setOnline(false);

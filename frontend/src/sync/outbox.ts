@@ -17,6 +17,8 @@ export class Outbox {
   private readonly inTurn = takingTurns();
   /** Keys that a scan needn't read: they are in the store, or done with. */
   private readonly known = new Set<string>();
+  /** Keys of a failed addition. The user was told so, and they must not go out later. */
+  private abandoned: string[] = [];
   private lastPlace = 0;
   /** Until the disk has been read, older entries may be waiting there. */
   wasScanned = false;
@@ -40,7 +42,7 @@ export class Outbox {
       const { code, message } = ownFailure('unreadable', link.locale());
       const reason = { code, message };
       const entries = pairs.flatMap(([key, text]): OutboxEntry[] =>
-        text === null
+        text == null
           ? []
           : [readEntry(key, text) ?? { key, state: 'refused', reason }],
       );
@@ -61,7 +63,8 @@ export class Outbox {
       try {
         await storage.multiSet(entries.map((e) => [e.key, entryText(e)]));
       } catch {
-        await this.erase(entries.map(({ key }) => key)).catch(ignore);
+        this.abandoned.push(...entries.map(({ key }) => key));
+        await this.eraseAbandoned();
         throw ownFailure('storage', link.locale());
       }
       dispatch(entriesPut(entries));
@@ -87,6 +90,11 @@ export class Outbox {
     this.scope.dispatch(entriesDropped(keys));
   }
 
+  /** Tries again to clear up after a failed addition. */
+  tidy(): Promise<void> {
+    return this.inTurn(() => this.eraseAbandoned());
+  }
+
   async dropAll(): Promise<void> {
     await this.inTurn(async () => this.erase(await this.keys()));
   }
@@ -99,6 +107,11 @@ export class Outbox {
   private async erase(keys: string[]): Promise<void> {
     // AsyncStorage refuses an empty list.
     if (keys.length) await this.scope.storage.multiRemove(keys);
+  }
+
+  private eraseAbandoned(): Promise<void> {
+    const erased = insisting(() => this.erase(this.abandoned));
+    return erased.then(() => void (this.abandoned = []), ignore);
   }
 
   private take(entries: OutboxEntry[]): OutboxEntry[] {

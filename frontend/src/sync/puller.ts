@@ -31,6 +31,8 @@ function isIncluded({ sentIn }: PendingEntry, pulled: Pulled): boolean {
 
 /** Brings circles up to date with the server. */
 export class Puller {
+  /** Deletions heard of in this session, for screens that hold older records of their own. */
+  readonly deleted = new Set<string>();
   private readonly pulls = new Map<string, () => Promise<void>>();
 
   constructor(
@@ -52,6 +54,7 @@ export class Puller {
     const cached = this.scope.state().circles[circleId];
     if (!cached || change.version <= cached.circle.version) return;
     const records = withNewer(cached.records, [change]);
+    if (!change.record) this.deleted.add(change.id);
     const update = { cached: { ...cached, records }, covered: [] };
     this.scope.dispatch(circleUpdated(update));
     this.scope.link.tick();
@@ -139,6 +142,8 @@ export class Puller {
     const circle = known.version === version ? known : { ...known, version };
     const base = isWhole || !before ? noRecords() : before.records;
     const records = withNewer(base, changes);
+    if (isWhole) this.deleted.clear();
+    for (const { id, record } of changes) if (!record) this.deleted.add(id);
     const cached = { circle, records, epoch, syncedAt: Date.parse(pulled.now) };
     dispatch(circleUpdated({ cached, covered: keysOf(covered) }));
     link.tick();

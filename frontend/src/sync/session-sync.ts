@@ -4,6 +4,7 @@ import type { LiveConnection } from '../api/live';
 import { statusChanged } from '../store/status-slice';
 import { AccountRefresh } from './account-refresh';
 import { CircleCache } from './circle-cache';
+import { History } from './history';
 import { Outbox } from './outbox';
 import { Puller } from './puller';
 import type { Scope } from './scope';
@@ -20,6 +21,7 @@ export class SessionSync {
   readonly outbox: Outbox;
   readonly cache: CircleCache;
   readonly puller: Puller;
+  readonly history: History;
   readonly writer: Writer;
   readonly account: AccountRefresh;
   private readonly sender: Sender;
@@ -36,7 +38,8 @@ export class SessionSync {
     this.outbox = new Outbox(scope);
     this.cache = new CircleCache(scope, this.outbox);
     this.puller = new Puller(scope, this.outbox, this.cache);
-    this.writer = new Writer(scope, this.outbox, this.puller);
+    this.history = new History(scope);
+    this.writer = new Writer(scope, this.outbox, this.puller, this.history);
     this.account = new AccountRefresh(scope, this.puller);
     this.sender = new Sender(scope, this.outbox);
   }
@@ -153,8 +156,8 @@ export class SessionSync {
       this.cancelCheck = null;
       this.checkLater();
       this.cache.flush().catch(ignore);
-      if (!this.scope.state().status.isLive) this.live?.revive();
       const { isLive } = this.scope.state().status;
+      if (!isLive) this.live?.revive();
       const isQuiet = isLive && !this.outbox.pending().length;
       this.inBackground(isQuiet ? this.pullAll() : this.everything());
     });

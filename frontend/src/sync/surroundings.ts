@@ -9,6 +9,7 @@ export type KeyValueStorage = {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  /** For a missing key, phones give undefined in spite of this type. */
   multiGet(keys: string[]): Promise<readonly [string, string | null][]>;
   multiSet(pairs: [string, string][]): Promise<void>;
   multiRemove(keys: string[]): Promise<void>;

@@ -1,6 +1,5 @@
 import {
   forbidden,
-  kindPath,
   parseWrite,
   Refusal,
   ruleOf,
@@ -8,12 +7,12 @@ import {
   writePath,
   type Change,
   type Kind,
-  type RecordOf,
   type Stored,
   type Write,
 } from '@family-care/domain';
 import { ApiError, hasStatus, ownFailure } from '../api/api';
 import { selectCircle } from '../store/selectors';
+import type { History } from './history';
 import { judge } from './judge';
 import type { Outbox } from './outbox';
 import type { Queued } from './outbox-entry';
@@ -23,22 +22,13 @@ import { ignore } from './turns';
 
 type Wanted = Write<Kind, unknown>;
 
-export type HistoryKind = 'notes' | 'events' | 'measurements';
-export type HistoryQuery = Partial<
-  Record<'memberId' | 'from' | 'to' | 'before' | 'beforeId', string> & {
-    limit: number;
-  }
->;
-
 /** Turns what the user does into outbox entries or requests. */
 export class Writer {
-  /** Older records that were looked at, so that edits of them are judged as edits. */
-  private readonly history = new Map<string, Change>();
-
   constructor(
     private readonly scope: Scope,
     private readonly outbox: Outbox,
     private readonly puller: Puller,
+    private readonly history: History,
   ) {}
 
   async write(circleId: string, writes: Wanted[]): Promise<void> {
@@ -56,22 +46,6 @@ export class Writer {
     }
   }
 
-  async fetchHistory<K extends HistoryKind>(
-    { circleId, kind }: { circleId: string; kind: K },
-    query: HistoryQuery,
-  ): Promise<RecordOf<K>[]> {
-    const search = Object.entries(query)
-      .filter(([, value]) => value)
-      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-    const path = `/circles/${circleId}/${kindPath(kind)}?${search.join('&')}`;
-    const records = await this.scope.request<RecordOf<K>[]>('GET', path);
-    for (const record of records) {
-      const { id, version } = record;
-      this.history.set(id, { kind, id, version, record } as Change);
-    }
-    return records;
-  }
-
   private async queue(circleId: string, writes: Wanted[]): Promise<void> {
     await this.outbox.add(() => this.judge(circleId, writes));
   }
@@ -82,7 +56,7 @@ export class Writer {
     const view = selectCircle(state(), circleId);
     if (!view) throw forbidden();
     const older = writes.flatMap(({ kind, id }) =>
-      view.records[kind][id] ? [] : (this.history.get(id) ?? []),
+      view.records[kind][id] ? [] : (this.history.seen.get(id) ?? []),
     );
     const records = withChanges(view.records, older);
     const { circle } = view;

@@ -30,7 +30,7 @@ export class MemoryStorage implements KeyValueStorage {
     for (const key of keys) this.check(false, key);
     return keys.map((key): [string, string | null] => [
       key,
-      this.items.get(key) ?? null,
+      this.items.get(key),
     ]);
   }
 

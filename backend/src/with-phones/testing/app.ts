@@ -1,0 +1,11 @@
+// The phone's real store and sync, which these tests run against the real server.
+export { ApiError, ownFailure } from '../../../../frontend/src/api/api';
+export { createHttpApi } from '../../../../frontend/src/api/http-api';
+export { liveSocket } from '../../../../frontend/src/api/live';
+export { MemoryApi } from '../../../../frontend/src/api/testing/memory-api';
+export { systemClock } from '../../../../frontend/src/sync/surroundings';
+export {
+  ManualClock,
+  settled,
+} from '../../../../frontend/src/sync/testing/manual-clock';
+export { TestPhone } from '../../../../frontend/src/sync/testing/test-phone';

@@ -1,0 +1,118 @@
+import type { TestServer } from '../../testing/test-server';
+import { ApiError, createHttpApi, ownFailure, type ManualClock } from './app';
+import type { Dice } from './dice';
+
+const fates = {
+  delivered: 28,
+  requestLost: 2,
+  replyLost: 3,
+  duplicated: 2,
+  arrivesAfterTimeout: 1,
+  slowReply: 2,
+  serverBusy: 1,
+};
+
+/**
+ * Carries requests and hints in simulated time. Requests reach the real server
+ * one at a time, in an order that depends on the seed alone.
+ */
+export class BadNetwork {
+  isHealed = false;
+  /** The writes that the server answered with a success. */
+  readonly accepted: { method: string; path: string; body: unknown }[] = [];
+  readonly serverErrors: unknown[] = [];
+  private readonly http;
+  private readonly sockets = new Set<{ phone; listeners }>();
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly clock: ManualClock,
+    private readonly dice: Dice,
+    private readonly note: (event: string) => void,
+  ) {
+    this.http = createHttpApi({ address: server.url });
+  }
+
+  /** Reaches the server now, with no fault. */
+  direct(token: string, method: string, path: string, body?: unknown) {
+    this.server.clock.set(this.clock.now());
+    return this.http.send({ token, method, path, body, locale: 'en' });
+  }
+
+  apiOf(name: string) {
+    return { send: (request) => this.carry(name, request) };
+  }
+
+  socketOf(phone: () => { isOnline: boolean }) {
+    return (_token, listeners) => {
+      const socket = { phone, listeners };
+      this.sockets.add(socket);
+      this.signal(socket, () => listeners.opened());
+      return { revive() {}, close: () => void this.sockets.delete(socket) };
+    };
+  }
+
+  readonly hints = {
+    circleChanged: (circleId: string, version: number) => {
+      for (const socket of this.sockets) {
+        if (!socket.phone().circle(circleId)) continue;
+        this.signal(socket, () =>
+          socket.listeners.circle({ circleId, version }),
+        );
+      }
+    },
+    inboxChanged: (userId: string) => {
+      for (const socket of this.sockets) {
+        if (socket.phone().state.account.user?.id !== userId) continue;
+        this.signal(socket, () => socket.listeners.inbox());
+      }
+    },
+  };
+
+  private signal(socket, tell: () => void) {
+    if (this.isHealed || this.dice.chance(0.4)) return;
+    this.clock.after(this.dice.between(5, 3000), () => {
+      if (this.sockets.has(socket) && socket.phone().isOnline) tell();
+    });
+  }
+
+  private carry(name: string, request) {
+    const { clock, dice } = this;
+    const fate = this.isHealed ? 'delivered' : dice.weighted(fates);
+    const lag = () => dice.between(5, this.isHealed ? 10 : 400);
+    const long = () => dice.between(1000, 40_000);
+    const arrive = () => this.arrive(`${name} ${fate}`, request);
+    return new Promise((resolve, reject) => {
+      const giveUp = () => reject(ownFailure('offline', 'en'));
+      if (['requestLost', 'replyLost', 'arrivesAfterTimeout'].includes(fate)) {
+        clock.after(dice.pick([500, 20_000]), giveUp);
+        if (fate === 'requestLost') return;
+        return void clock.after(fate === 'replyLost' ? lag() : long(), arrive);
+      }
+      if (fate === 'serverBusy') {
+        const status = dice.pick([429, 500, 503]);
+        const busy = { status, code: 'busy', message: '', retryAfterMs: 2000 };
+        return void clock.after(lag(), () => reject(new ApiError(busy)));
+      }
+      if (fate === 'duplicated') clock.after(long(), arrive);
+      clock.after(lag(), async () => {
+        const { reply, error } = await arrive();
+        const delay = fate === 'slowReply' ? long() / 2 : lag();
+        clock.after(delay, () => (error ? reject(error) : resolve(reply)));
+      });
+    });
+  }
+
+  private async arrive(label: string, { token, method, path, body }) {
+    const outcome = await this.direct(token, method, path, body).then(
+      (reply) => ({ reply, error: undefined }),
+      (error) => ({ reply: undefined, error }),
+    );
+    const { error } = outcome;
+    if (!error) this.accepted.push({ method, path, body });
+    else if (error.offline || error.status >= 500)
+      this.serverErrors.push(error);
+    this.note(`${label}: ${method} ${path} → ${error?.code ?? 'ok'}`);
+    return outcome;
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  completionId,
+  localDate,
+  MINUTE,
+  toIso,
+  type Write,
+} from '@family-care/domain';
+import type { Dice } from './dice';
+
+type Moment = { view; dice: Dice; id: string; now: number; mark: number };
+
+const inOrder = (records: object, by: string) =>
+  Object.values(records).sort((a, b) => String(a[by]).localeCompare(b[by]));
+
+function relativeIn({ records }) {
+  return Object.values(records.members).find(({ isCaredFor }) => isCaredFor);
+}
+
+function dose({ view, dice, id, now }: Moment) {
+  const [{ id: medicationId }] = Object.values(view.records.medications);
+  const date = localDate(relativeIn(view), now);
+  const seen = dice.pick(inOrder(view.records.doses, 'recordedAt'));
+  const body =
+    seen && seen.status !== 'undone' && dice.chance(0.3)
+      ? {
+          date: seen.date,
+          time: seen.time,
+          status: 'undone',
+          replaces: seen.id,
+        }
+      : { date, time: '09:00', status: dice.pick(['taken', 'skipped']) };
+  return { kind: 'doses', id, body: { medicationId, ...body } };
+}
+
+function tick({ view, now }: Moment) {
+  const [task] = Object.values(view.records.tasks);
+  if (!task) return undefined;
+  const id = completionId(task.id, localDate(relativeIn(view), now));
+  const body = { done: !view.records.completions[id]?.done };
+  return { kind: 'completions', id, body };
+}
+
+function reading({ view, dice, id, now, mark }: Moment) {
+  const seen = dice.pick(inOrder(view.records.measurements, 'value1'));
+  const kind = 'measurements';
+  if (seen && dice.chance(0.15)) return { method: 'DELETE', kind, id: seen.id };
+  const isCorrection = seen && dice.chance(0.3);
+  const body = {
+    memberId: relativeIn(view).id,
+    type: 'weight',
+    value1: 100 + mark,
+    unit: 'kg',
+    takenAt: isCorrection ? seen.takenAt : toIso(now - MINUTE),
+  };
+  return { kind, id: isCorrection ? seen.id : id, body };
+}
+
+function note({ view, dice, id, mark }: Moment) {
+  const notes = inOrder(view.records.notes, 'text');
+  const own = dice.pick(notes.filter((n) => n.authorId === view.me.userId));
+  const kind = 'notes';
+  if (own && dice.chance(0.2)) return { method: 'DELETE', kind, id: own.id };
+  const isEdit = own && dice.chance(0.5);
+  return { kind, id: isEdit ? own.id : id, body: { text: `Note ${mark}` } };
+}
+
+function checkIn({ view, id }: Moment) {
+  return { kind: 'checkIns', id, body: { memberId: relativeIn(view).id } };
+}
+
+/** Something that a person might enter, given what their phone shows. */
+export function someEntry(moment: Moment): Write {
+  const make = moment.dice.pick([
+    dose,
+    dose,
+    tick,
+    reading,
+    note,
+    note,
+    checkIn,
+  ]);
+  return { method: 'PUT', ...(make(moment) ?? checkIn(moment)) };
+}

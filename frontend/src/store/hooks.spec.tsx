@@ -1,0 +1,82 @@
+import { MINUTE, toIso } from '@family-care/domain';
+import { act, renderHook } from '@testing-library/react-native';
+import {
+  defineResource,
+  newId,
+  now,
+  StoreProvider,
+  useCircle,
+  useHistory,
+  useNow,
+  useResource,
+} from '.';
+import { settled } from '../sync/testing/manual-clock';
+import { signUpBody, testFamily } from '../sync/testing/test-family';
+
+async function show(phone, hook) {
+  const wrapper = ({ children }) => (
+    <StoreProvider client={phone.client}>{children}</StoreProvider>
+  );
+  const { result } = renderHook(hook, { wrapper });
+  await act(settled);
+  return result;
+}
+
+const doing = (work) => act(async () => void (await work(), await settled()));
+
+test('a screen sees another member’s entry without asking, and the minutes pass', async () => {
+  const { ana, ben, circleId, put, clock } = await testFamily();
+  const shown = await show(ana, () => [useCircle(circleId), useNow()]);
+  const id = newId();
+  await doing(() => put('notes', { text: 'Hello' }, { id, by: ben }));
+  expect(shown.current[0].records.notes[id].text).toBe('Hello');
+  await doing(() => clock.advance(MINUTE + 1));
+  expect(toIso(shown.current[1])).toBe('2027-01-12T07:01:00.000Z');
+  expect(now()).toBe(clock.now());
+});
+
+test('older notes arrive when the connection does, and a deleted one stays gone', async () => {
+  const { ana, circleId, server } = await testFamily();
+  const at = '2026-03-01T10:00:00.000Z';
+  const { id } = server.store('notes', {
+    ...{ text: 'Old', memberId: null, authorId: ana.user.id },
+    ...{ createdAt: at, updatedAt: at },
+  });
+  await ana.client.signOut();
+  await ana.client.signIn(signUpBody('Ana'));
+  await settled();
+  ana.setOnline(false);
+  const seen = [];
+  const history = await show(ana, () => {
+    const result = useHistory({ circleId, kind: 'notes' }, {});
+    seen.push(id in result.records);
+    return result;
+  });
+  expect(history.current.error.offline).toBe(true);
+  await doing(() => ana.setOnline(true));
+  await act(settled);
+  expect(history.current.records[id].text).toBe('Old');
+
+  await doing(() => ana.setOnline(false));
+  await doing(() =>
+    ana.client.write(circleId, { method: 'DELETE', kind: 'notes', id }),
+  );
+  seen.length = 0;
+  await doing(() => ana.setOnline(true));
+  await act(settled);
+  expect(seen).not.toContain(true);
+});
+
+test('a resource is there offline after a relaunch', async () => {
+  const { ana, api } = await testFamily();
+  api.route('GET /prices', () => [1500]);
+  const prices = defineResource({
+    name: 'prices',
+    load: ({ request }) => request('GET', '/prices'),
+  });
+  await ana.client.syncOnce();
+  ana.setOnline(false);
+  await ana.relaunch();
+  const shown = await show(ana, () => useResource(prices));
+  expect(shown.current).toMatchObject({ value: [1500], isLoading: false });
+});

@@ -1,0 +1,73 @@
+import { MINUTE } from '@family-care/domain';
+import { settled } from './testing/manual-clock';
+import { testFamily } from './testing/test-family';
+
+const texts = ({ notes }) =>
+  Object.values(notes)
+    .map(({ text }) => text)
+    .sort();
+
+test('a phone that can’t queue what a restore lost keeps its cache until it can', async () => {
+  const { ana, api, put, server, circleId, clock } = await testFamily();
+  const restore = api.backUp();
+  await put('notes', { text: 'After the backup' });
+  await clock.advance(2000);
+  ana.storage.fails = ({ isWrite, key }) =>
+    isWrite && key.startsWith('outbox/');
+  restore();
+  expect(await ana.client.refresh()).toBe(false);
+  await ana.relaunch();
+  await clock.advance(2000);
+  expect(texts(ana.circle(circleId).records)).toEqual(['After the backup']);
+  ana.storage.fails = () => false;
+  await clock.advance(MINUTE);
+  expect(texts(server.records)).toEqual(['After the backup']);
+});
+
+test('an entry acknowledged just before a restore, and never pulled, is sent again', async () => {
+  const { ana, api, put, server } = await testFamily();
+  const restore = api.backUp();
+  const allowPulls = api.refuse('GET /circles/:c/changes', { status: 500 });
+  await put('notes', { text: 'Acknowledged' });
+  restore();
+  allowPulls();
+  await ana.relaunch();
+  await settled();
+  expect(texts(server.records)).toEqual(['Acknowledged']);
+});
+
+test('a note deleted while the phone was away from a restore stays deleted', async () => {
+  const { ana, api, put, server, circleId } = await testFamily();
+  const restore = api.backUp();
+  const { id } = await put('notes', { text: 'A mistake' });
+  ana.setOnline(false);
+  await ana.client.write(circleId, { method: 'DELETE', kind: 'notes', id });
+  restore();
+  ana.setOnline(true);
+  await settled();
+  expect(texts(server.records)).toEqual([]);
+  expect(ana.state.outbox).toEqual([]);
+});
+
+test('a dose whose medicine the restore lost is listed as not saved', async () => {
+  const { ana, api, put, addMedicine, circleId } = await testFamily();
+  const restore = api.backUp();
+  const { id: medicationId } = await addMedicine();
+  const dose = { date: '2027-01-12', time: '09:00', status: 'taken' };
+  await put('doses', { medicationId, ...dose });
+  restore();
+  await ana.client.refresh();
+  expect(ana.circle(circleId).records.doses).toEqual({});
+  expect(ana.notSaved).toMatchObject([
+    { memberName: 'Grandma', record: { name: 'Enalapril', ...dose } },
+  ]);
+});
+
+test('a database that went back without a new epoch is noticed too', async () => {
+  const { ana, put, server } = await testFamily();
+  const goBack = server.backUp();
+  await put('notes', { text: 'Lost' });
+  goBack();
+  await ana.client.refresh();
+  expect(texts(server.records)).toEqual(['Lost']);
+});
