@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@family-care/domain';
+import { DAY, HOUR, MINUTE } from '@family-care/domain';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { magicLinks } from '../db/schema/accounts';
@@ -133,6 +133,17 @@ it("stops strangers' flood of mail and still leaves the owner a link", async () 
   const mail = await server.takeMail(email!);
   expect(mail).toHaveLength(10);
   await verify(tokenIn(mail[0])).expect(200);
+});
+
+it('clears unsent mail from the folder after 14 days', async () => {
+  const { email } = (await server.signUp()).user;
+  for (const wait of [DAY, 13 * DAY]) {
+    await ask(email);
+    await server.app.get(Mailer).settled();
+    server.clock.advance(wait);
+  }
+  await server.runJobs();
+  expect(await server.takeMail(email!)).toHaveLength(1);
 });
 
 it('limits guesses at tokens', async () => {

@@ -1,6 +1,6 @@
 import { apiClient } from '../testing/api-client';
 import { useCommand } from '../testing/command';
-import { noteWriter, until } from '../testing/note-writers';
+import { noteWriter } from '../testing/note-writers';
 import {
   describeWithOwnPostgres,
   startCluster,
@@ -9,6 +9,7 @@ import {
   createPostgresDatabase,
   describeOnPostgres,
 } from '../testing/test-database';
+import { until } from '../testing/test-socket';
 
 const KILLS = Number(process.env.TEST_KILLS ?? 3);
 jest.setTimeout(120_000 + KILLS * 30_000);

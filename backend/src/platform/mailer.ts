@@ -1,24 +1,39 @@
+import { DAY, HOUR } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import { Settings } from '../settings';
 import { Clock } from './clock';
 import { Log } from './log';
+import { TimedJobs } from './timed-jobs';
+
+/** Mail holds an address, which must not outlast its account for long. */
+const KEPT_IN_FOLDER = 14 * DAY;
 
 export type Mail = { to: string; subject: string; text: string };
 
 /** Sends through `SMTP_URL`, or else writes to `mail/` in the data directory. */
 @Injectable()
 export class Mailer {
+  private readonly folder: string;
   private readonly underWay = new Set<Promise<void>>();
 
   constructor(
     private readonly settings: Settings,
     private readonly clock: Clock,
     private readonly log: Log,
-  ) {}
+    jobs: TimedJobs,
+  ) {
+    this.folder = join(settings.DATA_DIR, 'mail');
+    jobs.add({
+      name: 'old mail',
+      everyMs: HOUR,
+      run: (now) => this.clearFolder(now),
+    });
+  }
 
   /**
    * Composes and sends in the background, so that no reply waits for the mail
@@ -49,10 +64,18 @@ export class Mailer {
 
   /** Plain text rather than MIME, whose encoding would break the links. */
   private async writeToFolder({ to, subject, text }: Mail): Promise<void> {
-    const folder = join(this.settings.DATA_DIR, 'mail');
-    const file = join(folder, `${this.clock.now()}-${randomUUID()}.txt`);
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+    const file = join(this.folder, `${this.clock.now()}-${randomUUID()}.txt`);
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
     await writeFile(file, `To: ${to}\nSubject: ${subject}\n\n${text}\n`);
     this.log.info({ file }, 'SMTP_URL is not set, so a mail went to a file');
+  }
+
+  private async clearFolder(now: number): Promise<void> {
+    if (!existsSync(this.folder)) return;
+    for (const name of await readdir(this.folder)) {
+      const writtenAt = Number(/^\d{13}(?=-)/.exec(name)?.[0]);
+      if (now - writtenAt >= KEPT_IN_FOLDER)
+        await rm(join(this.folder, name), { force: true });
+    }
   }
 }

@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { signUpAt } from './api-client';
+import { until } from './test-socket';
 
 const WRITERS = 4;
-
-export async function until(condition: () => unknown) {
-  for (let tries = 0; !(await condition()); tries++) {
-    if (tries > 6000) throw new Error(`Gave up waiting for ${condition}`);
-    await setTimeout(10);
-  }
-}
 
 /** A member who writes notes without pause, and remembers which were acknowledged. */
 export async function noteWriter(url: () => string) {
