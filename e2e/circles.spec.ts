@@ -14,9 +14,16 @@ async function withBen(server) {
   return { ...family, ben };
 }
 
-test('an invite link takes a guest through sign-up into the circle', async ({ server, openPhone }) => {
+test('an invite link takes a guest through sign-up into the circle', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, path } = await anasCircle(server);
-  const admin = await openPhone({ as: ana, path, permissions: ['clipboard-read', 'clipboard-write'] });
+  const admin = await openPhone({
+    as: ana,
+    path,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await button(admin, 'Copy link').click();
   await expectAccessible(admin);
 
@@ -30,7 +37,10 @@ test('an invite link takes a guest through sign-up into the circle', async ({ se
   await expect(button(admin, 'Ben')).toBeVisible();
 });
 
-test('a renewed code replaces the old one, and is read however it is typed', async ({ server, openPhone }) => {
+test('a renewed code replaces the old one, and is read however it is typed', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, circle, path } = await anasCircle(server);
   const admin = await openPhone({ as: ana, path });
   await button(admin, 'New code').click();
@@ -42,12 +52,17 @@ test('a renewed code replaces the old one, and is read however it is typed', asy
   await field(phone, 'Invite code').fill(circle.inviteCode);
   await button(phone, 'Join circle').click();
   await expect(phone.getByRole('alert')).toHaveText('Code not found');
-  await field(phone, 'Invite code').fill(` ${code.slice(0, 3)}-${code.slice(3)}`.toLowerCase());
+  await field(phone, 'Invite code').fill(
+    ` ${code.slice(0, 3)}-${code.slice(3)}`.toLowerCase(),
+  );
   await button(phone, 'Join circle').click();
   await expect(tab(phone, 'Home')).toBeVisible();
 });
 
-test('the admin finds a working code after the last has run out', async ({ server, openPhone }) => {
+test('the admin finds a working code after the last has run out', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, circle, path } = await anasCircle(server);
   server.clock.set('2027-01-20T07:00:00Z');
   const admin = await openPhone({ as: ana, path });
@@ -55,7 +70,10 @@ test('the admin finds a working code after the last has run out', async ({ serve
   await expect(admin.getByTestId('code')).not.toHaveText(circle.inviteCode);
 });
 
-test('a relative is added, her phone is paired, and the pairing is ended', async ({ server, openPhone }) => {
+test('a relative is added, her phone is paired, and the pairing is ended', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, circle, path } = await anasCircle(server);
   const admin = await openPhone({ as: ana, path });
   await button(admin, 'Add a relative').click();
@@ -68,7 +86,12 @@ test('a relative is added, her phone is paired, and the pairing is ended', async
   await button(admin, 'Save').click();
   await button(admin, /^Grandma/).click();
   expect(await ana.call('GET', `/circles/${circle.id}/members`)).toContainEqual(
-    expect.objectContaining({ displayName: 'Grandma', isCaredFor: true, livesAlone: true, timeZone: 'America/Mexico_City' }),
+    expect.objectContaining({
+      displayName: 'Grandma',
+      isCaredFor: true,
+      livesAlone: true,
+      timeZone: 'America/Mexico_City',
+    }),
   );
 
   await button(admin, 'Make a pairing code').click();
@@ -86,9 +109,15 @@ test('a relative is added, her phone is paired, and the pairing is ended', async
   await expect(button(hers, 'Create account')).toBeVisible();
 });
 
-test('the admin hands the circle over, and can then leave', async ({ server, openPhone }) => {
+test('the admin hands the circle over, and can then leave', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, ben, path } = await withBen(server);
-  const [anas, bens] = [await openPhone({ as: ana, path }), await openPhone({ as: ben, path })];
+  const [anas, bens] = [
+    await openPhone({ as: ana, path }),
+    await openPhone({ as: ben, path }),
+  ];
   await expect(bens.getByText('Ask Ana for an invite code.')).toBeVisible();
   await expect(button(anas, 'Leave circle')).toHaveCount(0);
 
@@ -102,9 +131,15 @@ test('the admin hands the circle over, and can then leave', async ({ server, ope
   await expect(button(bens, /^Ana/)).toHaveCount(0);
 });
 
-test('a removed member loses the circle at once', async ({ server, openPhone }) => {
+test('a removed member loses the circle at once', async ({
+  server,
+  openPhone,
+}) => {
   const { ana, ben, path } = await withBen(server);
-  const [anas, bens] = [await openPhone({ as: ana, path }), await openPhone({ as: ben, path })];
+  const [anas, bens] = [
+    await openPhone({ as: ana, path }),
+    await openPhone({ as: ben, path }),
+  ];
   await expect(button(bens, 'Leave circle')).toBeVisible();
   await button(anas, 'Ben').click();
   await button(anas, 'Remove from circle').click();
@@ -113,7 +148,10 @@ test('a removed member loses the circle at once', async ({ server, openPhone }) 
   await expect(button(anas, 'Add a relative')).toBeVisible();
 });
 
-test('a second circle is created and renamed from Profile', async ({ server, openPhone }) => {
+test('a second circle is created and renamed from Profile', async ({
+  server,
+  openPhone,
+}) => {
   const { ana } = await anasCircle(server);
   const phone = await openPhone({ as: ana, path: '/app/profile' });
   await button(phone, 'Create or join a circle').click();
@@ -124,7 +162,9 @@ test('a second circle is created and renamed from Profile', async ({ server, ope
   await button(phone, 'Rename circle').click();
   await field(phone, 'Circle name').fill('The Garcías');
   await button(phone, 'Save').click();
-  await expect(phone.getByRole('heading', { name: 'The Garcías' })).toBeVisible();
+  await expect(
+    phone.getByRole('heading', { name: 'The Garcías' }),
+  ).toBeVisible();
   await button(phone, 'Back').click();
   await expect(button(phone, /^(Home|The Garcías) Ana/)).toHaveCount(2);
 });

@@ -16,7 +16,11 @@ export function field(page: Page, label: string) {
 
 /** Presses a button of the open dialog. */
 export function answer(page: Page, name: string) {
-  return page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
+  return page
+    .getByRole('dialog')
+    .last()
+    .getByRole('button', { name, exact: true })
+    .click();
 }
 
 export async function fillSignUp(page: Page, { name, email }) {

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { commonStrings, useFormat, useLocale, useStrings } from '../i18n';
 import { languageTags } from '../i18n/format';
-import { useColors } from '../theme';
+import { space, useColors } from '../theme';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Sheet } from './sheet';
@@ -81,7 +81,10 @@ export function DateTimeBox({
         aria-label={label}
         aria-valuetext={shown}
         onPress={open}
-        style={[styles.box, { borderColor: colors.outline }]}
+        style={[
+          styles.box,
+          { borderColor: colors.outline, backgroundColor: colors.field },
+        ]}
       >
         <Text color={value ? 'text' : 'secondary'}>{shown}</Text>
         <Icon icon={isDate ? CalendarDays : Clock} />
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     borderBottomWidth: 1,
+    paddingHorizontal: space.inset,
   },
   picker: { alignSelf: 'center' },
 });

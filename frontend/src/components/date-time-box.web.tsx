@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { minTarget, useColors } from '../theme';
+import { minTarget, space, useColors } from '../theme';
 import type { DateTimeBoxProps } from './date-time-box';
 
 export function DateTimeBox({
@@ -21,11 +21,11 @@ export function DateTimeBox({
         flex: 1,
         minWidth: 0,
         minHeight: minTarget,
-        padding: 0,
+        padding: `0 ${space.inset}px`,
         border: 0,
         borderBottom: `1px solid ${colors.outline}`,
-        borderRadius: 0,
-        background: 'transparent',
+        borderRadius: '4px 4px 0 0',
+        background: colors.field,
         color: colors.text,
         colorScheme: scheme === 'dark' ? 'dark' : 'light',
         font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',

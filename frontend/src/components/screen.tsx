@@ -82,7 +82,15 @@ export function Screen({
       </View>
       {footer && (
         <View
-          style={[styles.column, styles.bar, layout === 'form' && styles.form]}
+          style={[
+            styles.column,
+            styles.bar,
+            layout === 'form' && styles.form,
+            {
+              borderTopWidth: StyleSheet.hairlineWidth,
+              borderColor: colors.divider,
+            },
+          ]}
         >
           {footer}
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput as PlainInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { minTarget } from '../theme';
+import { minTarget, space, useColors } from '../theme';
 
 export type TextBoxProps = Omit<TextInputProps, 'label' | 'theme' | 'ref'> & {
   /** For screen readers; a field shows its label above the box. */
@@ -16,13 +16,14 @@ export function TextBox({
   trailing,
   ...props
 }: TextBoxProps): ReactElement {
+  const colors = useColors();
   return (
     <View>
       <TextInput
         dense
         aria-label={label}
         aria-invalid={props.error}
-        style={styles.box}
+        style={[styles.box, { backgroundColor: colors.field }]}
         contentStyle={[
           styles.text,
           props.multiline && styles.tall,
@@ -36,7 +37,7 @@ export function TextBox({
 }
 
 const styles = StyleSheet.create({
-  box: { backgroundColor: 'transparent', paddingHorizontal: 0 },
+  box: { paddingHorizontal: space.inset },
   text: { minHeight: minTarget },
   tall: { minHeight: 104, paddingTop: 10 },
   clearOfTrailing: { paddingRight: minTarget },

@@ -3,6 +3,8 @@ import { defineStrings } from './translate';
 export const commonStrings = defineStrings('common', {
   en: {
     appName: 'Family Care',
+    yes: 'Yes',
+    no: 'No',
     add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
@@ -40,6 +42,8 @@ export const commonStrings = defineStrings('common', {
   },
   es: {
     appName: 'Family Care',
+    yes: 'Sí',
+    no: 'No',
     add: 'Añadir',
     back: 'Atrás',
     cancel: 'Cancelar',

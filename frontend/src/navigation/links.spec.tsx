@@ -20,7 +20,7 @@ test.each([
   expect(destinationOf(path, routes)).toEqual(destination);
 });
 
-test('a magic link stays out of the address bar', () => {
+test('a magic link never moves into the query', () => {
   const state = { routes: [{ name: 'MagicLink', params: { token: 'abc' } }] };
   expect(pathOf(state, routes)).toBe('/app/magic-link');
 });

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import {
   useMemo,
+  useRef,
   useState,
   type ComponentType,
   type ReactElement,
@@ -94,19 +95,24 @@ export function Navigator({
       : stackFor({ stage, start }, waiting.destination, routes),
   );
 
+  // The library reads the launch link, or the address bar, anew for each navigator.
+  const heedsLinks = useRef(isLaunch);
+
   const linking = useMemo<LinkingOptions<ParamListBase>>(
     () => ({
       prefixes: [createURL('/'), 'familycare://'],
+      getInitialURL: initialState && (() => null),
       getPathFromState: (state) => pathOf(state, routes),
       getStateFromPath(path) {
         const destination = destinationOf(path + pageFragment(), routes);
         const route = destination && routes[destination.name];
-        if (route && !isOpenAt(stage, route) && route.access !== 'signedOut')
-          waiting.destination = destination;
+        const mustWait =
+          route && !isOpenAt(stage, route) && route.access !== 'signedOut';
+        if (mustWait && heedsLinks.current) waiting.destination = destination;
         return stackFor({ stage, start }, destination, routes);
       },
     }),
-    [routes, stage, start],
+    [routes, stage, start, initialState],
   );
 
   function arrive(): void {
@@ -119,6 +125,7 @@ export function Navigator({
           stackFor({ stage, start }, destination, routes),
         );
     }
+    heedsLinks.current = true;
     onReady();
   }
 

@@ -31,7 +31,7 @@ export type Route<Name extends RouteName> = {
   access?: keyof typeof stagesByAccess;
   /** Reads params that are not text from a link. */
   parse?: Record<string, (text: string) => unknown>;
-  /** Keeps the params out of the address bar and the browser's history. */
+  /** Keeps the params out of the address's query, which servers log. */
   secret?: boolean;
   tabIcon?: LucideIcon;
   headerShown?: boolean;

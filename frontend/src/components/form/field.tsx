@@ -77,7 +77,7 @@ export function FieldFrame({
           </Text>
         </Row>
       ) : null}
-      {hint ? <Text variant="secondary">{hint}</Text> : null}
+      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
       {counter ? (
         <Text variant="secondary" style={styles.counter}>
           {counter}

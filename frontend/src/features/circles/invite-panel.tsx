@@ -16,18 +16,18 @@ import { useFormat, useStrings } from '../../i18n';
 import { serverAddress } from '../../platform/server-address';
 import { canShare, shareText } from '../../platform/share';
 import { useConnection, useNow, type CircleView } from '../../store';
-import { useNameOf } from '../shared/use-name-of';
+import { useNames } from '../shared/use-names';
 import { CodeDisplay } from './code-display';
 import { circlesStrings } from './strings';
 import { useCircleRequest } from './use-circle-request';
 
 export function InvitePanel({
-  view: { circle, isAdmin },
+  view: { circle, records, isAdmin },
 }: {
   view: CircleView;
 }): ReactElement {
   const t = useStrings(circlesStrings);
-  const nameOf = useNameOf(circle.id);
+  const names = useNames(records);
   const now = useNow();
   const { isOnline } = useConnection();
   const request = useCircleRequest(circle.id);
@@ -52,7 +52,7 @@ export function InvitePanel({
         <Text>
           {isAdmin
             ? t('invite.expired')
-            : t('invite.askAdmin', { name: nameOf(circle.adminId) })}
+            : t('invite.askAdmin', { name: names.ofUser(circle.adminId) })}
         </Text>
       )}
     </Panel>

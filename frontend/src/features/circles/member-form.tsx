@@ -1,18 +1,18 @@
 import { memberInput, type Member } from '@family-care/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import {
   Notice,
   Screen,
   SubmitButton,
   SwitchField,
   TextField,
-  useAppForm,
   useSnackbar,
 } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
 import { goBack } from '../../navigation';
 import { phoneTimeZone } from '../../platform/phone-settings';
-import { newId, useClient, type CircleView } from '../../store';
+import { useClient, type CircleView } from '../../store';
+import { useEditForm } from '../shared/use-edit-form';
 import { circlesStrings } from './strings';
 import { TimeZoneField } from './time-zone-field';
 
@@ -28,20 +28,32 @@ export function MemberForm({
   const common = useStrings(commonStrings);
   const { write } = useClient();
   const snackbar = useSnackbar();
-  // Made once, so that trying again after a lost reply adds no second relative.
-  const [id] = useState(() => member?.id ?? newId());
-  const [version] = useState(member?.version);
 
-  const form = useAppForm({
+  const form = useEditForm({
+    record: member,
     schema: memberInput,
-    defaultValues: {
-      displayName: member?.displayName ?? '',
-      phone: member?.phone ?? '',
-      isCaredFor: member?.isCaredFor ?? true,
-      livesAlone: member?.livesAlone ?? false,
-      timeZone: member?.timeZone ?? phoneTimeZone(),
+    blank: {
+      displayName: '',
+      phone: '',
+      isCaredFor: true,
+      livesAlone: false,
+      timeZone: phoneTimeZone(),
     },
-    async onSubmit(input) {
+    valuesOf: ({ displayName, phone, isCaredFor, livesAlone, timeZone }) => ({
+      displayName,
+      phone: phone ?? '',
+      isCaredFor,
+      livesAlone,
+      timeZone,
+    }),
+    describe: (saved) => ({
+      [t('member.name')]: saved.displayName,
+      [t('member.phone')]: saved.phone,
+      [t('member.caredFor')]: common(saved.isCaredFor ? 'yes' : 'no'),
+      [t('member.livesAlone')]: common(saved.livesAlone ? 'yes' : 'no'),
+      [t('member.timeZone')]: saved.timeZone,
+    }),
+    async onSubmit(input, { id, version }) {
       await write(circle.id, {
         method: 'PUT',
         kind: 'members',

@@ -1,4 +1,4 @@
-import type { Member } from '@family-care/domain';
+import type { Member, PairingCode } from '@family-care/domain';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import {
@@ -13,8 +13,6 @@ import { useFormat, useStrings } from '../../i18n';
 import { CodeDisplay } from './code-display';
 import { circlesStrings } from './strings';
 import { useCircleRequest } from './use-circle-request';
-
-type PairingCode = { code: string; expiresAt: string };
 
 export function PairingPanel({ member }: { member: Member }): ReactElement {
   // A code is shown only until it is used, which changes the member's access.

@@ -79,6 +79,9 @@ export function DeleteAccountScreen(): ReactElement {
           value: heir.id,
           label: heir.displayName,
         }));
+        const paired = currentMembers(view.records).some(
+          ({ id, access }) => id !== view.me.id && access === 'paired',
+        );
         return options.length ? (
           <ChoiceField
             key={id}
@@ -90,8 +93,10 @@ export function DeleteAccountScreen(): ReactElement {
         ) : (
           <Notice
             key={id}
-            tone="danger"
-            title={t('deletion.circleErased', { name })}
+            tone={paired ? 'warning' : 'danger'}
+            title={t(paired ? 'deletion.circleLeft' : 'deletion.circleErased', {
+              name,
+            })}
           />
         );
       })}

@@ -46,6 +46,8 @@ export const profileStrings = defineStrings('profile', {
       successor: 'Who takes over {{name}}?',
       circleErased:
         '{{name}} has no other user, so it will be erased with all its records.',
+      circleLeft:
+        '{{name}} stays on the paired phone, with nobody else to follow it.',
       title: 'Delete your account for good?',
       message: "This can't be undone.",
       confirm: 'Delete for good',
@@ -117,6 +119,8 @@ export const profileStrings = defineStrings('profile', {
       successor: '¿Quién administrará {{name}}?',
       circleErased:
         '{{name}} no tiene más usuarios, así que se borrará con todos sus registros.',
+      circleLeft:
+        '{{name}} se queda en el móvil vinculado, sin nadie más que lo siga.',
       title: '¿Eliminar tu cuenta para siempre?',
       message: 'No se puede deshacer.',
       confirm: 'Eliminar para siempre',

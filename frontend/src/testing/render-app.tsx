@@ -1,0 +1,31 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../app';
+import { goTo, type Target } from '../navigation';
+import { settled } from '../sync/testing/manual-clock';
+import type { TestPhone } from '../sync/testing/test-phone';
+
+/** Does something to the app, and waits for all that follows from it. */
+export function doing(work: () => unknown = () => {}) {
+  return act(async () => {
+    await work();
+    await settled();
+  });
+}
+
+/** Launches the whole app on a phone from `testFamily` or `testWorld`, optionally at a route. */
+export async function renderApp(phone: TestPhone, ...target: Target | []) {
+  phone.kill();
+  render(<App client={phone.client} />);
+  await doing();
+  await doing();
+  if (target.length) await doing(() => goTo(...target));
+}
+
+export function press(name: string | RegExp, role = 'button') {
+  // A dialog comes first in the tree, so its button wins over the one that opened it.
+  return doing(() => fireEvent.press(screen.getAllByRole(role, { name })[0]));
+}
+
+export function type(label: string, text: string) {
+  return doing(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
