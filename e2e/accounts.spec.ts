@@ -169,3 +169,34 @@ test('an admin who deletes the account chooses a successor', async ({
     { adminId: ben.user.id },
   ]);
 });
+
+test('signing up and creating a circle needs only a keyboard', async ({
+  openPhone,
+}) => {
+  const page = await openPhone({
+    hasTouch: false,
+    isMobile: false,
+    viewport: { width: 1280, height: 800 },
+  });
+  async function tabTo(target) {
+    await target.waitFor();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(target).toBeFocused({ timeout: 50 });
+    }).toPass({ intervals: [0], timeout: 10_000 });
+  }
+
+  await tabTo(button(page, 'Create account'));
+  await page.keyboard.press('Enter');
+  await tabTo(field(page, 'Name'));
+  await page.keyboard.type(`Ana\nana@example.com\n600123456\n${PASSWORD}\n\n`, {
+    delay: 10,
+  });
+  await tabTo(field(page, 'Circle name'));
+  await page.keyboard.type('Home\n');
+  await tabTo(tab(page, 'Profile'));
+  await page.keyboard.press('Space');
+  await expect(
+    page.getByRole('heading', { name: 'Personal data' }),
+  ).toBeVisible();
+});

@@ -14,6 +14,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationRef } from '.';
 import { Icon } from '../components';
@@ -34,7 +35,7 @@ import { TabBar } from './tab-bar';
 import { waiting } from './waiting-destination';
 
 // On the web too, so that a tab out of view is out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { App } from '../app';
 import { goTo, type Target } from '../navigation';
 import { settled } from '../sync/testing/manual-clock';
@@ -9,6 +10,8 @@ export function doing(work: () => unknown = () => {}) {
   return act(async () => {
     await work();
     await settled();
+    // The tab navigator finishes a switch on a 32 ms timer.
+    await setTimeout(40);
   });
 }
 
