@@ -104,9 +104,9 @@ export class JourneyServer {
   }
 
   /** Enters the demo's sample family, with its story ending now. */
-  async seedSampleFamily() {
+  seedSampleFamily() {
     const now = this.clock.now();
-    await built.seedSampleFamily({
+    return built.seedSampleFamily({
       url: this.url,
       now,
       setClock: (instant) => this.clock.set(instant),
