@@ -1,9 +1,78 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import {
+  compareText,
+  latestOfEachType,
+  readingsOf,
+  type MeasurementType,
+} from '@family-care/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { EmptyState, Screen } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useCircle, useClient } from '../../store';
+import { measurementsStrings } from './strings';
+import { TypeHistory } from './type-history';
+import { typeIcons } from './type-icons';
+import { TypeTiles } from './type-tiles';
 
-export function MeasurementsTab(_props: {
+export function MeasurementsTab({
+  circleId,
+  memberId,
+}: {
   circleId: string;
   memberId: string;
-}): ReactElement {
-  return <Screen />;
+}): ReactElement | null {
+  const t = useStrings(measurementsStrings);
+  const { refresh } = useClient();
+  const view = useCircle(circleId);
+  const measurements = view?.records.measurements;
+  const readings = useMemo(
+    () => readingsOf(measurements ?? {}, memberId),
+    [measurements, memberId],
+  );
+  const [chosen, setChosen] = useState<MeasurementType>();
+  const member = view?.records.members[memberId];
+  if (!view || !member) return null;
+
+  // Until a type is chosen, the chart is that of the reading entered last.
+  const type =
+    chosen ??
+    [...readings].sort((a, b) => compareText(b.updatedAt, a.updatedAt))[0]
+      ?.type;
+  const add = {
+    label: t('add'),
+    onPress(): void {
+      setChosen(undefined);
+      goTo('MeasurementForm', { circleId, memberId });
+    },
+  };
+
+  if (!type) {
+    return (
+      <Screen onRefresh={refresh}>
+        <EmptyState
+          icon={typeIcons.heartRate}
+          title={t('list.noReadings')}
+          detail={t('list.firstHelp')}
+          action={add}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen add={add} onRefresh={refresh}>
+      <TypeTiles
+        latest={latestOfEachType(readings)}
+        own={member.ownLimits}
+        value={type}
+        onChange={setChosen}
+      />
+      <TypeHistory
+        key={type}
+        view={view}
+        member={member}
+        type={type}
+        readings={readings.filter((reading) => reading.type === type)}
+      />
+    </Screen>
+  );
 }

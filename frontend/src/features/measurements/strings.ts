@@ -19,7 +19,7 @@ export const measurementsStrings = defineStrings('measurements', {
     limits: {
       below: 'below {{value}}',
       above: 'above {{value}}',
-      from: 'at or above {{value}}',
+      from: 'from {{value}}',
       or: ' or ',
       shaded: 'Flagged: {{limits}}',
       setBy: 'Own limits, set by {{name}} on {{date}}',
@@ -49,13 +49,11 @@ export const measurementsStrings = defineStrings('measurements', {
     list: {
       kinds: 'Kinds of reading',
       title: 'Entries',
-      addShort: 'Add',
       more: 'Show more',
       none: 'None yet',
       noReadings: 'No readings yet',
       firstHelp:
         'Add blood pressure, blood sugar, temperature, heart rate, oxygen or weight. The whole family sees it.',
-      addType: 'Add a reading: {{type}}',
     },
     form: {
       which: 'What did you measure?',
@@ -67,7 +65,6 @@ export const measurementsStrings = defineStrings('measurements', {
       changeTime: 'Change the time',
       date: 'Date',
       time: 'Time',
-      zone: "{{name}}'s time, in {{zone}}",
       saved: 'Saved: {{reading}}',
       noteOffer: 'Is that what the device showed?',
       noteHelp:
@@ -95,7 +92,7 @@ export const measurementsStrings = defineStrings('measurements', {
     bpm: 'lpm',
     upper: 'Alta (sistólica)',
     lower: 'Baja (diastólica)',
-    flags: { high: 'Valor alto', low: 'Valor bajo' },
+    flags: { high: 'Alto', low: 'Bajo' },
     limits: {
       below: 'por debajo de {{value}}',
       above: 'por encima de {{value}}',
@@ -129,13 +126,11 @@ export const measurementsStrings = defineStrings('measurements', {
     list: {
       kinds: 'Tipos de medición',
       title: 'Anotaciones',
-      addShort: 'Añadir',
       more: 'Ver más',
       none: 'Sin datos',
       noReadings: 'Aún no hay mediciones',
       firstHelp:
         'Añade la tensión, la glucosa, la temperatura, el pulso, el oxígeno o el peso. Lo verá toda la familia.',
-      addType: 'Añadir una medición: {{type}}',
     },
     form: {
       which: '¿Qué has medido?',
@@ -147,7 +142,6 @@ export const measurementsStrings = defineStrings('measurements', {
       changeTime: 'Cambiar la hora',
       date: 'Fecha',
       time: 'Hora',
-      zone: 'Hora de {{name}}, en {{zone}}',
       saved: 'Guardado: {{reading}}',
       noteOffer: '¿Es lo que marcaba el aparato?',
       noteHelp:

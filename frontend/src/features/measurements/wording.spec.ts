@@ -25,17 +25,13 @@ function trend(...readings) {
 
 test.each([
   ['en', reading('temperature', '°C', 38.4), 'Temperature 38.4 °C (High)'],
-  [
-    'es',
-    reading('temperature', '°C', 38.4),
-    'Temperatura 38,4 °C (Valor alto)',
-  ],
+  ['es', reading('temperature', '°C', 38.4), 'Temperatura 38,4 °C (Alto)'],
   [
     'en',
     reading('bloodPressure', 'mmHg', 120, 80),
     'Blood pressure 120/80 mmHg',
   ],
-  ['es', reading('heartRate', 'bpm', 44), 'Pulso 44 lpm (Valor bajo)'],
+  ['es', reading('heartRate', 'bpm', 44), 'Pulso 44 lpm (Bajo)'],
 ])(
   'in %s a reading has its unit, and a word only if flagged',
   (locale, one, text) => {
@@ -45,10 +41,10 @@ test.each([
 
 test.each([
   [reading('glucose', 'mmol/L', 5), 'Flagged: below 3.9 or above 10 mmol/L'],
-  [reading('temperature', '°F', 98), 'Flagged: at or above 100.4 °F'],
+  [reading('temperature', '°F', 98), 'Flagged: from 100.4 °F'],
   [
     reading('bloodPressure', 'mmHg', 120, 80),
-    'Flagged: upper (systolic) below 90 or at or above 140; lower (diastolic) at or above 90 mmHg',
+    'Flagged: upper (systolic) below 90 or from 140; lower (diastolic) from 90 mmHg',
   ],
   [reading('weight', 'kg', 70), undefined],
 ])('the limits are told in the unit shown', (one, text) => {

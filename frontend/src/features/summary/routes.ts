@@ -1,18 +1,25 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { CareDetailsScreen } from './care-details-screen';
+import { CareSummaryScreen } from './care-summary-screen';
 import { summaryStrings } from './strings';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     CareSummary: { circleId: string; memberId: string };
+    CareDetails: { circleId: string; memberId: string };
   }
 }
 
-export const summaryRoutes: Routes<'CareSummary'> = {
+export const summaryRoutes: Routes<'CareSummary' | 'CareDetails'> = {
   CareSummary: {
-    screen: UnbuiltScreen,
+    screen: CareSummaryScreen,
     path: 'circles/:circleId/relatives/:memberId/summary',
-    title: () => translate(summaryStrings)('titles.careSummary'),
+    title: () => translate(summaryStrings)('title'),
+  },
+  CareDetails: {
+    screen: CareDetailsScreen,
+    path: 'circles/:circleId/relatives/:memberId/care-details',
+    title: () => translate(summaryStrings)('details.title'),
   },
 };

@@ -1,0 +1,66 @@
+import { localDate, type Member, type Trend } from '@family-care/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { Button, Panel, Row, RowCard, Text } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import type { CircleView } from '../../store';
+import { UnsentMark } from '../shared/unsent-mark';
+import { useNames } from '../shared/use-names';
+import { FlagLabel } from './flag-label';
+import { measurementsStrings } from './strings';
+import { useReadingTime } from './use-reading-time';
+import { useReadingWords } from './use-reading-words';
+
+const PAGE = 15;
+
+export function EntryList({
+  view,
+  member,
+  trend,
+}: {
+  view: CircleView;
+  member: Member;
+  trend: Trend;
+}): ReactElement {
+  const t = useStrings(measurementsStrings);
+  const words = useReadingWords();
+  const timeOf = useReadingTime(member);
+  const names = useNames(view.records);
+  const [count, setCount] = useState(PAGE);
+
+  return (
+    <Panel title={t('list.title')} detail={words.count(trend)}>
+      {trend.readings.slice(0, count).map((reading) => (
+        <RowCard
+          key={reading.id}
+          pressIcon={Pencil}
+          onPress={() =>
+            goTo('MeasurementForm', {
+              circleId: member.circleId,
+              memberId: member.id,
+              readingId: reading.id,
+              date: localDate(member, Date.parse(reading.takenAt)),
+            })
+          }
+        >
+          <Row wrap>
+            <Text variant="strong">{words.value(reading)}</Text>
+            <FlagLabel reading={reading} own={member.ownLimits} />
+          </Row>
+          <Text variant="secondary">
+            {timeOf(reading)} · {names.ofUser(reading.enteredBy)}
+          </Text>
+          {view.unsent.has(reading.id) && <UnsentMark />}
+        </RowCard>
+      ))}
+      {trend.readings.length > count && (
+        <Button
+          variant="text"
+          label={t('list.more')}
+          onPress={() => setCount(count + 2 * PAGE)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  dateField,
+  decimalField,
+  localDate,
+  localInstant,
+  localTime,
+  measurementInput,
+  timeField,
+  toIso,
+  type Member,
+} from '@family-care/domain';
+
+export type ReadingValues = {
+  value1: string;
+  value2: string;
+  unit: string;
+  /** In the relative's time. Both are left out while the reading is of this moment. */
+  date?: string;
+  time?: string;
+};
+
+type WallTime = Pick<ReadingValues, 'date' | 'time'>;
+
+export const singleValueSchema = measurementInput
+  .pick({ value1: true, value2: true, unit: true })
+  .extend({ date: dateField.optional(), time: timeField.optional() });
+
+export const twoValueSchema = singleValueSchema.extend({
+  value2: decimalField,
+});
+
+export function wallTimeOf(
+  member: Member,
+  instant: number,
+): Required<WallTime> {
+  return { date: localDate(member, instant), time: localTime(member, instant) };
+}
+
+/** A time that was left alone keeps its instant, even in an hour that a clock change repeats. */
+export function takenAtOf(
+  { date, time }: WallTime,
+  { member, unchanged }: { member: Member; unchanged: number },
+): string {
+  const before = wallTimeOf(member, unchanged);
+  const isChanged =
+    date && time && (date !== before.date || time !== before.time);
+  return toIso(isChanged ? localInstant(member, { date, time }) : unchanged);
+}
+
+/** Whether no further digit could make this a valid upper pressure. */
+export function isWholeUpperPressure(typed: string): boolean {
+  return /^([6-9]\d|[12]\d\d)$/.test(typed.trim());
+}

@@ -1,0 +1,130 @@
+import {
+  scales,
+  zoneAt,
+  type Measurement,
+  type MeasurementType,
+  type Member,
+  type Reading,
+} from '@family-care/domain';
+import { useEffect, useState } from 'react';
+import { useAppForm, useSnackbar, type AppForm } from '../../../components';
+import { useFormat, useStrings } from '../../../i18n';
+import { goBack } from '../../../navigation';
+import { ApiError, newId, useClient } from '../../../store';
+import { measurementsStrings } from '../strings';
+import { useReadingWords } from '../use-reading-words';
+import {
+  singleValueSchema,
+  takenAtOf,
+  twoValueSchema,
+  wallTimeOf,
+  type ReadingValues,
+} from './reading-values';
+
+export type ReadingSubject = {
+  member: Member;
+  type: MeasurementType;
+  unit: string;
+  /** The reading to correct. */
+  existing?: Measurement;
+};
+
+type ReadingForm = {
+  form: AppForm<ReadingValues>;
+  /** Set while the fields hold a value that was refused. */
+  saveAsNote?: () => Promise<void>;
+  /** Goes back without asking about what was typed. */
+  close: () => void;
+};
+
+const refusedValueCodes = ['outOfRange', 'pressureOrder'];
+
+function typedText({ value1, value2, unit }: ReadingValues): string {
+  return `${value1}/${value2} ${unit}`;
+}
+
+export function useReadingForm({
+  member,
+  type,
+  unit,
+  existing,
+}: ReadingSubject): ReadingForm {
+  const t = useStrings(measurementsStrings);
+  const format = useFormat();
+  const words = useReadingWords();
+  const snackbar = useSnackbar();
+  const { write, now } = useClient();
+  const [id] = useState(() => existing?.id ?? newId());
+  const [refused, setRefused] = useState<{ reading: Reading; typed: string }>();
+  const [isClosed, setClosed] = useState(false);
+  const { circleId, id: memberId } = member;
+  const asTyped = (value?: number | null): string =>
+    value == null ? '' : format.number(value);
+  const takenAt = (values: ReadingValues): string =>
+    takenAtOf(values, {
+      member,
+      unchanged: existing ? Date.parse(existing.takenAt) : now(),
+    });
+
+  const form = useAppForm<ReadingValues, Omit<Reading, 'type'>>({
+    schema: scales[type].valid2 ? twoValueSchema : singleValueSchema,
+    defaultValues: {
+      value1: asTyped(existing?.value1),
+      value2: asTyped(existing?.value2),
+      unit,
+      ...(existing && wallTimeOf(member, Date.parse(existing.takenAt))),
+    },
+    async onSubmit({ value1, value2, unit }, values) {
+      const reading = { type, value1, value2, unit };
+      try {
+        await write(circleId, {
+          method: 'PUT',
+          kind: 'measurements',
+          id,
+          body: { ...reading, memberId, takenAt: takenAt(values) },
+        });
+      } catch (error) {
+        if (error instanceof ApiError && refusedValueCodes.includes(error.code))
+          setRefused({ reading, typed: typedText(values) });
+        throw error;
+      }
+      snackbar(
+        t('form.saved', { reading: words.whole(reading, member.ownLimits) }),
+      );
+      goBack();
+    },
+  });
+
+  async function saveAsNote(reading: Reading): Promise<void> {
+    const at = takenAt(form.getValues());
+    const text = t('form.note', {
+      reading: `${words.type(type)} ${words.value(reading)}`,
+      when: format.dayAndTime(at, zoneAt(member, Date.parse(at))),
+    });
+    await write(circleId, {
+      method: 'PUT',
+      kind: 'notes',
+      id: newId(),
+      body: { text, memberId },
+    });
+    snackbar(t('form.noteSaved'));
+    close();
+  }
+
+  // Going back waits for the render in which the form is clean again.
+  function close(): void {
+    form.reset(form.getValues());
+    setClosed(true);
+  }
+  useEffect(() => {
+    if (isClosed) goBack();
+  }, [isClosed]);
+
+  const isStillRefused = refused?.typed === typedText(form.watch());
+  return {
+    form,
+    close,
+    saveAsNote:
+      refused && isStillRefused ? () => saveAsNote(refused.reading) : undefined,
+  };
+}

@@ -1,0 +1,34 @@
+import type { Trend } from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row, Text } from '../../components';
+import { useReadingWords } from './use-reading-words';
+
+/** What goes under a chart: its figures, and what the shading means. */
+export function TrendStats({ trend }: { trend: Trend }): ReactElement {
+  const words = useReadingWords();
+  const limits = words.limits(trend);
+  return (
+    <Column>
+      {words.stats(trend).map(({ lane, cells }) => (
+        <View key={lane ?? ''}>
+          {lane && (
+            <Text variant="secondary" color="text">
+              {lane}
+            </Text>
+          )}
+          <Row wrap>
+            {cells.map(({ name, value }) => (
+              <Text key={name} variant="secondary" style={styles.cell}>
+                {name} <Text variant="strong">{value}</Text>
+              </Text>
+            ))}
+          </Row>
+        </View>
+      ))}
+      {limits && <Text variant="secondary">{limits}</Text>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1 } });

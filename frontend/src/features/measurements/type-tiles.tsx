@@ -1,0 +1,102 @@
+import {
+  flagOf,
+  measurementTypes,
+  type Measurement,
+  type MeasurementType,
+  type OwnLimits,
+} from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Row, Tappable, Text } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import { radius, space, useColors } from '../../theme';
+import { measurementsStrings } from './strings';
+import { useReadingWords } from './use-reading-words';
+
+type Props = {
+  latest: Measurement[];
+  own: OwnLimits;
+  value: MeasurementType;
+  onChange: (type: MeasurementType) => void;
+};
+
+const NARROWEST_TILE = 116;
+
+/** Each type's last reading. A tap shows that type's chart. */
+export function TypeTiles({
+  latest,
+  own,
+  value,
+  onChange,
+}: Props): ReactElement {
+  const t = useStrings(measurementsStrings);
+  const colors = useColors();
+  const format = useFormat();
+  const words = useReadingWords();
+  const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width >= 3 * NARROWEST_TILE * fontScale ? '30%' : '45%';
+
+  return (
+    <Row
+      wrap
+      role="radiogroup"
+      aria-label={t('list.kinds')}
+      style={styles.tiles}
+    >
+      {measurementTypes.map((type) => {
+        const reading = latest.find((each) => each.type === type);
+        const flag = reading && flagOf(reading, own);
+        const age = reading ? format.age(reading.takenAt, now) : t('list.none');
+        const checked = type === value;
+        const fill = checked ? colors.accentTint : colors.panel;
+        return (
+          <Tappable
+            key={type}
+            role="radio"
+            aria-checked={checked}
+            aria-label={`${reading ? words.whole(reading, own) : words.type(type)}, ${age}`}
+            onPress={() => onChange(type)}
+            style={[
+              styles.tile,
+              { flexBasis, backgroundColor: flag ? colors.dangerTint : fill },
+              checked && { borderColor: colors.accent },
+            ]}
+          >
+            <Text variant="secondary" color="text">
+              {words.type(type)}
+            </Text>
+            {reading && (
+              <Text variant="secondary" color={flag ? 'danger' : 'secondary'}>
+                <Text variant="strong" color={flag ? 'danger' : 'text'}>
+                  {words.numbers(reading)}
+                </Text>{' '}
+                {words.unit(reading.unit)}
+              </Text>
+            )}
+            {flag && (
+              <Text variant="secondary" color="danger" style={styles.flag}>
+                {t(`flags.${flag}`)}
+              </Text>
+            )}
+            <Text variant="secondary">{age}</Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    padding: space.gap - 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  flag: { fontWeight: '600' },
+});

@@ -1,0 +1,67 @@
+import type { Member } from '@family-care/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { IconButton, Notice, Panel, RowCard, Text } from '../../components';
+import { useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useCall } from '../shared/use-call';
+import { summaryStrings } from './strings';
+
+/** What an emergency room asks first. A blank never reads as "no allergies". */
+export function CareFacts({
+  member,
+  detail,
+}: {
+  member: Member;
+  detail?: string;
+}): ReactElement {
+  const {
+    circleId,
+    id: memberId,
+    displayName,
+    allergies,
+    conditions,
+    contacts,
+  } = member;
+  const t = useStrings(summaryStrings);
+  const call = useCall();
+  return (
+    <Panel
+      name={displayName}
+      detail={detail}
+      action={
+        <IconButton
+          icon={Pencil}
+          label={t('details.edit')}
+          onPress={() => goTo('CareDetails', { circleId, memberId })}
+        />
+      }
+    >
+      {allergies ? (
+        <Notice tone="warning" title={`${t('allergies')}: ${allergies}`} />
+      ) : (
+        <RowCard title={t('allergies')} detail={t('notFilledIn')} />
+      )}
+      <RowCard
+        title={t('conditions')}
+        detail={conditions ? undefined : t('notFilledIn')}
+      >
+        {conditions && <Text>{conditions}</Text>}
+      </RowCard>
+      {contacts.length === 0 && (
+        <RowCard title={t('contacts')} detail={t('notFilledIn')} />
+      )}
+      {contacts.map(({ name, phone }, index) => (
+        <RowCard
+          key={index}
+          title={name}
+          detail={phone}
+          pressIcon={Phone}
+          spokenLabel={t('call', { name, phone })}
+          onPress={() => call(phone)}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,97 @@
+import { careSummary } from '@family-care/domain';
+import Printer from 'lucide-react-native/icons/printer';
+import { useMemo, type ReactElement } from 'react';
+import {
+  Button,
+  Notice,
+  Panel,
+  RowCard,
+  Screen,
+  Text,
+  useAction,
+} from '../../components';
+import { useFormat, useLocale, useStrings } from '../../i18n';
+import { printPage } from '../../platform/print';
+import { useClient, useFreshness, useNow } from '../../store';
+import { ReadingHeadline } from '../measurements/reading-headline';
+import { TrendCard } from '../measurements/trend-card';
+import { useReadingWords } from '../measurements/use-reading-words';
+import { withRelative, type Subject } from '../shared/with-relative';
+import { CareFacts } from './care-facts';
+import { printedSummary } from './printed-summary';
+import { summaryStrings } from './strings';
+import { summaryText } from './summary-text';
+
+function Summary({
+  view: { records, syncedAt },
+  member,
+}: Subject): ReactElement {
+  const t = useStrings(summaryStrings);
+  const locale = useLocale();
+  const format = useFormat();
+  const words = useReadingWords();
+  const now = useNow();
+  const { refresh } = useClient();
+  const { isStale } = useFreshness(member.circleId);
+  const { busy, run } = useAction();
+  const summary = useMemo(
+    () => careSummary({ records, member, now }),
+    [records, member, now],
+  );
+  const source = { summary, member, syncedAt, locale, format };
+  const { period, currentAt, sections } = summaryText(source);
+
+  return (
+    <Screen
+      onRefresh={refresh}
+      footer={
+        <Button
+          icon={Printer}
+          label={t('print')}
+          busy={busy}
+          onPress={() => run(() => printPage(printedSummary(source)))}
+        />
+      }
+    >
+      {isStale && (
+        <Notice tone="warning" title={currentAt} detail={t('stale')} />
+      )}
+      <CareFacts member={member} detail={isStale ? undefined : currentAt} />
+      {sections.map(({ title, note, rows }) => (
+        <Panel key={title} title={title} detail={note}>
+          {rows.map((row, index) => (
+            <RowCard key={index} title={row.title}>
+              {row.details.map(
+                (detail, line) =>
+                  detail !== '' && (
+                    <Text key={line} variant={line ? 'secondary' : 'body'}>
+                      {detail}
+                    </Text>
+                  ),
+              )}
+            </RowCard>
+          ))}
+        </Panel>
+      ))}
+      {summary.readings.length === 0 && (
+        <Panel title={t('readings')} detail={t('noReadings')} />
+      )}
+      {summary.readings.map(({ latest, trend }) => (
+        <Panel
+          key={trend.type}
+          title={words.type(trend.type)}
+          detail={`${words.period(trend)} · ${words.count(trend)}`}
+        >
+          {trend.readings.length > 0 ? (
+            <TrendCard trend={trend} member={member} />
+          ) : (
+            <ReadingHeadline reading={latest} member={member} />
+          )}
+        </Panel>
+      ))}
+      <Text variant="secondary">{`${period}. ${t('source')}`}</Text>
+    </Screen>
+  );
+}
+
+export const CareSummaryScreen = withRelative<'CareSummary'>(Summary);
