@@ -5,7 +5,7 @@ import type { Outbox } from './outbox';
 import { pack, unpack, type PackedRecords } from './packing';
 import type { Scope } from './scope';
 import type { KeyValueStorage, Stop } from './surroundings';
-import { ignore, insisting, takingTurns } from './turns';
+import { insisting, takingTurns } from './turns';
 
 const FORMAT = 1;
 const PREFIX = 'cache/';
@@ -34,6 +34,7 @@ export class CircleCache {
   private readonly inTurn = takingTurns();
   /** The circles to save, each with the outbox keys that wait for that. */
   private readonly unsaved = new Map<string, string[]>();
+  private hasStrays = true;
   private cancelSave: Stop | null = null;
 
   constructor(
@@ -52,8 +53,6 @@ export class CircleCache {
         .filter((key) => key.startsWith(this.prefix) && !isPartKey(key))
         .map((key) => this.read(key).catch(() => [])),
     );
-    const isOthers = (key: string): boolean => !key.startsWith(this.prefix);
-    void this.inTurn(() => eraseCaches(storage, isOthers)).catch(ignore);
     return circles.flat();
   }
 
@@ -68,13 +67,25 @@ export class CircleCache {
     this.cancelSave?.();
     this.cancelSave = null;
     return this.inTurn(async () => {
-      for (const [circleId, covered] of [...this.unsaved]) {
-        this.unsaved.delete(circleId);
+      const due = [...this.unsaved];
+      this.unsaved.clear();
+      for (const [circleId, covered] of due) {
         await this.save(circleId, covered).catch(() =>
           this.markUnsaved(circleId, covered),
         );
       }
       await this.outbox.tidy();
+    });
+  }
+
+  /** Erases what an earlier session failed to: other users' caches, and former circles'. */
+  eraseStrays(): Promise<void> {
+    const { storage, state, hasEnded } = this.scope;
+    return this.inTurn(async () => {
+      if (!this.hasStrays || hasEnded()) return;
+      const own = Object.keys(state().circles).map((id) => this.prefix + id);
+      await eraseCaches(storage, (key) => !own.some((k) => key.startsWith(k)));
+      this.hasStrays = false;
     });
   }
 

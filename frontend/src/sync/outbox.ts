@@ -19,6 +19,7 @@ export class Outbox {
   private readonly known = new Set<string>();
   /** Keys of a failed addition. The user was told so, and they must not go out later. */
   private abandoned: string[] = [];
+  private readonly unwritten = new Map<string, string>();
   private lastPlace = 0;
   /** Until the disk has been read, older entries may be waiting there. */
   wasScanned = false;
@@ -73,15 +74,15 @@ export class Outbox {
     });
   }
 
-  /** If the disk misses the update, the entry is only sent once more. */
+  /** If the disk never gets the update, the entry is only sent once more. */
   async update(entries: OutboxEntry[]): Promise<void> {
-    if (!entries.length) return;
-    const { storage, dispatch } = this.scope;
+    // After the session, it could bring back an entry that the next one is done with.
+    if (!entries.length || this.scope.hasEnded()) return;
     await this.inTurn(async () => {
-      await storage
-        .multiSet(entries.map((entry) => [entry.key, entryText(entry)]))
-        .catch(ignore);
-      dispatch(entriesPut(entries));
+      for (const entry of entries)
+        this.unwritten.set(entry.key, entryText(entry));
+      await this.writeUpdates();
+      this.scope.dispatch(entriesPut(entries));
     });
   }
 
@@ -90,9 +91,11 @@ export class Outbox {
     this.scope.dispatch(entriesDropped(keys));
   }
 
-  /** Tries again to clear up after a failed addition. */
+  /** Tries again to do what the disk failed to. */
   tidy(): Promise<void> {
-    return this.inTurn(() => this.eraseAbandoned());
+    return this.inTurn(() =>
+      this.eraseAbandoned().then(() => this.writeUpdates()),
+    );
   }
 
   async dropAll(): Promise<void> {
@@ -105,6 +108,7 @@ export class Outbox {
   }
 
   private async erase(keys: string[]): Promise<void> {
+    for (const key of keys) this.unwritten.delete(key);
     // AsyncStorage refuses an empty list.
     if (keys.length) await this.scope.storage.multiRemove(keys);
   }
@@ -112,6 +116,12 @@ export class Outbox {
   private eraseAbandoned(): Promise<void> {
     const erased = insisting(() => this.erase(this.abandoned));
     return erased.then(() => void (this.abandoned = []), ignore);
+  }
+
+  private async writeUpdates(): Promise<void> {
+    if (!this.unwritten.size) return;
+    const written = this.scope.storage.multiSet([...this.unwritten]);
+    await written.then(() => this.unwritten.clear(), ignore);
   }
 
   private take(entries: OutboxEntry[]): OutboxEntry[] {

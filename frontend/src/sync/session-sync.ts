@@ -110,7 +110,7 @@ export class SessionSync {
   private refreshAccount(): Promise<void> {
     const { user, circles, inbox } = this.account;
     return allOf([
-      circles(),
+      circles().then(() => this.cache.eraseStrays()),
       inbox(),
       user().then(() => this.refreshResources()),
     ]);

@@ -157,6 +157,7 @@ export class Simulation {
   private async signIn(phone) {
     const token = await this.newToken(phone.user);
     await phone.client.adoptSession({ token, user: phone.user });
+    phone.startedOnFaultyDisk = phone.isFaulty;
   }
 
   private setDisk(phone, isFaulty: boolean) {
