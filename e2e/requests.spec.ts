@@ -4,6 +4,8 @@ import {
   button,
   confirmAtDesk,
   confirmed,
+  expectReadOnlyVisit,
+  expectToldOfConfirmation,
   familyWithGrandma,
   field,
   openService,
@@ -17,7 +19,7 @@ test('10. a confirmed request is on the calendar, read-only, and its requester i
   server,
   openPhone,
 }) => {
-  const { ana, circle, ask } = await familyWithGrandma(server);
+  const { ana, ask } = await familyWithGrandma(server);
   await ask({ answers: { diabetes: 'yes' }, comments: 'Ring twice' });
   await ask({ serviceId: 'hourly-care', hours: 4, date: '2027-01-15' });
   const phone = await openPhone({ as: ana, path: '/app/requests' });
@@ -40,12 +42,8 @@ test('10. a confirmed request is on the calendar, read-only, and its requester i
   ).toBeVisible();
   await expectAccessible(phone);
   await screenshot(phone, 'requests');
-  expect(await ana.call('GET', '/me/inbox')).toMatchObject([
-    { kind: 'request', facts: { status: 'confirmed' } },
-  ]);
-  expect(await ana.call('GET', `/circles/${circle.id}/events`)).toMatchObject([
-    { title: 'Podiatry · Laura Gil' },
-  ]);
+  await expectToldOfConfirmation(phone);
+  await expectReadOnlyVisit(phone, 'Podiatry');
 });
 
 test('11. twelve hours before a confirmed visit, Cancel is disabled', async ({
@@ -89,7 +87,9 @@ test('a new time is proposed, accepted from another zone, and then cancelled', a
   await screenshot(desk, 'desk-propose');
   await button(desk, 'Send proposal').click();
 
-  await expect(shown(phone, /Thu 21 Jan, 16:30.*Madrid.*09:30/)).toBeVisible();
+  await expect(
+    shown(phone, /Thu 21 Jan, 16:30 in Madrid.*09:30/),
+  ).toBeVisible();
   await screenshot(phone, 'request-proposed');
   await button(phone, 'Accept this time').click();
   await expect(

@@ -93,6 +93,19 @@ export async function confirmAtDesk(desk: Page, service: string) {
   await expect(shown(desk, 'Visit confirmed')).toBeVisible();
 }
 
+export async function expectToldOfConfirmation(phone: Page) {
+  await phone.goto('/app/inbox');
+  await expect(shown(phone, 'Your request is confirmed')).toBeVisible();
+}
+
+export async function expectReadOnlyVisit(phone: Page, service: string) {
+  await phone.goto('/app/calendar');
+  await phone.getByRole('tab', { name: 'Agenda' }).click();
+  await button(phone, new RegExp(`${service} · Laura Gil`)).click();
+  await expect(shown(phone, /changes only through its request/)).toBeVisible();
+  await expect(button(phone, /^(Edit|Delete)/)).toHaveCount(0);
+}
+
 export const atDesk = {
   path: '/app/coordinator',
   viewport: { width: 1280, height: 800 },

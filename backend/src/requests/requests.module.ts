@@ -1,4 +1,9 @@
-import { Module } from '@nestjs/common';
+import {
+  Module,
+  type MiddlewareConsumer,
+  type NestModule,
+} from '@nestjs/common';
+import compression from 'compression';
 import { PoliciesController } from '../services/policies.controller';
 import { ServicesController } from '../services/services.controller';
 import { ServicesModule } from '../services/services.module';
@@ -13,4 +18,9 @@ import { RequestsService } from './requests.service';
   controllers: [ServicesController, PoliciesController, RequestsController],
   providers: [RequestKeeper, RequestUpkeep, RequestsService],
 })
-export class RequestsModule {}
+export class RequestsModule implements NestModule {
+  /** The catalogue is some 35 kB of prose, and phones fetch it often. */
+  configure(consumer: MiddlewareConsumer): void {
+    consumer.apply(compression()).forRoutes('requests/services');
+  }
+}

@@ -35,6 +35,12 @@ test("names come in the caller's language", async () => {
   expect(body.map(({ name }) => name)).toContain('Podología');
 });
 
+test('the catalogue travels compressed', async () => {
+  await server.guest
+    .get('/requests/services')
+    .expect('Content-Encoding', /gzip|br/);
+});
+
 test("anyone can read the operator's phone", async () => {
   await server.guest.get('/requests/contact').expect({ phone: '900 100 200' });
 });

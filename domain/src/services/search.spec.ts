@@ -30,6 +30,9 @@ test.each([
   ['she broke her hip', 'home-rehabilitation'],
   ['company in hospital', 'hourly-care'],
   ['the tap is dripping', 'handyman'],
+  ['someone to stay with him at night', 'hourly-care'],
+  ['lost his wife', 'psychology'],
+  ['bad back', 'home-physiotherapy'],
   ['bañera', 'bathtub-to-shower'],
 ])('"%s" finds %s first', (query, id) => {
   expect(find(query)[0]).toBe(id);

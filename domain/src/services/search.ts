@@ -9,7 +9,7 @@ const fillerWords = new Set(
   doesn for from get gets got had has have he her him his how i if in is it its
   keeps me my no not of on or our out own s she since so some someone t that the
   their them they this to too up very was we when who with won
-  need needs want wants help home house trouble problem problems service
+  bad need needs want wants help home house trouble problem problems service
   father mother dad mum mom grandma grandpa husband wife
   al algo alguien bien como con cuando de del desde el ella en es esta está
   estoy ha hace han hay la las le lo los mal mas más mi mis mucho muy para pero
@@ -67,7 +67,7 @@ export function serviceFinder<Entry extends CatalogueEntry>(
     const hits = index.search(text, {
       prefix: (term, position, terms) =>
         term.length > 3 || position === terms.length - 1,
-      fuzzy: (term) => term.length > 4 && isUnknown(term) && 0.2,
+      fuzzy: (term) => term.length > 5 && isUnknown(term) && 0.2,
     });
     const [best] = hits;
     if (!best) {

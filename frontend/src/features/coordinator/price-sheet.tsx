@@ -17,8 +17,8 @@ import {
 } from '../../components';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import { useClient, useResource, type Resource } from '../../store';
-import { requestsStrings } from '../requests/strings';
 import { useRequestWords } from '../requests/use-request-words';
+import { sharedStrings } from '../shared/strings';
 import { coordinatorStrings } from './strings';
 
 export function usePairWords(): (prices: PricePair) => string {
@@ -33,7 +33,7 @@ export function usePairWords(): (prices: PricePair) => string {
 
 function PriceHistory({ path }: { path: string }): ReactElement | null {
   const t = useStrings(coordinatorStrings);
-  const formerMember = useStrings(requestsStrings)('formerMember');
+  const formerMember = useStrings(sharedStrings)('formerMember');
   const format = useFormat();
   const pair = usePairWords();
   const history = useMemo<Resource<PriceChange[]>>(

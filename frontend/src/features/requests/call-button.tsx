@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { Button, useAction } from '../../components';
+import { Button } from '../../components';
+import { useCall } from '../shared/use-call';
 
 export function CallButton({
   phone,
@@ -10,14 +10,13 @@ export function CallButton({
   phone: string;
   label: string;
 }): ReactElement {
-  const { run } = useAction();
-  const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
+  const call = useCall();
   return (
     <Button
       variant="text"
       icon={Phone}
       label={label}
-      onPress={() => run(() => Linking.openURL(url))}
+      onPress={() => call(phone)}
     />
   );
 }

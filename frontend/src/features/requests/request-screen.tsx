@@ -119,7 +119,7 @@ function RequestPage({ request, user }: Props): ReactElement {
           <CancelButton request={request} user={user} />
         </>
       )}
-      <BookAgainButton request={request} />
+      {status !== 'proposed' && <BookAgainButton request={request} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Column,
+  FieldFrame,
   LoadingState,
   Screen,
   SubmitButton,
@@ -92,6 +93,8 @@ function RequestForm({ service, params, earlier }: Props): ReactElement {
   const hours =
     minHours && Math.max(minHours, hoursField.safeParse(typedHours).data ?? 0);
   const price = priceOf({ prices: service, customerStatus, hours });
+  // The field at fault may be scrolled out of view.
+  const { submitCount, errors } = form.formState;
 
   return (
     <Screen
@@ -99,6 +102,9 @@ function RequestForm({ service, params, earlier }: Props): ReactElement {
       footer={
         <>
           {price && <RequestTotal price={price} hours={hours} />}
+          {submitCount > 0 && Object.keys(errors).length > 0 && (
+            <FieldFrame error={t('needsFixing')} />
+          )}
           <SubmitButton form={form} label={t('send')} />
         </>
       }

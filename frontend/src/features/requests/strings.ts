@@ -37,10 +37,8 @@ export const requestsStrings = defineStrings('requests', {
       'Choose a service, a day and a time, and a coordinator confirms the visit.',
     gone: 'This request is not one of yours',
     fromCache: 'A request may have changed since this phone last connected.',
-    elsewhere: '{{when}} ({{zone}} time; yours: {{own}})',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
-    formerMember: 'Former member',
     facts: {
       when: 'When',
       asked: 'Time asked for',
@@ -102,10 +100,8 @@ export const requestsStrings = defineStrings('requests', {
     gone: 'Esta solicitud no es tuya',
     fromCache:
       'Alguna solicitud puede haber cambiado desde la última conexión.',
-    elsewhere: '{{when}} (hora de {{zone}}; la tuya: {{own}})',
     hours_one: '{{count}} hora',
     hours_other: '{{count}} horas',
-    formerMember: 'Antiguo miembro',
     facts: {
       when: 'Cuándo',
       asked: 'Franja solicitada',

@@ -2,7 +2,6 @@ import {
   earliestSlot,
   minHoursOf,
   MOST_HOURS,
-  offsetAt,
   slots,
   slotTimes,
   type Service,
@@ -20,9 +19,9 @@ import {
   type AppForm,
 } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
-import { phoneTimeZone } from '../../platform/phone-settings';
 import { useNow, useResource } from '../../store';
 import { operatorContact } from '../services/catalogue';
+import { useZoneHint } from '../shared/use-zone-hint';
 import { CallButton } from './call-button';
 import { requestFormStrings } from './form-strings';
 import type { RequestDraft } from './request-draft';
@@ -89,8 +88,7 @@ export function TimeFields({
   const { control, trigger } = form;
   const [date, slot] = useWatch({ control, name: ['date', 'slot'] });
   const earliest = earliestSlot({ now, timeZone });
-  const isElsewhere =
-    offsetAt(now, timeZone) !== offsetAt(now, phoneTimeZone());
+  const zoneHint = useZoneHint();
   const minHours = minHoursOf(service);
 
   // The 48 hours depend on all three, and a person should know before sending.
@@ -114,11 +112,7 @@ export function TimeFields({
         form={form}
         name="slot"
         label={t('slot')}
-        hint={
-          isElsewhere
-            ? t('slotZone', { zone: format.zone(timeZone) })
-            : undefined
-        }
+        hint={zoneHint(timeZone)}
         options={slots.map((value) => ({ value, label: words.slot(value) }))}
       />
       {phone ? (

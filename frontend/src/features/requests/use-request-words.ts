@@ -1,13 +1,14 @@
 import {
-  offsetAt,
+  toIso,
   slotStart,
   slotTimes,
   type NamedRequest,
   type VisitSlot,
 } from '@family-care/domain';
 import { useFormat, useStrings } from '../../i18n';
-import { phoneTimeZone } from '../../platform/phone-settings';
 import { servicesStrings } from '../services/strings';
+import { sharedStrings } from '../shared/strings';
+import { useTheirTime } from '../shared/use-their-time';
 import { requestsStrings } from './strings';
 
 type Words = {
@@ -23,17 +24,9 @@ type Words = {
 export function useRequestWords(): Words {
   const t = useStrings(requestsStrings);
   const services = useStrings(servicesStrings);
+  const shared = useStrings(sharedStrings);
+  const theirTime = useTheirTime();
   const format = useFormat();
-
-  function labelled(when: string, instant: number, timeZone: string): string {
-    if (offsetAt(instant, timeZone) === offsetAt(instant, phoneTimeZone()))
-      return when;
-    return t('elsewhere', {
-      when,
-      zone: format.zone(timeZone),
-      own: format.dayAndTime(instant),
-    });
-  }
 
   function slot(name: VisitSlot): string {
     return `${t(`slot.${name}`)} ${slotTimes[name].start}–${slotTimes[name].end}`;
@@ -41,18 +34,14 @@ export function useRequestWords(): Words {
 
   function asked(request: NamedRequest): string {
     const when = `${format.day(request.date)} · ${slot(request.slot)}`;
-    return labelled(when, slotStart(request), request.timeZone);
+    return theirTime(toIso(slotStart(request)), request.timeZone, when);
   }
 
   function when(request: NamedRequest): string {
     const { timeZone } = request;
     const start = request.confirmedStart ?? request.proposedStart;
     if (!start) return asked(request);
-    return labelled(
-      format.dayAndTime(start, timeZone),
-      Date.parse(start),
-      timeZone,
-    );
+    return theirTime(start, timeZone, format.dayAndTime(start, timeZone));
   }
 
   return {
@@ -62,7 +51,7 @@ export function useRequestWords(): Words {
     beneficiary: (request) =>
       (request.beneficiaryMemberId
         ? request.beneficiaryName
-        : request.requesterName) ?? t('formerMember'),
+        : request.requesterName) ?? shared('formerMember'),
     total: (cents) =>
       cents === null ? services('price.onRequest') : format.money(cents),
   };

@@ -29,20 +29,20 @@ function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
       gap={0}
       style={[
         styles.tile,
-        applies
-          ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
-          : { borderColor: colors.outline },
+        { backgroundColor: applies ? colors.accentTint : colors.panel },
       ]}
     >
       <Text variant="secondary" color={ink}>
         {label}
       </Text>
-      <Text variant="panelTitle" color={ink} style={applies && styles.bold}>
-        {amount}
-      </Text>
-      <Text variant="secondary" color={ink}>
-        {unit}
-      </Text>
+      <Row wrap gap={0} style={styles.amount}>
+        <Text variant="panelTitle" color={ink} style={applies && styles.bold}>
+          {amount}
+        </Text>
+        <Text variant="secondary" color={ink}>
+          {unit}
+        </Text>
+      </Row>
       {applies && (
         <Row gap={space.tight}>
           <Icon icon={CircleCheck} color={colors[ink]} size={16} />
@@ -112,8 +112,8 @@ const styles = StyleSheet.create({
     flexBasis: 110,
     paddingHorizontal: space.edge,
     paddingVertical: 6,
-    borderWidth: 1,
     borderRadius: radius.control,
   },
+  amount: { alignItems: 'baseline', columnGap: space.tight },
   bold: { fontWeight: '700' },
 });

@@ -1,7 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
+  Icon,
   IconButton,
   RowCard,
   Screen,
@@ -12,6 +15,7 @@ import {
 import { commonStrings, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useClient, useResource, useUser } from '../../store';
+import { space } from '../../theme';
 import { useMyRequests } from '../requests/my-requests';
 import { catalogue } from './catalogue';
 import { ByCategory, ByNeed, SearchResults } from './catalogue-lists';
@@ -20,7 +24,7 @@ import { OfflineNote } from './offline-note';
 import { PriceReason } from './price-reason';
 import { servicesStrings } from './strings';
 
-const views = ['all', 'needs'] as const;
+const views = ['all', 'health', 'needs'] as const;
 
 function MyRequestsRow(): ReactElement {
   const t = useStrings(servicesStrings);
@@ -71,7 +75,11 @@ export function ServicesScreen(): ReactElement {
             label={common('clear', { label: t('search') })}
             onPress={() => setTyped('')}
           />
-        ) : null
+        ) : (
+          <View style={styles.searchMark}>
+            <Icon icon={Search} />
+          </View>
+        )
       }
     />
   );
@@ -95,17 +103,23 @@ export function ServicesScreen(): ReactElement {
             value={view}
             onChange={setView}
           />
-          {view === 'all' ? (
-            <>
-              {user && <MyRequestsRow />}
-              <PriceReason />
-              <ByCategory services={services} />
-            </>
-          ) : (
+          {view === 'all' && user && <MyRequestsRow />}
+          {view === 'needs' ? (
             <ByNeed services={services} />
+          ) : (
+            <>
+              <PriceReason />
+              <ByCategory
+                services={services.filter(
+                  ({ category }) => view === 'all' || category === view,
+                )}
+              />
+            </>
           )}
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ searchMark: { padding: space.inset } });

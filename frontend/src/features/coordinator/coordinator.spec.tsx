@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { doing, press, renderApp, type } from '../../testing/render-app';
+import { bookingFamily } from '../requests/testing/booking-family';
+
+async function desk() {
+  const family = await bookingFamily();
+  const carla = await family.signUp('Carla');
+  family.changeUser(carla, { role: 'coordinator' });
+  return { ...family, open: () => renderApp(carla, 'Coordinator') };
+}
+
+test('others are turned away, and their phones ask for no queue', async () => {
+  const { ana, api } = await bookingFamily();
+  await renderApp(ana, 'Coordinator');
+  expect(screen.getByText('Only coordinators can open this')).toBeTruthy();
+  expect(api.requests.map(({ path }) => path).join()).not.toMatch(
+    /queue|policies/,
+  );
+});
+
+test("confirming needs a professional, and takes the time in the relative's zone", async () => {
+  const { ask, all, put, open } = await desk();
+  const abuelo = await put('members', {
+    displayName: 'Abuelo',
+    isCaredFor: true,
+    timeZone: 'America/Mexico_City',
+  });
+  ask({ beneficiaryMemberId: abuelo.id });
+  await open();
+  await press(/Podiatry · Abuelo/);
+  await press('Confirm');
+  await press('Confirm visit');
+  expect(screen.getByText('This is required.')).toBeTruthy();
+  await type("Professional's name", 'Laura');
+  await press('Confirm visit');
+
+  expect(all()[0].confirmedStart).toBe('2027-01-20T14:00:00.000Z');
+  expect(screen.getByText('No request is waiting')).toBeTruthy();
+  await press('Visits', 'tab');
+  expect(screen.getByText('Calle Mayor 1 · Laura')).toBeTruthy();
+});
+
+test("a sheet opened before another coordinator's action can't undo it", async () => {
+  const { ask, all, coordinate, open } = await desk();
+  const request = ask();
+  await open();
+  await press(/Podiatry/);
+  await press('Propose new time');
+  await doing(() =>
+    coordinate(request, 'confirm', {
+      confirmedStart: '2027-01-20T09:00:00Z',
+      professionalName: 'Laura',
+    }),
+  );
+  await press('Send proposal');
+  expect(all()[0].status).toBe('confirmed');
+  expect(screen.getByText(/has changed since you opened it/)).toBeTruthy();
+  expect(screen.getByText('Laura')).toBeTruthy();
+});
+
+test('a verified policy is found by its number and withdrawn with a reason', async () => {
+  const { api, open } = await desk();
+  const holder = {
+    userId: 'ana',
+    name: 'Ana',
+    policyNumber: 'A/1',
+    customerStatus: 'verified',
+  };
+  api.route('GET /requests/policies', ({ params }) =>
+    params.policyNumber === 'A/1' ? [holder] : [],
+  );
+  const decide = jest.fn(({ body }) => ({ ...holder, ...body }));
+  api.route('PUT /requests/policies/ana', decide);
+  await open();
+  await press('Policies', 'tab');
+  await type('Policy number', 'a/1');
+  await press('Find');
+  await press('Refuse the policy of Ana');
+  await type('Reason', 'Lapsed');
+  await press('Refuse policy');
+  expect(decide.mock.calls[0][0].body).toEqual({
+    customerStatus: 'none',
+    reason: 'Lapsed',
+    policyNumber: 'A/1',
+  });
+  expect(screen.getByText('Refused')).toBeTruthy();
+});
+
+test('prices are typed in euros and sent in cents, the customer price never the higher', async () => {
+  const { api, services, open } = await desk();
+  const podiatry = services.find(({ id }) => id === 'podiatry');
+  api.route('PUT /requests/services/podiatry', ({ body }) =>
+    Object.assign(podiatry, body),
+  );
+  await open();
+  await press('Prices', 'tab');
+  await press(/Podiatry/);
+  await type('Customer price (€)', '37');
+  await press('Save');
+  expect(screen.getByText(/can't be above the standard/)).toBeTruthy();
+  await type('Customer price (€)', '29,9');
+  await press('Save');
+  expect(podiatry).toMatchObject({ priceCustomer: 2990, priceStandard: 3600 });
+  expect(screen.getByText(/Customer €29\.90 · Standard €36/)).toBeTruthy();
+});

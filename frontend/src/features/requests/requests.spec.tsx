@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import { doing, press, renderApp, type } from '../../testing/render-app';
+import { bookingFamily } from './testing/booking-family';
+
+const care = { serviceId: 'hourly-care' };
+const START = '2027-01-20T09:00:00.000Z';
+const address = () => screen.getByLabelText('Address').props.value;
+
+test('the form blocks one hour and too little notice, then sends with a live total', async () => {
+  const { ana, all, grandma, changeUser } = await bookingFamily({
+    now: '2027-01-12T09:00:00Z',
+  });
+  changeUser(ana, { customerStatus: 'pending' });
+  await renderApp(ana, 'RequestService', care);
+  await type('Address', 'Calle Mayor 1');
+  await type('Hours', '1');
+  await press(/Morning/, 'radio');
+  expect(screen.getByText(/at least 48 hours ahead/)).toBeTruthy();
+  await press('Send request');
+  expect(screen.getByText('The minimum is 2 hours.')).toBeTruthy();
+  expect(screen.getByText(/^Not sent/)).toBeTruthy();
+  expect(all()).toEqual([]);
+
+  await press(/Evening/, 'radio');
+  await type('Hours', ' 3 ');
+  expect(screen.queryByText(/^Not sent/)).toBeNull();
+  expect(screen.getByText('Total: €60')).toBeTruthy();
+  expect(screen.getByText('€48 once your policy is verified')).toBeTruthy();
+  await press('Send request');
+  expect(all()).toMatchObject([
+    { beneficiaryMemberId: grandma.id, date: '2027-01-14', priceQuoted: 6000 },
+  ]);
+  expect(screen.getByText('Coming up')).toBeTruthy();
+});
+
+test("with two relatives nobody is chosen, and a filled-in address follows the person but a typed one doesn't", async () => {
+  const { ana, ask, put, all } = await bookingFamily();
+  await put('members', { displayName: 'Grandpa', isCaredFor: true });
+  ask();
+  await renderApp(ana, 'RequestService', care);
+  await press('Send request');
+  expect(screen.getByText('Choose who it is for.')).toBeTruthy();
+
+  await press('Grandma', 'radio');
+  expect(address()).toBe('Calle Mayor 1');
+  await press('Grandpa', 'radio');
+  expect(address()).toBe('');
+  await type('Address', 'Plaza Nueva 2');
+  await press('Me', 'radio');
+  await press('Send request');
+  expect(all()[1]).toMatchObject({
+    beneficiaryMemberId: null,
+    address: 'Plaza Nueva 2',
+  });
+});
+
+test('the hospital shortcut needs a hospital and a room, which are not sent for care at home', async () => {
+  const { ana, all, circleId, grandma } = await bookingFamily();
+  await renderApp(ana, 'RequestService', {
+    ...care,
+    circleId,
+    memberId: grandma.id,
+    inHospital: true,
+  });
+  await type('Room', '412');
+  await press('Send request');
+  expect(screen.getByText('This is required.')).toBeTruthy();
+
+  await press('At home', 'radio');
+  await type('Address', 'Calle Mayor 1');
+  await press('Send request');
+  expect(all()).toMatchObject([
+    { address: 'Calle Mayor 1', hospitalRoom: null },
+  ]);
+});
+
+test('offline the form is kept, and a changed price is asked about again', async () => {
+  const { ana, all, services } = await bookingFamily();
+  await renderApp(ana, 'RequestService', { serviceId: 'podiatry' });
+  await type('Address', 'Calle Mayor 1');
+  await press('In bed', 'radio');
+  await press('Pain', 'radio');
+  await press('Pain', 'radio');
+  await doing(() => ana.setOnline(false));
+  await press('Send request');
+  expect(screen.getByText("You're offline")).toBeTruthy();
+
+  await doing(() => ana.setOnline(true));
+  services.find(({ id }) => id === 'podiatry').priceStandard = 4000;
+  await press('Send request');
+  expect(screen.getByText(/total has changed to €40/)).toBeTruthy();
+  expect(all()).toEqual([]);
+  await press('Send request');
+  expect(all()).toMatchObject([
+    { priceQuoted: 4000, answers: [{ optionId: 'bed' }] },
+  ]);
+});
+
+test('"Book again" copies all but the day, which is the first with that slot free', async () => {
+  const { ana, ask, all } = await bookingFamily({
+    now: '2027-01-12T09:00:00Z',
+  });
+  const asked = {
+    ...care,
+    address: 'La Paz',
+    hospitalRoom: '412',
+    hours: 5,
+    comments: 'Third floor',
+  };
+  await renderApp(ana, 'Request', { requestId: ask(asked).id });
+  await press('Book again');
+  await press('Send request');
+  expect(all()[1]).toMatchObject({
+    ...asked,
+    date: '2027-01-15',
+    slot: 'morning',
+  });
+});
+
+test('a proposed time is accepted; Cancel goes off 24 hours before; the visit completes by the clock', async () => {
+  const { ana, ask, coordinate, clock } = await bookingFamily();
+  const request = ask();
+  await renderApp(ana, 'Request', { requestId: request.id });
+  await doing(() => coordinate(request, 'propose', { proposedStart: START }));
+  await press('Accept this time');
+  const cancel = () => screen.queryByRole('button', { name: 'Cancel request' });
+  expect(cancel()).toBeEnabled();
+
+  async function wait(until) {
+    clock.jumpTo(until);
+    await doing(() => clock.advance(60_000));
+  }
+  await wait('2027-01-19T21:00:00Z');
+  expect(cancel()).toBeDisabled();
+  await wait('2027-01-20T10:00:00Z');
+  expect(screen.getByText('Completed')).toBeTruthy();
+  expect(cancel()).toBeNull();
+});
+
+test('cancelling asks first', async () => {
+  const { ana, ask, all } = await bookingFamily();
+  await renderApp(ana, 'Request', { requestId: ask().id });
+  await press('Cancel request');
+  await press('Keep it');
+  expect(all()[0].status).toBe('pending');
+  await press('Cancel request');
+  await press('Cancel request');
+  expect(screen.getByText('You cancelled this request.')).toBeTruthy();
+});

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { testWorld } from '../../sync/testing/test-family';
+import { doing, press, renderApp, type } from '../../testing/render-app';
+import {
+  addServiceRoutes,
+  bookingFamily,
+} from '../requests/testing/booking-family';
+
+const ownPrice = () => screen.getByLabelText(/^Your price/).props['aria-label'];
+
+test('a guest sees all 17 services, and finds one by its need', async () => {
+  const { api, newPhone } = testWorld();
+  addServiceRoutes(api);
+  await renderApp(await newPhone().launch());
+  await press('See services and prices');
+  expect(screen.getAllByLabelText(/^Your price: Standard/)).toHaveLength(14);
+  expect(screen.getAllByText('On request')).toHaveLength(3);
+
+  await press('Health', 'tab');
+  expect(screen.getAllByLabelText(/^Your price/)).toHaveLength(5);
+  await type('Search services', 'xylophone');
+  expect(screen.getByText('No service matches those words')).toBeTruthy();
+  await press(/Toenails, corns or sore feet/);
+  expect(screen.getByText('Cutting and filing the nails')).toBeTruthy();
+  expect(screen.getByText(/is not medical advice/)).toBeTruthy();
+});
+
+test('an open page follows the policy from none to pending, refused and verified', async () => {
+  const { ana, changeUser } = await bookingFamily();
+  await renderApp(ana, 'Service', { serviceId: 'home-physiotherapy' });
+  expect(ownPrice()).toBe('Your price: Standard price €49 per session');
+  expect(screen.getByText('Customers save €10 · Sample price')).toBeTruthy();
+
+  await press('Add policy number');
+  await type('Policy number', ' pol-1 ');
+  await press('Send for checking');
+  expect(ana.state.account.user.policyNumber).toBe('POL-1');
+
+  await doing(() => changeUser(ana, { customerStatus: 'pending' }));
+  expect(screen.getByText('We are checking your policy')).toBeTruthy();
+  expect(ownPrice()).toMatch('€49');
+
+  await doing(() =>
+    changeUser(ana, { customerStatus: 'none', policyRefusal: 'Lapsed' }),
+  );
+  expect(screen.getByText(/The reason given: Lapsed/)).toBeTruthy();
+
+  await doing(() =>
+    changeUser(ana, { customerStatus: 'verified', policyRefusal: null }),
+  );
+  expect(ownPrice()).toBe('Your price: Customer price €39 per session');
+  expect(screen.getByText(/You save €10/)).toBeTruthy();
+});
+
+test('the catalogue and my requests open after a launch with no connection', async () => {
+  const { ana, ask } = await bookingFamily();
+  ask();
+  await ana.client.refresh();
+  await doing(() => ana.setOnline(false));
+  await renderApp(await ana.relaunch(), 'Service', { serviceId: 'podiatry' });
+  expect(ownPrice()).toMatch('€36');
+  expect(screen.getByText('Podiatry · Grandma')).toBeTruthy();
+});
+
+test('a catalogue that never loaded says so, and loads on a second try', async () => {
+  const { api, newPhone } = testWorld();
+  addServiceRoutes(api);
+  const mend = api.refuse('GET /requests/services', { message: 'Not now.' });
+  await renderApp(await newPhone().launch(), 'Services');
+  expect(screen.getByText('Not now.')).toBeTruthy();
+  mend();
+  await press('Try again');
+  expect(screen.getByText('Podiatry')).toBeTruthy();
+});
+
+test('a link to a service that is gone leads back to the catalogue', async () => {
+  const { ana } = await bookingFamily();
+  await renderApp(ana, 'Service', { serviceId: 'astrology' });
+  await press('See all services');
+  expect(screen.getByText('Podiatry')).toBeTruthy();
+});
