@@ -15,8 +15,9 @@ import {
 import { useStrings } from '../../i18n';
 import { goTo, type ScreenProps } from '../../navigation';
 import { phoneTimeZone } from '../../platform/phone-settings';
-import { useCircles, useClient, useNow } from '../../store';
+import { useCircles, useClient, useFreshness, useNow } from '../../store';
 import { memberOptions } from '../shared/member-options';
+import { SyncLine } from '../shared/sync-line';
 import { Agenda } from './agenda';
 import { MonthView } from './month-view';
 import { linkedDate } from './place-events';
@@ -30,6 +31,7 @@ export function CalendarScreen({
   const t = useStrings(calendarStrings);
   const { refresh } = useClient();
   const circles = useCircles();
+  const { isStale } = useFreshness();
   const today = dateInZone(useNow(), phoneTimeZone());
   const [shown, setShown] = useState<(typeof views)[number]>('month');
   const [picked, setPicked] = useState(linkedDate(params?.date));
@@ -84,6 +86,7 @@ export function CalendarScreen({
           />
         )}
       </Row>
+      {isStale && <SyncLine />}
       {relative && (
         <Button
           variant="tonal"

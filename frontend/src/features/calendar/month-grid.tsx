@@ -1,4 +1,9 @@
-import { monthOf, weekdayOf, type EventOnDay } from '@family-care/domain';
+import {
+  eventKinds,
+  monthOf,
+  weekdayOf,
+  type EventOnDay,
+} from '@family-care/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tappable, Text } from '../../components';
@@ -31,7 +36,10 @@ function DayCell({
   const format = useFormat();
   const colors = useColors();
   const events = days.get(date) ?? [];
-  const marked = events.slice(0, events.length > 2 ? 1 : 2);
+  // Where only one mark fits, an appointment matters most.
+  const marked = eventKinds
+    .flatMap((kind) => events.filter(({ event }) => event.kind === kind))
+    .slice(0, events.length > 2 ? 1 : 2);
   const isToday = date === today;
   const inMonth = monthOf(date) === monthOf(selected);
   const spoken = [
@@ -75,6 +83,7 @@ function DayCell({
 
 export function MonthGrid(props: Props): ReactElement {
   const format = useFormat();
+  const { divider } = useColors();
   const { weeks, selected } = props;
   return (
     <View
@@ -95,7 +104,11 @@ export function MonthGrid(props: Props): ReactElement {
         ))}
       </Row>
       {weeks.map((week) => (
-        <Row key={week[0]} gap={0}>
+        <Row
+          key={week[0]}
+          gap={0}
+          style={[styles.week, { borderColor: divider }]}
+        >
           {week.map((date) => (
             <DayCell key={date} date={date} {...props} />
           ))}
@@ -108,6 +121,7 @@ export function MonthGrid(props: Props): ReactElement {
 const styles = StyleSheet.create({
   // Nearly edge to edge, so that a day is 44 wide on the narrowest phone.
   grid: { marginHorizontal: space.tight - space.edge },
+  week: { borderTopWidth: StyleSheet.hairlineWidth },
   weekday: { flex: 1, textAlign: 'center', paddingBottom: space.tight },
   cell: {
     flex: 1,

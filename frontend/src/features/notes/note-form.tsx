@@ -65,6 +65,7 @@ function NoteFields({
         name="text"
         label={t('form.text')}
         hint={t('form.hint')}
+        placeholder={t('form.example')}
         limit={limits.longText}
       />
       {relatives.length > 0 && (
@@ -85,11 +86,11 @@ function NoteFields({
 export function NoteFormScreen({
   route,
 }: ScreenProps<'NoteForm'>): ReactElement {
-  const { circleId, memberId = '', text = '' } = route.params;
+  const { circleId, memberId = '' } = route.params;
   const view = useCircle(circleId);
   const form = useNoteForm({
     circleId,
-    values: { text, memberId },
+    values: { text: '', memberId },
     onSaved: goBack,
   });
   return (

@@ -13,6 +13,7 @@ import { goTo, type ScreenProps } from '../../navigation';
 import { useCircle, useNow } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
 import { LongList } from '../shared/long-list';
+import { SyncLine } from '../shared/sync-line';
 import { NoteCard } from './note-card';
 import { EditNoteSheet } from './note-form';
 import { notesStrings } from './strings';
@@ -68,6 +69,7 @@ export function NotesTab({
   return (
     <Screen
       layout="fill"
+      header={!memberId && <SyncLine circleId={circleId} />}
       add={{
         label: t('add'),
         onPress: () => goTo('NoteForm', { circleId, memberId }),

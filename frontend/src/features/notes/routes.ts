@@ -7,8 +7,7 @@ import { notesStrings } from './strings';
 declare module '../../navigation/route' {
   interface RouteParams {
     Notes: { circleId: string };
-    /** `text` is a start for the note. */
-    NoteForm: { circleId: string; memberId?: string; text?: string };
+    NoteForm: { circleId: string; memberId?: string };
   }
 }
 

@@ -17,6 +17,7 @@ export const notesStrings = defineStrings('notes', {
     },
     form: {
       text: 'Note',
+      example: 'What should the family know?',
       hint: 'Everyone in the circle can read it.',
       memberId: 'Who is it about?',
       deleted: 'This note has been deleted. Saving writes it as a new one.',
@@ -44,6 +45,7 @@ export const notesStrings = defineStrings('notes', {
     },
     form: {
       text: 'Nota',
+      example: '¿Qué debe saber la familia?',
       hint: 'Todo el círculo puede leerla.',
       memberId: '¿Sobre quién es?',
       deleted: 'Esta nota se ha eliminado. Al guardar se escribirá como nueva.',

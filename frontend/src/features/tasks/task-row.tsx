@@ -51,9 +51,10 @@ function useTaskFacts({ task, view, saysForWhom }: Props): {
     doneBy: tick
       ? t('doneBy', {
           name: names.ofUser(tick.doneBy),
-          time: (isSameDay ? format.time : format.dayAndTime)(
+          time: theirTime(
             tick.doneAt,
             zone,
+            (isSameDay ? format.time : format.dayAndTime)(tick.doneAt, zone),
           ),
         })
       : null,
@@ -92,13 +93,19 @@ export function TaskRow(props: Props): ReactElement {
   } = task;
   const recurs = recurrence !== 'none';
   const content = {
-    title,
-    detail,
     trailing: (
       <IconButton icon={Pencil} label={t('edit', { title })} onPress={edit} />
     ),
     children: (
       <>
+        <Text
+          variant="strong"
+          color={task.done ? 'secondary' : 'text'}
+          style={task.done && { textDecorationLine: 'line-through' }}
+        >
+          {title}
+        </Text>
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
         {next && recurs && (
           <Text variant="secondary">
             {t('nextTurn', { name: names.ofMember(next) })}
@@ -129,7 +136,7 @@ export function UpcomingTaskRow(props: Props): ReactElement {
   const { task, view } = props;
   const dayName = useDayName();
   const names = useNames(view.records);
-  const { detail, today, edit } = useTaskFacts(props);
+  const { detail, today, doneBy, edit } = useTaskFacts(props);
   const [doer] = task.turns;
   return (
     <RowCard
@@ -142,6 +149,11 @@ export function UpcomingTaskRow(props: Props): ReactElement {
         {dayName(task.date, today)}
         {doer && ` · ${names.ofMember(doer)}`}
       </Text>
+      {doneBy && (
+        <Text variant="secondary" color="done">
+          {doneBy}
+        </Text>
+      )}
     </RowCard>
   );
 }

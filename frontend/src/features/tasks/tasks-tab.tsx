@@ -6,6 +6,7 @@ import { useStrings } from '../../i18n';
 import { goTo, type ScreenProps } from '../../navigation';
 import { useCircle, useClient } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
+import { SyncLine } from '../shared/sync-line';
 import { tasksStrings } from './strings';
 import { TaskBoard } from './task-board';
 
@@ -37,7 +38,11 @@ export function TasksTab({
     : undefined;
 
   return (
-    <Screen add={add} onRefresh={refresh}>
+    <Screen
+      header={!memberId && <SyncLine circleId={circleId} />}
+      add={add}
+      onRefresh={refresh}
+    >
       {hasTasks ? (
         <TaskBoard view={view} relatives={relatives} />
       ) : (

@@ -1,0 +1,92 @@
+import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
+import { expectOfflineTickToArrive, planningFamily } from './testing/plans';
+import { button, field, tab } from './testing/screens';
+
+test('a tick made in airplane mode reaches the others on reconnecting', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, grandma, path, put } = await planningFamily(server);
+  await put('tasks', {
+    memberId: grandma.id,
+    title: 'Walk',
+    recurrence: 'daily',
+  });
+  const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
+  const otherPhone = await openPhone({ as: ben, path: `/app${path}/tasks` });
+
+  await expectOfflineTickToArrive({ phone, otherPhone, title: 'Walk' });
+  await expect(otherPhone.getByText(/Done by Ana, 08:0\d/)).toBeVisible();
+  await expectAccessible(otherPhone);
+});
+
+test('a tick is three taps from Home, which counts it', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, put } = await planningFamily(server);
+  await put('tasks', {
+    memberId: grandma.id,
+    title: 'Walk',
+    recurrence: 'daily',
+  });
+  const phone = await openPhone({ as: ana });
+
+  await button(phone, /^Grandma/).tap();
+  await tab(phone, 'Tasks').tap();
+  await phone.getByRole('checkbox', { name: 'Walk' }).tap();
+
+  await expect(phone.getByText('1 of 1 done')).toBeVisible();
+  await expectAccessible(phone);
+  await screenshot(phone, 'relative-tasks');
+  await button(phone, 'Back').tap();
+  await expect(phone.getByText('Tasks 1/1')).toBeVisible();
+});
+
+test('a task with turns is added, and passes on the next day', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, path } = await planningFamily(server);
+  const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
+  await button(phone, 'Add task').tap();
+  await field(phone, 'Task').fill('Evening call');
+  await phone.getByRole('radio', { name: 'Every day' }).tap();
+  await field(phone, 'Time (optional)').fill('20:00');
+  await phone.getByRole('checkbox', { name: 'Ben' }).tap();
+  await phone.getByRole('checkbox', { name: 'Ana' }).tap();
+  await expect(phone.getByText('in this order: Ben and Ana.')).toBeVisible();
+  await expectAccessible(phone);
+  await button(phone, 'Save').tap();
+
+  await expect(phone.getByRole('heading', { name: 'Ben' })).toBeVisible();
+  await expect(phone.getByText('20:00 · Every day')).toBeVisible();
+  await button(phone, 'Next day').tap();
+  await expect(phone.getByRole('heading', { name: 'Ana' })).toBeVisible();
+});
+
+test('a stale edit shows what changed and loses neither change', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, grandma, path, put } = await planningFamily(server);
+  const walk = await put('tasks', {
+    memberId: grandma.id,
+    title: 'Walk',
+    recurrence: 'daily',
+  });
+  const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
+  await button(phone, 'Edit Walk').tap();
+  await field(phone, 'Task').fill('Long walk');
+  await put('tasks', { ...walk, dueTime: '17:00' }, { id: walk.id, by: ben });
+
+  await button(phone, 'Save').tap();
+  await expect(phone.getByRole('alert')).toContainText('Time: now “17:00”');
+  await expect(field(phone, 'Time (optional)')).toHaveValue('17:00');
+  await expectAccessible(phone);
+  await screenshot(phone, 'task-stale');
+  await button(phone, 'Save').tap();
+  await expect(
+    phone.getByRole('checkbox', { name: 'Long walk' }),
+  ).toContainText('17:00');
+});
