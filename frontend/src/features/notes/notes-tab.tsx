@@ -69,7 +69,7 @@ export function NotesTab({
   return (
     <Screen
       layout="fill"
-      header={!memberId && <SyncLine circleId={circleId} />}
+      header={<SyncLine circleId={circleId} />}
       add={{
         label: t('add'),
         onPress: () => goTo('NoteForm', { circleId, memberId }),

@@ -39,7 +39,7 @@ export function TasksTab({
 
   return (
     <Screen
-      header={!memberId && <SyncLine circleId={circleId} />}
+      header={<SyncLine circleId={circleId} />}
       add={add}
       onRefresh={refresh}
     >
