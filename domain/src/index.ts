@@ -31,6 +31,7 @@ export * from './medication/history';
 export * from './medication/medication';
 export * from './medication/medication-list';
 export * from './medication/preview';
+export * from './medication/own-rounds';
 export * from './medication/rounds';
 export * from './medication/schedule';
 export * from './members/absence';

@@ -31,7 +31,7 @@ export function itemTitle(
   }
   switch (kind) {
     case 'reminder':
-      return reminderTitle(actorId ? author?.displayName : undefined)[locale];
+      return reminderTitle(author?.displayName)[locale];
     case 'request':
       return facts.cause === 'handedOver'
         ? t('request.handedOver')

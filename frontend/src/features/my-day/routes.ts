@@ -1,6 +1,6 @@
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/unbuilt-screen';
+import { MyDayScreen } from './my-day-screen';
 import { myDayStrings } from './strings';
 
 declare module '../../navigation/route' {
@@ -11,7 +11,7 @@ declare module '../../navigation/route' {
 
 export const myDayRoutes: Routes<'MyDay'> = {
   MyDay: {
-    screen: UnbuiltScreen,
+    screen: MyDayScreen,
     path: 'my-day',
     title: () => translate(myDayStrings)('titles.myDay'),
   },

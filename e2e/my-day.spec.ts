@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  screenshot,
+  test,
+  type JourneyServer,
+} from './testing/fixtures';
+import { pairedFamily } from './testing/reminder-steps';
+
+/** At 14:05, with this morning's round unrecorded and the 14:00 one due. */
+async function fullDay(server: JourneyServer) {
+  const family = await pairedFamily(server);
+  const { memberId, put } = family;
+  const medicine = { memberId, dose: '12,5 mg', startDate: '2027-01-01' };
+  await put('medications', {
+    ...medicine,
+    name: 'Hidroclorotiazida',
+    times: ['09:00', '14:00'],
+    instructions: 'Con comida',
+  });
+  await put('medications', {
+    ...medicine,
+    name: 'Enalapril',
+    times: ['14:00', '21:00'],
+  });
+  await put('tasks', {
+    memberId,
+    title: 'Regar las plantas',
+    recurrence: 'daily',
+    dueTime: '17:00',
+  });
+  await put('events', {
+    memberId,
+    kind: 'professionalVisit',
+    title: 'Fisioterapia',
+    start: '2027-01-12T16:00:00Z',
+  });
+  server.clock.set('2027-01-12T13:05:00Z');
+  await put('reminders', { toMemberId: memberId, text: 'Bebe agua' });
+  await server.runJobs();
+  return family;
+}
+
+/** As a phone's largest text setting does: text grows and nothing else. */
+function doubleText(phone: Page) {
+  return phone.evaluate(() => {
+    const sized = [...document.querySelectorAll<HTMLElement>('[dir]')].map(
+      (element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight };
+      },
+    );
+    for (const { element, fontSize, lineHeight } of sized) {
+      if (element.dir !== 'auto') continue;
+      element.style.fontSize = `calc(2 * ${fontSize})`;
+      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    }
+  });
+}
+
+/** The text that reaches past the screen's edge, or past any box around it. */
+function cutOffText(phone: Page) {
+  return phone.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[role=main] [dir=auto]')]
+      .filter((element) => {
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        const text = range.getBoundingClientRect();
+        const box = element.parentElement!.getBoundingClientRect();
+        return (
+          text.left < Math.max(0, box.left) - 1 ||
+          text.right > Math.min(innerWidth, box.right) + 1 ||
+          text.bottom > box.bottom + 1
+        );
+      })
+      .map(({ textContent }) => textContent),
+  );
+}
+
+test('she records a round, undoes it and says she is fine, a tap each', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, path } = await fullDay(server);
+  const phone = await openPhone({ as: grandma });
+  const tap = (name: string) =>
+    phone.getByRole('button', { name, exact: true }).click();
+  const round = async () =>
+    (await ana.call('GET', `${path}/doses?from=2027-01-12&to=2027-01-12`))
+      .filter(({ time }) => time === '14:00')
+      .map(({ status }) => status);
+  await expect(
+    phone.getByRole('button', { name: 'Taken, 14:00' }),
+  ).toBeInViewport();
+  await expectAccessible(phone);
+  await screenshot(phone, 'my-day');
+
+  await tap('Taken, 14:00');
+  await expect.poll(round).toEqual(['taken', 'taken']);
+  await tap("I'm fine");
+  await expect(phone.getByText(/You said you are fine at 14:0/)).toBeVisible();
+  await screenshot(phone, 'my-day-taken');
+  await tap('Undo, 14:00');
+  await expect.poll(round).toEqual(['pending', 'pending']);
+
+  await phone.getByRole('checkbox', { name: /Regar las plantas/ }).click();
+  await expect
+    .poll(() => ana.call('GET', `${path}/completions`))
+    .toMatchObject([{ done: true }]);
+  await tap('Add a reading');
+  await expect(phone.getByText('Blood pressure')).toBeVisible();
+  await phone.goBack();
+  await tap('Open the full app');
+  await expect(phone.getByRole('button', { name: /^Inbox/ })).toBeVisible();
+});
+
+for (const [locale, colorScheme] of [
+  ['en-GB', 'light'],
+  ['es-ES', 'dark'],
+] as const) {
+  test(`nothing is cut off at 320 px with text at 200%, in ${locale}`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { grandma } = await fullDay(server);
+    const viewport = { width: 320, height: 5600 };
+    const phone = await openPhone({
+      as: grandma,
+      viewport,
+      locale,
+      colorScheme,
+    });
+    await expect(phone.getByText('Bebe agua')).toBeVisible();
+    await screenshot(phone, `my-day-320-${locale}`);
+    await doubleText(phone);
+    await expect(phone.getByText('Bebe agua')).toHaveCSS('font-size', '48px');
+    await screenshot(phone, `my-day-200-${locale}`);
+    expect(await cutOffText(phone)).toEqual([]);
+    await expectAccessible(phone);
+  });
+}

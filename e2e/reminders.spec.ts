@@ -1,0 +1,122 @@
+import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
+import {
+  expectInboxWhenDenied,
+  expectPushWhenAllowed,
+  pairedFamily,
+} from './testing/reminder-steps';
+
+test('a reminder is pushed, and its sender sees when it was read', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, reminderPath } = await pairedFamily(server);
+  const sender = await openPhone({ as: ana, path: reminderPath });
+  const relative = await openPhone({ as: grandma });
+  await expectPushWhenAllowed({ sender, relative });
+  await relative.getByRole('button', { name: 'Got it: Drink water' }).click();
+  await expect(sender.getByText('Seen', { exact: true })).toBeVisible();
+  await expectAccessible(sender);
+  await screenshot(sender, 'reminder-sent');
+});
+
+test('with notifications denied, it is in the inbox', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, reminderPath, path } = await pairedFamily(server);
+  const sender = await openPhone({ as: ana, path: reminderPath });
+  const relative = await openPhone({ as: grandma });
+  await expectInboxWhenDenied({ sender, relative });
+  expect(await ana.call('GET', `${path}/reminders`)).toMatchObject([
+    { status: 'failed' },
+  ]);
+  await expectAccessible(relative);
+  await screenshot(relative, 'inbox-denied');
+});
+
+test("a reminder is scheduled on the relative's clock, and arrives then", async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, reminderPath, path } = await pairedFamily(server);
+  const sender = await openPhone({
+    ...{ as: ana, path: reminderPath, viewport: { width: 320, height: 900 } },
+    ...{
+      timezoneId: 'America/Mexico_City',
+      locale: 'es-ES',
+      colorScheme: 'dark',
+    },
+  });
+  await sender.getByRole('radio', { name: 'Bebe agua' }).click();
+  await sender.getByRole('radio', { name: 'A una hora' }).click();
+  const time = sender.getByLabel('Hora', { exact: true });
+  await time.fill('07:00');
+  await sender.getByRole('button', { name: 'Programar' }).click();
+  await expect(sender.getByText('Esa hora ya ha pasado.')).toBeVisible();
+  await time.fill('10:00');
+  await sender.getByRole('button', { name: 'Programar' }).click();
+  await sender
+    .getByText('Programado', { exact: true })
+    .scrollIntoViewIfNeeded();
+  await expectAccessible(sender);
+  await screenshot(sender, 'reminder-scheduled-es');
+  expect(await ana.call('GET', `${path}/reminders`)).toMatchObject([
+    { sendAt: '2027-01-12T09:00:00.000Z' },
+  ]);
+
+  const relative = await openPhone({ as: grandma });
+  server.clock.set('2027-01-12T09:00:00Z');
+  await expect(relative.getByText('Bebe agua')).toBeVisible();
+});
+
+test('caregivers are alerted, and see who is on it', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, circle, memberId, put } = await pairedFamily(server);
+  const ben = await server.signUp('Ben');
+  await ben.call('POST', '/circles/join', { code: circle.inviteCode });
+  const medicine = { memberId, dose: '5 mg', times: ['09:00'] };
+  const days = { startDate: '2027-01-13' };
+  await put('medications', { ...medicine, ...days, name: 'Enalapril' });
+  await put('notes', { memberId, text: 'She slept badly.' });
+  server.clock.set('2027-01-13T09:01:00Z');
+  const takenAt = '2027-01-13T09:00:00Z';
+  await put('measurements', {
+    memberId,
+    type: 'temperature',
+    value1: 38.4,
+    unit: '°C',
+    takenAt,
+  });
+  await server.runJobs();
+
+  const hers = await openPhone({ as: ana });
+  const his = await openPhone({
+    ...{ as: ben, path: '/app/inbox', viewport: { width: 320, height: 1300 } },
+    ...{ locale: 'es-ES', colorScheme: 'dark' },
+  });
+  await expect(
+    hers.getByRole('button', { name: /^Inbox, \d unread/ }),
+  ).toBeVisible();
+  await screenshot(hers, 'bell');
+  await hers.getByRole('button', { name: /^Inbox, / }).click();
+  const inbox = hers.getByRole('main').filter({ hasText: 'Latest' });
+  await expect(inbox.getByText(/nobody has recorded the 09:00/)).toBeVisible();
+  await inbox.getByRole('button', { name: "I'm on it" }).first().click();
+  await expect(his.getByText('Se encarga Ana').last()).toBeVisible();
+  for (const [phone, name] of [
+    [hers, 'inbox'],
+    [his, 'inbox-es'],
+  ] as const) {
+    await expectAccessible(phone);
+    await screenshot(phone, name);
+  }
+
+  await inbox.getByRole('button', { name: 'I spoke to them' }).click();
+  await expect(his.getByText('Resuelto')).toBeVisible();
+  await inbox
+    .getByRole('button', { name: /a reading is out of range/ })
+    .click();
+  await expect(hers).toHaveURL(new RegExp(`${memberId}.*measurements`));
+});

@@ -1,0 +1,110 @@
+import { inboxKinds, locales } from '@family-care/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import {
+  familyWithRosa,
+  meanwhile,
+  renderOn,
+} from '../../testing/cared-for-family';
+import { InboxBell } from './inbox-bell';
+import { InboxScreen } from './inbox-screen';
+import { itemTitle } from './item-title';
+
+let family: Awaited<ReturnType<typeof familyWithRosa>>;
+const press = (name) =>
+  meanwhile(() => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(async () => {
+  AppState.currentState = 'active';
+  family = await familyWithRosa();
+});
+
+it('counts what is unread on the bell, until the inbox has shown it', async () => {
+  const { ana, api } = family;
+  api.deliver(ana.user.id, { kind: 'policy', facts: { status: 'verified' } });
+  family.raiseAlert('noActivity');
+  const { unmount } = await renderOn(ana, <InboxBell />);
+  expect(screen.getByRole('button', { name: 'Inbox, 2 unread' })).toBeTruthy();
+  unmount();
+
+  await renderOn(
+    await ana.relaunch(),
+    <>
+      <InboxBell />
+      <InboxScreen />
+    </>,
+  );
+  expect(screen.getByRole('button', { name: 'Inbox' })).toBeTruthy();
+  expect(screen.getAllByText('New')).toHaveLength(2);
+  expect(api.inboxes.get(ana.user.id).every(({ seenAt }) => seenAt)).toBe(true);
+});
+
+it('offers Call, "I\'m on it" and "I spoke to them" for silence', async () => {
+  const { ana, ben, server, rosaId } = family;
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const id = family.raiseAlert('noActivity');
+  await renderOn(ana, <InboxScreen />);
+  await press('Call Rosa');
+  expect(openURL).toHaveBeenCalledWith('tel:+34600123456');
+
+  await press("I'm on it");
+  expect(server.records.alerts[id].handledBy).toBe(ana.user.id);
+  await press('Hand it back');
+  await meanwhile(() =>
+    family.put('alerts', { handling: true }, { id, by: ben }),
+  );
+  expect(screen.getByText('Ben is on it')).toBeTruthy();
+  expect(screen.queryByText("I'm on it")).toBeNull();
+
+  await press('I spoke to them');
+  expect(Object.values(server.records.checkIns)).toMatchObject([
+    { memberId: rosaId, kind: 'spokeTo' },
+  ]);
+});
+
+it('names the medicines of a missed round, and stops asking once it is settled', async () => {
+  await family.addMedicine({ memberId: family.rosaId });
+  const round = { date: '2027-01-12', time: '09:00' };
+  const id = family.raiseAlert('missedDose', round, round);
+  await renderOn(family.ana, <InboxScreen />);
+  expect(screen.getByText('Tue 12 Jan · Enalapril')).toBeTruthy();
+  await meanwhile(() => {
+    const settledAt = '2027-01-12T07:00:00.000Z';
+    family.server.store(
+      'alerts',
+      { ...family.server.records.alerts[id], settledAt },
+      id,
+    );
+    family.api.hint();
+  });
+  expect(screen.getByText('Settled')).toBeTruthy();
+  expect(screen.queryByText('Needs attention')).toBeNull();
+});
+
+const variants = {
+  request: [
+    'pending',
+    'proposed',
+    'confirmed',
+    'declined',
+    'cancelled',
+    'completed',
+  ].map((status) => ({ status })),
+  policy: [{ status: 'verified' }, { status: 'refused' }],
+  medicationChange: ['added', 'changed', 'stopped', 'deleted'].map(
+    (change) => ({ change }),
+  ),
+};
+
+it.each(locales)('has its own words for every kind of item in %s', (locale) => {
+  const { records } = family.server;
+  const about = { memberId: family.rosaId, actorId: 'a deleted account' };
+  const titles = inboxKinds.flatMap((kind) =>
+    (variants[kind] ?? [{ time: '09:00' }]).map((facts) =>
+      itemTitle({ ...about, kind, facts }, { records, locale }),
+    ),
+  );
+  expect(new Set(titles).size).toBe(titles.length);
+  for (const title of titles)
+    expect(title).toMatch(/^(?!.*(undefined|\{\{))[A-Z]/);
+});

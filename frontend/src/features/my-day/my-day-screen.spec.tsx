@@ -1,0 +1,75 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  familyWithRosa,
+  meanwhile,
+  renderOn,
+} from '../../testing/cared-for-family';
+import { MyDayScreen } from './my-day-screen';
+
+let family: Awaited<ReturnType<typeof familyWithRosa>>;
+const button = (name) => screen.getByRole('button', { name });
+const press = (name) => meanwhile(() => fireEvent.press(button(name)));
+const entries = () =>
+  Object.values(family.server.records.doses).map((e) => e.status);
+
+async function openAt(instant) {
+  family.clock.jumpTo(instant);
+  await renderOn(await family.rosa.relaunch(), <MyDayScreen />);
+}
+
+beforeEach(async () => {
+  family = await familyWithRosa();
+  await family.addMedicine({ memberId: family.rosaId });
+  await family.addMedicine({ memberId: family.rosaId, name: 'Aspirin' });
+});
+
+it('records a round in one tap, ignores a double tap, and undoes in one', async () => {
+  await openAt('2027-01-12T08:05:00Z');
+  await press('Taken, 09:00');
+  expect(button('Undo, 09:00')).toBeDisabled();
+  expect(entries()).toEqual(['taken', 'taken']);
+
+  await waitFor(() => expect(button('Undo, 09:00')).toBeEnabled(), {
+    timeout: 10_000,
+  });
+  await press('Undo, 09:00');
+  expect(entries()).toEqual(['taken', 'taken', 'undone', 'undone']);
+  expect(button('Taken, 09:00')).toBeTruthy();
+});
+
+it('warns offline that a due round may have been given, and still records it', async () => {
+  await openAt('2027-01-12T08:05:00Z');
+  expect(screen.queryByText(/may already have given/)).toBeNull();
+  await meanwhile(() => family.rosa.setOnline(false));
+  expect(screen.getByText(/may already have given/)).toBeTruthy();
+  await press('Taken, 09:00');
+  await meanwhile(() => family.rosa.setOnline(true));
+  expect(entries()).toEqual(['taken', 'taken']);
+});
+
+it('never tells her to take a missed round', async () => {
+  await openAt('2027-01-12T09:00:00Z');
+  expect(screen.getByText(/Nobody recorded these/)).toBeTruthy();
+  expect(button('I already took them, 09:00')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /^Taken/ })).toBeNull();
+});
+
+it('says "I\'m fine" in one tap', async () => {
+  await openAt('2027-01-12T07:30:00Z');
+  await press("I'm fine");
+  expect(screen.getByText('You said you are fine at 08:30.')).toBeTruthy();
+  expect(Object.values(family.server.records.checkIns)).toMatchObject([
+    { kind: 'fine', memberId: family.rosaId },
+  ]);
+});
+
+it("shows today's plans of her own, and nobody else's", async () => {
+  const { put, rosaId, grandma } = family;
+  const visit = { kind: 'appointment' as const, start: '2027-01-12T16:00:00Z' };
+  await put('events', { ...visit, title: 'Dentist', memberId: rosaId });
+  await put('events', { ...visit, title: 'Optician', memberId: grandma.id });
+  await put('events', { ...visit, title: 'Nurse', start: '2027-01-13' });
+  await openAt('2027-01-12T07:30:00Z');
+  expect(screen.getByText('Dentist')).toBeTruthy();
+  expect(screen.queryByText(/Optician|Nurse/)).toBeNull();
+});

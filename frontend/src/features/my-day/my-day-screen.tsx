@@ -1,0 +1,87 @@
+import {
+  absenceAt,
+  currentRounds,
+  localDate,
+  ownRounds,
+  type Round,
+} from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { Button, EmptyState, Notice, Screen } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { goTo } from '../../navigation';
+import { useCircles, useClient, useNow, type CircleView } from '../../store';
+import { PermissionBanner } from '../alarms/permission-banner';
+import { SyncLine } from '../shared/sync-line';
+import { CallFamily } from './call-family';
+import { ImFine } from './im-fine';
+import { Messages, useMessages } from './messages';
+import { OtherRounds } from './other-rounds';
+import { OwnEvents, OwnTasks } from './plans';
+import { RoundCard } from './round-card';
+import { Lines } from './section';
+import { myDayStrings } from './strings';
+
+function Day({ view }: { view: CircleView }): ReactElement {
+  const { records, me, circle } = view;
+  const t = useStrings(myDayStrings);
+  const format = useFormat();
+  const now = useNow();
+  const messages = useMessages(view);
+  const today = localDate(me, now);
+  const rounds = currentRounds({ records, member: me, now });
+  const { present, late, others } = ownRounds(rounds, now);
+  const absence = absenceAt({ ...records, memberId: me.id, now });
+  const own = { circleId: circle.id, memberId: me.id };
+  const card = (round: Round): ReactElement => (
+    <RoundCard key={round.id} view={view} round={round} />
+  );
+
+  return (
+    <>
+      <Lines
+        title={t('hello', { name: me.displayName })}
+        details={[format.longDay(today)]}
+      />
+      {absence && (
+        <Notice large tone="info" title={t(`away.${absence.reason}`)} />
+      )}
+      {present.map(card)}
+      <Messages view={view} items={messages} />
+      <ImFine view={view} />
+      {late.map(card)}
+      <OwnEvents view={view} />
+      <OwnTasks view={view} />
+      <OtherRounds rounds={others.filter(({ date }) => date === today)} />
+      <Button
+        large
+        variant="tonal"
+        label={t('addReading')}
+        onPress={() => goTo('MeasurementForm', own)}
+      />
+      <CallFamily view={view} />
+    </>
+  );
+}
+
+/** The relative's own screen: today only, and nothing that changes a medicine. */
+export function MyDayScreen(): ReactElement {
+  const t = useStrings(myDayStrings);
+  const { refresh } = useClient();
+  const views = useCircles().filter(({ me }) => me.isCaredFor);
+  return (
+    <Screen onRefresh={refresh}>
+      {views.map((view) => (
+        <Day key={view.circle.id} view={view} />
+      ))}
+      {views.length === 0 && <EmptyState title={t('notCaredFor')} />}
+      <PermissionBanner large />
+      <SyncLine />
+      <Button
+        large
+        variant="text"
+        label={t('fullApp')}
+        onPress={() => goTo('Home')}
+      />
+    </Screen>
+  );
+}

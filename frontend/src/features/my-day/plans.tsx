@@ -1,0 +1,83 @@
+import {
+  doerOf,
+  eventsByDay,
+  localDate,
+  placeEvent,
+  tasksOn,
+  zoneAt,
+} from '@family-care/domain';
+import type { ReactElement } from 'react';
+import { CheckRow } from '../../components';
+import { useStrings } from '../../i18n';
+import { useNow, type CircleView } from '../../store';
+import { useEventTimes } from '../calendar/use-event-times';
+import { useNames } from '../shared/use-names';
+import { useTick } from '../tasks/use-tick';
+import { Block, Lines, Section } from './section';
+import { myDayStrings } from './strings';
+
+type Props = { view: CircleView };
+
+export function OwnTasks({ view }: Props): ReactElement | null {
+  const { records, me, circle } = view;
+  const t = useStrings(myDayStrings);
+  const names = useNames(records);
+  const tick = useTick(circle.id);
+  const tasks = tasksOn({ records, member: me, now: useNow() });
+  if (tasks.length === 0) return null;
+  return (
+    <Section title={t('tasks')}>
+      {tasks.map((task) => {
+        const doer = doerOf(task);
+        const who =
+          doer !== me.id && t('doneBy', { name: names.ofMember(doer) });
+        return (
+          <CheckRow
+            key={task.id}
+            large
+            title={task.title}
+            detail={[task.dueTime, who].filter(Boolean).join(' · ')}
+            checked={task.done}
+            onChange={(done) => tick(task, done)}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+/** Who is coming and where she is going: her events, and the whole family's. */
+export function OwnEvents({
+  view: { records, me },
+}: Props): ReactElement | null {
+  const t = useStrings(myDayStrings);
+  const times = useEventTimes();
+  const names = useNames(records);
+  const now = useNow();
+  const today = localDate(me, now);
+  const [{ members }, viewerZone] = [records, zoneAt(me, now)];
+  const events = Object.values(records.events)
+    .filter(({ memberId, kind }) =>
+      memberId ? memberId === me.id : kind !== 'annotation',
+    )
+    .map((event) => placeEvent({ event, members, viewerZone }));
+  const todays = eventsByDay({ events, from: today, to: today }).get(today);
+  if (!todays?.length) return null;
+  return (
+    <Section title={t('coming')}>
+      {todays.map((onDay) => {
+        const { id, title, location, companionId } = onDay.event;
+        const along =
+          companionId && t('goesAlong', { name: names.ofMember(companionId) });
+        return (
+          <Block key={id}>
+            <Lines
+              title={title}
+              details={[times.onDay(onDay), location, along]}
+            />
+          </Block>
+        );
+      })}
+    </Section>
+  );
+}
