@@ -116,6 +116,10 @@ it('refuses the id of another kind of record', async () => {
   const url = `${home.path}/notes/${home.grandma.id}`;
   await home.ana.put(url, { text: 'Not a member' }).expect(409);
   await home.ana.delete(url).expect(409);
+  const { id } = await home.addMedicine();
+  for (const dose of [doseOf(home.grandma.id), doseOf(id, { replaces: id })]) {
+    await home.ana.put(`${home.path}/doses/${randomUUID()}`, dose).expect(422);
+  }
   expect(await home.get('/members')).toContainEqual(home.grandma);
 });
 
@@ -172,6 +176,11 @@ it('asks for a review only after a write that can matter', async () => {
   expect(await reviewAt()).toBe(later);
   await home.addMedicine();
   expect(await reviewAt()).toBe('2027-01-12T07:00:00.000Z');
+});
+
+it('answers a reminder for now as sent', async () => {
+  const reminder = { toMemberId: home.benMember.id, text: 'Call me' };
+  expect((await home.put('reminders', reminder)).status).toBe('sent');
 });
 
 it('describes each kind in the OpenAPI document', async () => {

@@ -157,6 +157,14 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
       });
     }
 
+    const { doses: _entries, ...otherKinds } = records;
+    if (replaces && Object.values(otherKinds).some((all) => replaces in all)) {
+      throw invalid('replaces', 'notAnEntry', {
+        en: 'This is not an entry of a dose.',
+        es: 'Esto no es una anotación de una toma.',
+      });
+    }
+
     const member = requireMember(context, medication.memberId, 'medicationId');
     const recordedAt = actionTime(input.recordedAt, now);
     const actedAt = Date.parse(recordedAt);

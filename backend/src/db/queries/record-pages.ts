@@ -13,8 +13,13 @@ export function findPage(
   page: ListQuery & { circleId: string; kind: Kind; limit: number },
 ): Promise<(StoredRow & { listedAt: string | null })[]> {
   const { circleId, kind, memberId, from, to, before, beforeId = '' } = page;
-  // Only an event can start before the range and reach into it.
-  const end = kind === 'events' ? records.lastDay : records.listedAt;
+  // An event can start long before the range and reach into it, so it is found
+  // by its last day. The expression keeps the planner off the index on starts.
+  const byLastDay = kind === 'events' && from !== undefined;
+  const start = byLastDay
+    ? sql`coalesce(${records.listedAt}, '')`
+    : sql`${records.listedAt}`;
+  const end = byLastDay ? sql`${records.lastDay}` : start;
   return db
     .select({ ...storedColumns, listedAt: records.listedAt })
     .from(records)
@@ -22,15 +27,15 @@ export function findPage(
       and(
         eq(records.circleId, circleId),
         eq(records.kind, kind),
-        isNotNull(records.listedAt),
+        isNotNull(start),
         memberId ? eq(records.memberId, memberId) : undefined,
-        from ? gte(sql`${end}`, shiftDate(from, -1)) : undefined,
-        to ? lt(records.listedAt, shiftDate(to, 2)) : undefined,
+        from ? gte(end, shiftDate(from, -1)) : undefined,
+        to ? lt(start, shiftDate(to, 2)) : undefined,
         before
-          ? sql`(${records.listedAt}, ${records.id}) < (${before}, ${beforeId})`
+          ? sql`(${start}, ${records.id}) < (${before}, ${beforeId})`
           : undefined,
       ),
     )
-    .orderBy(desc(records.listedAt), desc(records.id))
+    .orderBy(desc(start), desc(records.id))
     .limit(page.limit);
 }
