@@ -38,7 +38,7 @@ function Summary({
     () => careSummary({ records, member, now }),
     [records, member, now],
   );
-  const source = { summary, member, syncedAt, locale, format };
+  const source = { summary, member, syncedAt, isStale, locale, format };
   const { period, currentAt, sections } = summaryText(source);
 
   return (

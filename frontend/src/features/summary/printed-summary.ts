@@ -93,6 +93,7 @@ export function printedSummary(source: SummarySource): string {
 <body>
   <h1>${title}</h1>
   <p class="quiet">${period}. ${currentAt}.</p>
+  ${source.isStale && markup`<p class="flagged">${t('stale')}</p>`}
   <p class="quiet">${t('source')}</p>
   <div class="facts">
     ${fact('allergies', member.allergies, 'flagged')}

@@ -30,6 +30,7 @@ export type SummarySource = {
   member: Member;
   /** When the phone last had everything that the family entered. */
   syncedAt: number;
+  isStale: boolean;
   locale: Locale;
   format: Format;
 };

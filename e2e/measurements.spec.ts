@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectAccessible, test } from './testing/fixtures';
+import {
+  expectFeverFlaggedAndFiftyRefused,
+  measurementsRow,
+} from './testing/reading-steps';
+import { button, field, tab } from './testing/screens';
+import { familyWithGrandma } from './testing/service-steps';
+
+async function family(server) {
+  const { ana, circle, grandma } = await familyWithGrandma(server);
+  const route = `/circles/${circle.id}/measurements`;
+  return {
+    ana,
+    path: `/app/circles/${circle.id}/relatives/${grandma.id}`,
+    saved: () => ana.call('GET', route),
+    add: (reading) =>
+      ana.call('PUT', `${route}/${randomUUID()}`, {
+        memberId: grandma.id,
+        ...reading,
+      }),
+  };
+}
+
+test('a temperature of 38.4 is saved and flagged, and 50 is refused', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, saved } = await family(server);
+  await expectFeverFlaggedAndFiftyRefused(await openPhone({ as: ana }));
+  expect(await saved()).toMatchObject([{ value1: 38.4, flagged: true }]);
+});
+
+test('a blood pressure is four taps from Home, besides its digits', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, saved } = await family(server);
+  const phone = await openPhone({ as: ana });
+  await measurementsRow(phone).tap();
+  await button(phone, 'Add a reading').tap();
+  await expectAccessible(phone);
+  await button(phone, 'Blood pressure').tap();
+  await expect(field(phone, 'Upper (systolic)')).toBeFocused();
+  await phone.keyboard.type('12882');
+  await button(phone, 'Save').tap();
+  await expect.poll(saved).toMatchObject([{ value1: 128, value2: 82 }]);
+});
+
+test("offline and from another zone, a reading is timed on the relative's clock", async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, path, saved } = await family(server);
+  const phone = await openPhone({
+    as: ana,
+    path: `${path}/reading?type=weight`,
+    timezoneId: 'America/Mexico_City',
+  });
+  await field(phone, 'Value').fill('68000');
+  await phone.context().setOffline(true);
+  await button(phone, 'Save').tap();
+  await expect(phone.getByText(/range 20–350 kg/)).toBeVisible();
+
+  await field(phone, 'Value').fill('71,5');
+  await button(phone, /^Measured just now/).tap();
+  await field(phone, 'Time').fill('23:00');
+  await button(phone, 'Save').tap();
+  await expect(
+    phone.getByText("A reading can't be in the future."),
+  ).toBeVisible();
+  await field(phone, 'Time').fill('06:30');
+  await button(phone, 'Save').tap();
+  await measurementsRow(phone).tap();
+  await expect(button(phone, /^71.5 kg/)).toContainText(
+    /06:30 in Madrid.*23:30 for you.*Not sent yet/,
+  );
+
+  await phone.context().setOffline(false);
+  await expect
+    .poll(saved)
+    .toMatchObject([{ value1: 71.5, takenAt: '2027-01-12T05:30:00.000Z' }]);
+});
+
+test('the chart answers a tap, and steps back past what the phone keeps', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, path, add } = await family(server);
+  for (const [date, value1] of [
+    ['2026-11-20', 210],
+    ['2027-01-06', 64],
+    ['2027-01-11', 120],
+  ]) {
+    await add({
+      type: 'glucose',
+      unit: 'mg/dL',
+      value1,
+      takenAt: `${date}T08:00:00Z`,
+    });
+  }
+  const phone = await openPhone({
+    as: ana,
+    path: `${path}?tab=measurements`,
+    colorScheme: 'dark',
+    viewport: { width: 320, height: 640 },
+  });
+  const chart = phone.getByRole('img', { name: /^Blood sugar/ });
+  const card = chart.locator('..');
+  await expect(chart).toHaveAccessibleName(/2 readings, 1 flagged. Lowest 64/);
+  await expect(card).toContainText(/^120 mg\/dL/);
+  await chart.tap({ position: { x: 45, y: 120 } });
+  await expect(card).toContainText(/^64 mg\/dL\s*Low/);
+  await expectAccessible(phone);
+
+  await tab(phone, '30 days').tap();
+  await button(phone, 'Earlier days').tap();
+  await button(phone, /^210 mg\/dL/).tap();
+  await expectAccessible(phone);
+  await button(phone, 'Delete this reading').tap();
+  await button(phone, 'Delete').tap();
+  await expect(phone.getByText('No readings in these days')).toBeVisible();
+});
