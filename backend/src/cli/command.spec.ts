@@ -1,6 +1,5 @@
 import { appendFileSync, cpSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { SAMPLE_PASSWORD } from '../demo/sample-family';
 import { apiClient, signUpAt } from '../testing/api-client';
 import { dist, useCommand } from '../testing/command';
 import {
@@ -75,7 +74,7 @@ it("runs the demo apart from the operator's data", async () => {
   const demo = await command.serve({ DATA_DIR, TMPDIR: temporary }, 'demo');
   const { body } = await apiClient(demo.url).post('/auth/login', {
     email: 'coordinator@example.com',
-    password: SAMPLE_PASSWORD,
+    password: /password "(.+)"/.exec(demo.output())![1],
   });
   expect(body.user.role).toBe('coordinator');
   expect((await demo.stop('SIGINT')).status).toBe(0);
