@@ -29,11 +29,14 @@ function documented(
   };
 }
 
+/** Describes the body in the OpenAPI document, for a route that parses it itself. */
+export function Accepts(schema: z.ZodType): MethodDecorator {
+  return ApiBody({ schema: describe(schema, 'input') });
+}
+
 /** The parsed JSON body. Bad input gets a 422 that names each field. */
 export function Input(schema: z.ZodType): ParameterDecorator {
-  return documented(Body(parsing(schema)), [
-    ApiBody({ schema: describe(schema, 'input') }),
-  ]);
+  return documented(Body(parsing(schema)), [Accepts(schema)]);
 }
 
 /** The parsed query string. */

@@ -20,25 +20,14 @@ import {
   Res,
   type Type,
 } from '@nestjs/common';
-import { ApiBody, type SchemaObject } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type CircleCaller } from '../access/caller';
-import { QueryInput, Replies } from '../http/schemas';
+import { Accepts, QueryInput, Replies } from '../http/schemas';
 import { ListsService } from './lists.service';
 import { sendJson } from './send-json';
 import { WritesService } from './writes.service';
-
-/** Describes a body that `parseWrite` validates. */
-export function Accepts(input: z.ZodType): MethodDecorator {
-  const schema = z.toJSONSchema(input, {
-    target: 'openapi-3.0',
-    unrepresentable: 'any',
-    io: 'input',
-  });
-  return ApiBody({ schema: schema as SchemaObject });
-}
 
 function pathOf(kind: Kind): string {
   return `circles/:circleId/${kindPath(kind)}`;
