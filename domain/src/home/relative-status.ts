@@ -102,3 +102,14 @@ function rankOf({ flags: [worst], next }: RelativeStatus): number {
 export function worstFirst(a: RelativeStatus, b: RelativeStatus): number {
   return rankOf(a) - rankOf(b);
 }
+
+/** The status in one word. Data that may be out of date is never `calm`. */
+export function verdictOf(
+  { flags, absence, next }: RelativeStatus,
+  isStale: boolean,
+): 'flagged' | 'stale' | 'away' | 'due' | 'calm' {
+  if (flags.length > 0) return 'flagged';
+  if (isStale) return 'stale';
+  if (absence) return 'away';
+  return next?.state === 'due' ? 'due' : 'calm';
+}

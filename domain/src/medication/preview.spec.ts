@@ -15,14 +15,12 @@ function preview(circle, id, body) {
 it('shows the last dose, the next, and that a moved time starts tomorrow', () => {
   const circle = testCircle();
   const medicine = circle.addMedicine({ times: ['08:00'] });
-  circle
-    .at('01-12 08:10')
-    .put('doses', {
-      medicationId: medicine.id,
-      date: '2027-01-12',
-      time: '08:00',
-      status: 'taken',
-    });
+  circle.at('01-12 08:10').put('doses', {
+    medicationId: medicine.id,
+    date: '2027-01-12',
+    time: '08:00',
+    status: 'taken',
+  });
   expect(
     preview(circle.at('01-12 12:00'), medicine.id, {
       ...medicine,

@@ -4,6 +4,7 @@ import { Button, Notice } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useNow } from '../../store';
+import { AlertActions } from '../inbox/alert-actions';
 import { useReadingWords } from '../measurements/use-reading-words';
 import { medicationStrings } from '../medication/strings';
 import { useMissedNote } from '../medication/use-missed-note';
@@ -92,6 +93,7 @@ export function FlagNotice({
               }
             />
           )}
+          <AlertActions {...place} kind={flag.kind} />
         </>
       }
     />

@@ -2,13 +2,14 @@ import { relativesOf, relativeStatus, worstFirst } from '@family-care/domain';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Screen } from '../../components';
+import { Button, EmptyState, Row, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCircles, useClient, useNow, type CircleView } from '../../store';
 import { SyncLine } from '../shared/sync-line';
 import { useNames } from '../shared/use-names';
 import { FamilyPanel } from './family-panel';
+import { Glance } from './glance';
 import { RelativeCard } from './relative-card';
 import { homeStrings } from './strings';
 
@@ -52,6 +53,13 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen onRefresh={refresh}>
       <SyncLine />
+      {relatives.length > 1 && (
+        <Row wrap>
+          {relatives.map((relative) => (
+            <Glance key={relative.member.id} {...relative} />
+          ))}
+        </Row>
+      )}
       {circles.some(({ me }) => me.isCaredFor) && (
         <Button
           large

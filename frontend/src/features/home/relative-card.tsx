@@ -2,6 +2,7 @@ import {
   localTime,
   taskProgress,
   tasksOn,
+  verdictOf,
   zoneAt,
   type RelativeStatus,
 } from '@family-care/domain';
@@ -53,11 +54,7 @@ export function RelativeCard({
     time !== format.time(now) &&
       t('localTime', { time, zone: format.zone(zoneAt(member, now)) }),
   ];
-  const isCalm =
-    !isStale &&
-    status.flags.length === 0 &&
-    !status.absence &&
-    status.next?.state !== 'due';
+  const isCalm = verdictOf(status, isStale) === 'calm';
 
   return (
     <Panel>

@@ -15,6 +15,13 @@ export const homeStrings = defineStrings('home', {
     noActivityYet: 'No activity yet',
     localTime: '{{time}} in {{zone}}',
     calm: 'Nothing needs attention',
+    glance: {
+      flagged: '{{name}} needs attention',
+      stale: '{{name}}: not up to date',
+      away: '{{name}}: paused',
+      due: '{{name}}: doses due',
+      calm: '{{name}}: no alerts',
+    },
     stale: 'May be out of date: last checked {{age}}',
     flags: {
       missed: '{{times}} doses not recorded',
@@ -65,6 +72,13 @@ export const homeStrings = defineStrings('home', {
     noActivityYet: 'Aún sin actividad',
     localTime: '{{time}} en {{zone}}',
     calm: 'Nada requiere atención',
+    glance: {
+      flagged: '{{name}} necesita atención',
+      stale: '{{name}}: sin actualizar',
+      away: '{{name}}: en pausa',
+      due: '{{name}}: toca medicación',
+      calm: '{{name}}: sin avisos',
+    },
     stale: 'Puede no estar al día: comprobado {{age}}',
     flags: {
       missed: 'Tomas sin anotar: {{times}}',

@@ -18,6 +18,7 @@ import { DoseSheet } from './dose-sheet';
 import { RoundPanel } from './round-panel';
 import { SkipSheet } from './skip-sheet';
 import { medicationStrings } from './strings';
+import { TapGuard } from './tap-guard';
 
 type Opened = { doseId: string; sheet: Parameters<OpenDose>[1] };
 
@@ -61,15 +62,19 @@ export function DayDoses({
       {rounds.length === 0 && !hasAsNeeded && (
         <Text color="secondary">{t('day.nothing')}</Text>
       )}
-      {rounds.map((round) => (
-        <RoundPanel
-          key={round.id}
-          {...subject}
-          round={round}
-          shownDate={date}
-          onOpen={onOpen}
-        />
-      ))}
+      {rounds.length > 0 && (
+        <TapGuard layout={rounds.map(({ id, state }) => id + state).join()}>
+          {rounds.map((round) => (
+            <RoundPanel
+              key={round.id}
+              {...subject}
+              round={round}
+              shownDate={date}
+              onOpen={onOpen}
+            />
+          ))}
+        </TapGuard>
+      )}
       {hasAsNeeded && (
         <Panel title={t('asNeeded.title')}>
           {onOffer.map((medication) => (

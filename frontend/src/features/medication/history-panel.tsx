@@ -94,7 +94,12 @@ export function HistoryPanel({
   const blanks = (WEEK - (period % WEEK)) % WEEK;
 
   return (
-    <Panel title={t('history.title')}>
+    <Panel
+      title={t('history.title')}
+      detail={[days[0], days.at(-1)]
+        .map((day) => day && format.shortDate(day.date))
+        .join(' – ')}
+    >
       <SegmentedSwitch
         label={t('history.period')}
         options={[WEEK, 30].map((count) => ({

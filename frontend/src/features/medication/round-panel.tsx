@@ -1,4 +1,5 @@
 import {
+  ASK_IF_EARLIER_THAN,
   isSettled,
   localDate,
   toIso,
@@ -36,14 +37,16 @@ export function RoundPanel({
   const now = useNow();
   const missedNote = useMissedNote(member);
   const { doses, open, state, at } = round;
+  const isLater =
+    open.length === doses.length && at - now > ASK_IF_EARLIER_THAN;
+  const isSent = !doses.some(({ entryId }) => view.unsent.has(entryId ?? ''));
+  const needsNobody = isLater || (isSettled(round, now) && isSent);
   // A long round that needs nobody starts folded, so the one that is due shows without scrolling.
   const [staysFolded, setStaysFolded] = useState(
-    () => doses.length > 2 && isSettled(round, now),
+    doses.length > 2 && needsNobody,
   );
-  const isFolded =
-    staysFolded &&
-    isSettled(round, now) &&
-    !doses.some((dose) => view.unsent.has(dose.entryId ?? ''));
+  const isFolded = staysFolded && needsNobody;
+  const count = doses.length;
   const labelled = theirTime(toIso(at), zoneOn(member, round.date), round.time);
   const canTake = open.some((dose) => isRecordable(dose, now));
 
@@ -66,8 +69,8 @@ export function RoundPanel({
       {isFolded ? (
         <RowCard pressIcon={ChevronDown} onPress={() => setStaysFolded(false)}>
           <StatusLabel
-            {...statusLooks.taken}
-            label={t('round.allTaken', { count: doses.length })}
+            {...statusLooks[isLater ? 'pending' : 'taken']}
+            label={t(isLater ? 'round.later' : 'round.allTaken', { count })}
           />
           <Text variant="secondary">
             {format.list(doses.map(({ name }) => name))}
@@ -78,7 +81,7 @@ export function RoundPanel({
           <DoseRow key={dose.id} {...subject} dose={dose} onOpen={onOpen} />
         ))
       )}
-      {canTake && open.length > 1 && (
+      {canTake && !isFolded && open.length > 1 && (
         <TakeRoundButton {...subject} round={round} />
       )}
     </Panel>

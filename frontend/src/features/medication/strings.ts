@@ -19,11 +19,12 @@ export const medicationStrings = defineStrings('medication', {
     },
     round: {
       due: 'Due now',
-      takeAll: 'All taken',
+      takeAll: 'Mark all as taken',
+      later: '{{count}} doses later',
       allTaken: 'All {{count}} taken',
-      stale: 'Someone may already have given these',
-      staleDetail: 'This phone is not up to date. Check before giving them.',
-      missed: 'Nobody recorded these. Find out whether they were taken.',
+      stale: 'Someone may already have given this',
+      staleDetail: 'This phone is not up to date. Check before giving it.',
+      missed: 'Nobody recorded it. Ask whether it was taken.',
       lastConnected: "{{name}}'s phone last connected {{age}}.",
     },
     dose: {
@@ -122,12 +123,13 @@ export const medicationStrings = defineStrings('medication', {
     },
     round: {
       due: 'Toca ahora',
-      takeAll: 'Todo tomado',
+      takeAll: 'Marcar todo como tomado',
+      later: '{{count}} tomas más tarde',
       allTaken: 'Las {{count}} tomadas',
-      stale: 'Puede que alguien ya se las haya dado',
+      stale: 'Puede que alguien ya se lo haya dado',
       staleDetail:
-        'Este teléfono no está al día. Compruébalo antes de dárselas.',
-      missed: 'Nadie las ha anotado. Averigua si se las tomó.',
+        'Este teléfono no está al día. Compruébalo antes de dárselo.',
+      missed: 'Nadie lo ha anotado. Pregunta si se lo tomó.',
       lastConnected:
         'El teléfono de {{name}} se conectó por última vez {{age}}.',
     },

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { testFamily } from '../../sync/testing/test-family';
+import { doing, press, renderApp, type } from '../../testing/render-app';
+import { GUARD_MS } from './tap-guard';
+
+async function openAt(now, ...medicines) {
+  const family = await testFamily({ now });
+  for (const fields of medicines) await family.addMedicine(fields);
+  const { circleId, grandma, ana } = family;
+  await renderApp(ana, 'Relative', { circleId, memberId: grandma.id });
+  const entries = () => Object.values(ana.circle(circleId).records.doses);
+  return { ...family, entries };
+}
+const steady = () => doing(() => setTimeout(GUARD_MS));
+
+test('a tap records a dose offline, and undo stays on its row', async () => {
+  const { ana, entries } = await openAt('2027-01-12T08:00:00Z', {
+    name: 'Enalapril',
+    times: ['09:00'],
+  });
+  await doing(() => ana.setOnline(false));
+  expect(
+    screen.getAllByText('Someone may already have given this'),
+  ).not.toHaveLength(0);
+
+  await press(/Enalapril/, 'checkbox');
+  expect(screen.getByText('Ana, 09:00')).toBeTruthy();
+  await steady();
+  await press('Undo Enalapril');
+  expect(screen.getByRole('checkbox', { name: /Enalapril/ })).toBeTruthy();
+  expect(entries().map(({ status }) => status)).toEqual(['taken', 'undone']);
+});
+
+test('recording more than two hours early asks first', async () => {
+  const { entries } = await openAt('2027-01-12T08:00:00Z', {
+    name: 'Statin',
+    times: ['14:00'],
+  });
+  await press(/Statin/, 'checkbox');
+  expect(screen.getByText('It is not due until today 14:00.')).toBeTruthy();
+  await press('Cancel');
+  expect(entries()).toEqual([]);
+});
+
+test('a second as-needed dose shows the last one before it is recorded', async () => {
+  const { entries } = await openAt('2027-01-12T08:00:00Z', {
+    name: 'Paracetamol',
+    asNeeded: true,
+  });
+  await press('Record a dose of Paracetamol');
+  await press('Record a dose of Paracetamol');
+  expect(screen.getByText(/just now\)\. 1 dose in the last 24 h/)).toBeTruthy();
+  await press('Record a dose');
+  expect(entries()).toHaveLength(2);
+  expect(screen.getByText('2 doses in the last 24 h')).toBeTruthy();
+});
+
+test('the form warns of a namesake and asks about a time that has passed', async () => {
+  const { entries } = await openAt('2027-01-12T11:00:00Z', {
+    name: 'Ácido fólico',
+    times: ['21:00'],
+  });
+  await press('Add a medicine');
+  await type('Name', 'acido folico ');
+  await type('Amount', '5 mg');
+  expect(screen.getByText('Ácido fólico is already on the list')).toBeTruthy();
+  expect(screen.getByText('5 mg · Every day at 09:00')).toBeTruthy();
+  await press('Taken', 'radio');
+  await press('Save');
+  expect(entries()).toMatchObject([
+    { time: '09:00', status: 'taken', mismatch: false },
+  ]);
+});
