@@ -11,10 +11,8 @@ test('a month of care is two taps from Home, offline, and prints with its charts
   server,
   openPhone,
 }) => {
-  await server.seedSampleFamily();
-  const phone = await openPhone({
-    as: await server.signIn('ana@example.com', 'sample family'),
-  });
+  const { people } = await server.seedSampleFamily();
+  const phone = await openPhone({ as: people.ana });
   await expect(button(phone, /^Carmen/)).toBeVisible();
   await phone.context().setOffline(true);
   await button(phone, /^Carmen/).tap();

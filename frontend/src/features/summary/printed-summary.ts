@@ -30,7 +30,8 @@ const style = markup`<style>
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   tr, figure, li { break-inside: avoid }
   th, td { padding: 3pt 8pt 3pt 0; border-top: 0.5pt solid ${colors.divider}; text-align: left; vertical-align: top }
-  th { width: 30% }
+  th { width: 29% }
+  td:nth-child(3) { width: 41% }
   figure { margin: 0 }
   svg { display: block; width: 100%; margin-top: 4pt }
   ul { margin: 4pt 0 0; padding: 0; columns: 4; list-style: none; font-size: 8pt }

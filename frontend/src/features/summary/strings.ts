@@ -69,7 +69,7 @@ export const summaryStrings = defineStrings('summary', {
     doses: {
       title: 'Tomas de los últimos 30 días',
       taken: '{{taken}} de {{settled}} tomadas',
-      share: '{{taken}} de {{settled}} tomadas ({{share}} %)',
+      share: '{{taken}} de {{settled}} tomadas ({{share}}\u00a0%)',
       skipped_one: '{{count}} omitida',
       skipped_other: '{{count}} omitidas',
       missed: '{{count}} sin anotar',

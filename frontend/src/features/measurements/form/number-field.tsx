@@ -51,7 +51,7 @@ export function NumberField({
         autoFocus={autoFocus}
         contentStyle={styles.number}
         trailing={
-          <Text color="secondary" style={styles.unit}>
+          <Text variant="secondary" style={styles.unit}>
             {unitName}
           </Text>
         }
@@ -62,5 +62,9 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   number: { fontSize: 36, fontWeight: '600', minHeight: 60, paddingRight: 52 },
-  unit: { paddingBottom: space.inset, pointerEvents: 'none' },
+  unit: {
+    paddingBottom: space.inset,
+    paddingRight: space.tight + 2,
+    pointerEvents: 'none',
+  },
 });
