@@ -48,6 +48,8 @@ test('a dose recorded offline survives closing the app, and reaches the other me
   await expect(shown(first, '1 taken')).toBeVisible();
   await first.close();
 
+  // A new page does not always inherit the context's offline state.
+  await server.stop();
   const reopened = await phone.newPage();
   await reopened.goto('/');
   await expect(shown(reopened, '1 taken')).toBeVisible();
@@ -62,8 +64,9 @@ test('a dose recorded offline survives closing the app, and reaches the other me
   await expect(
     watching.getByRole('checkbox', { name: /Enalapril/ }),
   ).toBeVisible();
+  await server.start();
   await phone.setOffline(false);
-  await expect(shown(watching, 'Ben, 09:00')).toBeVisible();
+  await expect(shown(watching, 'Ben, 09:00')).toBeVisible({ timeout: 45_000 });
 });
 
 test('two people who record one dose both see both entries and a warning', async ({
