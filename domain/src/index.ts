@@ -43,6 +43,7 @@ export * from './members/membership';
 export * from './notes/note';
 export * from './notes/note-list';
 export * from './records/apply-write';
+export * from './records/batch';
 export * from './records/cache-window';
 export * from './records/changes';
 export * from './records/kinds';

@@ -1,21 +1,41 @@
 import {
+  batchInput,
   changesReplySchema,
   completionId,
   completionInput,
   completionSchema,
   dateField,
   doseSchema,
+  localeOf,
   rangeInput,
+  verdictSchema,
+  type Batch,
   type Dose,
   type RangeQuery,
   type Stored,
+  type Verdict,
 } from '@family-care/domain';
-import { Body, Controller, Get, Put, Res } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  Headers,
+  HttpCode,
+  Post,
+  Put,
+  Res,
+} from '@nestjs/common';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type CircleCaller } from '../access/caller';
-import { Accepts, PathInput, QueryInput, Replies } from '../http/schemas';
+import {
+  Accepts,
+  Input,
+  PathInput,
+  QueryInput,
+  Replies,
+} from '../http/schemas';
 import { ChangesService } from './changes.service';
 import { ListsService } from './lists.service';
 import { sendJson } from './send-json';
@@ -47,6 +67,19 @@ export class RecordsController {
     @Res() response: Response,
   ): Promise<void> {
     sendJson(response, await this.changes.since(caller, since));
+  }
+
+  @Post('writes')
+  @HttpCode(200)
+  @Allow('member')
+  @Replies(z.array(verdictSchema))
+  writeBatch(
+    @Acting() caller: CircleCaller,
+    @Input(batchInput) { writes }: Batch,
+    @Headers() headers: Record<string, string | undefined>,
+  ): Promise<Verdict[]> {
+    const locale = localeOf(headers['accept-language']);
+    return this.writes.writeBatch(caller, { writes, locale });
   }
 
   @Get('doses')

@@ -1,8 +1,12 @@
 import {
   parseWrite,
+  Refusal,
+  type Batch,
   type Kind,
+  type Locale,
   type Reminder,
   type Stored,
+  type Verdict,
   type Write,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
@@ -36,6 +40,26 @@ export class WritesService {
       : record;
   }
 
+  /** One transaction, in which a refused write stops none of the others. */
+  writeBatch(
+    caller: CircleCaller,
+    { writes, locale }: Batch & { locale: Locale },
+  ): Promise<Verdict[]> {
+    return this.underLock(caller, async (store) => {
+      const verdicts: Verdict[] = [];
+      for (const { id, body = {}, ...write } of writes) {
+        try {
+          await store(parseWrite({ ...write, id, body }));
+          verdicts.push({ id });
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+          verdicts.push({ id, refusal: error.toReply(locale) });
+        }
+      }
+      return verdicts;
+    });
+  }
+
   /** Takes no lock, unless another writer got in first. */
   private async store(
     caller: CircleCaller,
@@ -67,17 +91,28 @@ export class WritesService {
     caller: CircleCaller,
     write: Attempt['write'],
   ): Promise<Stored> {
+    return this.underLock(caller, (store) => store(write));
+  }
+
+  private underLock<Result>(
+    caller: CircleCaller,
+    use: (
+      store: (write: Attempt['write']) => Promise<Stored>,
+    ) => Promise<Result>,
+  ): Promise<Result> {
     return this.circles.transaction(async (work) => {
       const circle = await work.lockAs('member', caller);
       const { userId } = caller;
-      const now = this.clock.now();
-      const attempt = { write, circle: circle.row, userId, now };
-      const outcome = await judgeWrite(work.tx, attempt);
-      const wanted = outcome.changes.map(
-        ({ kind, id, record }) => ({ kind, id, draft: record }) as Wanted,
-      );
-      await circle.store(wanted, outcome);
-      return replyTo(attempt, outcome);
+      return use(async (write) => {
+        const now = this.clock.now();
+        const attempt = { write, circle: circle.row, userId, now };
+        const outcome = await judgeWrite(work.tx, attempt);
+        const wanted = outcome.changes.map(
+          ({ kind, id, record }) => ({ kind, id, draft: record }) as Wanted,
+        );
+        await circle.store(wanted, outcome);
+        return replyTo(attempt, outcome);
+      });
     });
   }
 }

@@ -126,6 +126,42 @@ describe.each([
     expect((await changes()).version).toBe(version);
   });
 
+  test('a batch is judged write by write, in order, and takes only kinds that queue', async () => {
+    const [kept, gone] = [randomUUID(), randomUUID()];
+    const note = (id, text) => ({
+      method: 'PUT',
+      kind: 'notes',
+      id,
+      body: { text },
+    });
+    const send = (...writes) =>
+      as(ana.token, 'es')('POST', `${circle}/writes`, { writes });
+    const deletion = { method: 'DELETE', kind: 'notes', id: gone };
+    expect(
+      await send(
+        note(gone, 'A'),
+        note(kept, ' '),
+        deletion,
+        note(gone, 'B'),
+        note(kept, 'C'),
+      ),
+    ).toEqual([
+      { id: gone },
+      {
+        id: kept,
+        refusal: expect.objectContaining({
+          message: 'Este dato es obligatorio.',
+        }),
+      },
+      { id: gone },
+      { id: gone, refusal: { code: 'deleted', message: 'Se ha eliminado.' } },
+      { id: kept },
+    ]);
+    expect(await ben('GET', `${circle}/notes`)).toMatchObject([{ text: 'C' }]);
+    await refused(send({ ...deletion, kind: 'members' }), { status: 422 });
+    await refused(send(...Array(101).fill(deletion)), { status: 422 });
+  });
+
   test('a stale edit gets a 409 with the record as it stands', async () => {
     const { id, version } = grandma;
     const current = await put(

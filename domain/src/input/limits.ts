@@ -14,5 +14,6 @@ export const limits = {
   tasksPerCircle: 5000,
   absencesPerCircle: 1000,
   daysPerQuery: 400,
+  writesPerBatch: 100,
   recordsPerPage: 1000,
 } as const;

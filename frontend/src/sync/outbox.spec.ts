@@ -249,7 +249,24 @@ test('two tabs share a disk, and one sends what the other left', async () => {
   expect(texts(server.records).sort()).toEqual(['Here', 'There']);
 });
 
-test('500 queued entries cost a few pulls and a few redraws', async () => {
+test('long notes go in batches that the server will read, or else one by one', async () => {
+  const { ana, api, circleId, server } = family;
+  const long = () => Array.from({ length: 40 }, () => note('€'.repeat(2000)));
+  await ana.client.write(circleId, long());
+  await settled();
+  const sizes = api.requests
+    .filter(({ path }) => path.endsWith('/writes'))
+    .map(({ body }) => Buffer.byteLength(JSON.stringify(body)));
+  expect(sizes).toHaveLength(3);
+  expect(Math.max(...sizes)).toBeLessThan(100_000);
+
+  api.refuse('POST /circles/:c/writes', { status: 413 });
+  await ana.client.write(circleId, long());
+  await settled();
+  expect(texts(server.records)).toHaveLength(80);
+});
+
+test('500 queued entries cost a few requests and a few redraws', async () => {
   const { ana, ben, api, circleId, server } = family;
   ben.kill();
   ana.setOnline(false);
@@ -264,6 +281,6 @@ test('500 queued entries cost a few pulls and a few redraws', async () => {
   ana.setOnline(true);
   await settled();
   expect(texts(server.records)).toHaveLength(500);
-  expect(api.requests.length).toBeLessThan(515);
+  expect(api.requests.length).toBeLessThan(20);
   expect(views.size).toBeLessThan(10);
 });

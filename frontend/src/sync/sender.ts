@@ -1,5 +1,6 @@
-import { writePath } from '@family-care/domain';
+import { writePath, type Verdict } from '@family-care/domain';
 import { ApiError, isRefusal, ownFailure } from '../api/api';
+import { inBatches, type Batch } from './batches';
 import type { Outbox } from './outbox';
 import type { OutboxEntry, PendingEntry } from './outbox-entry';
 import type { Scope } from './scope';
@@ -27,43 +28,67 @@ export class Sender {
     let reportedAt = link.now();
     this.isSending = true;
     try {
-      for (const entry of queue) {
-        answered.push(await this.send(entry));
+      for (const batch of inBatches(queue)) {
+        await this.send(batch, answered);
         if (link.now() - reportedAt < REPORT_EVERY) continue;
         await this.outbox.update(answered.splice(0));
         reportedAt = link.now();
       }
+    } catch (error) {
+      if (error instanceof ApiError && error.retryAfterMs) {
+        this.held = { until: link.now() + error.retryAfterMs, error };
+      }
+      throw error;
     } finally {
       await this.outbox.update(answered);
       this.isSending = false;
     }
   });
 
-  private async send(entry: PendingEntry): Promise<OutboxEntry> {
-    const { request, link, state } = this.scope;
-    const { circleId, write } = entry;
-    const sentIn = state().circles[circleId]?.epoch;
+  private async send(batch: Batch, answered: OutboxEntry[]): Promise<void> {
+    const { link, state } = this.scope;
+    const sentIn = state().circles[batch[0].circleId]?.epoch;
+    let verdicts: (Verdict | null)[] | null;
     try {
-      const reply = await request<{ id?: string } | null>(
-        write.method,
-        writePath(circleId, write),
-        write.method === 'PUT' ? write.body : undefined,
-      );
-      // Only the record itself proves that it was the server that said yes.
-      if (reply?.id !== write.id) {
-        throw ownFailure('offline', link.locale());
-      }
+      verdicts = await this.request(batch);
     } catch (error) {
-      if (error instanceof ApiError && error.retryAfterMs) {
-        this.held = { until: link.now() + error.retryAfterMs, error };
-      }
       if (!isRefusal(error)) throw error;
-      const { code, message } = error;
-      if (!(code === 'deleted' && this.mayBeDeleted(entry))) {
-        return { ...entry, state: 'refused', reason: { code, message } };
+      if (batch.length > 1) {
+        // Only a refusal of the entry itself may keep it from being saved.
+        for (const entry of batch) await this.send([entry], answered);
+        return;
+      }
+      verdicts = [{ id: batch[0].write.id, refusal: error }];
+    }
+    for (const [index, entry] of batch.entries()) {
+      const { id, refusal } = verdicts?.[index] ?? {};
+      // Only the entry's own id proves that it was the server that said yes.
+      if (id !== entry.write.id) throw ownFailure('offline', link.locale());
+      if (
+        !refusal ||
+        (refusal.code === 'deleted' && this.mayBeDeleted(entry))
+      ) {
+        answered.push({ ...entry, state: 'sent', sentIn });
+      } else {
+        const { code, message } = refusal;
+        answered.push({
+          ...entry,
+          state: 'refused',
+          reason: { code, message },
+        });
       }
     }
-    return { ...entry, state: 'sent', sentIn };
+  }
+
+  private async request(batch: Batch): Promise<(Verdict | null)[] | null> {
+    const { request } = this.scope;
+    const [{ circleId, write }] = batch;
+    if (batch.length > 1) {
+      const writes = batch.map((entry) => entry.write);
+      return request('POST', `/circles/${circleId}/writes`, { writes });
+    }
+    const body = write.method === 'PUT' ? write.body : undefined;
+    return [await request(write.method, writePath(circleId, write), body)];
   }
 
   /** A repeat that finds its record deleted since, or by this user, has lost nothing. */

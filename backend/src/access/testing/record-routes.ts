@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '../../testing/api-client';
 import { raiseAlert } from '../../testing/test-alert';
 import type { Call, Expectation } from './route-call';
@@ -138,6 +139,21 @@ export const recordRoutes: Record<string, Expectation> = {
   'GET /circles/:circleId/changes': {
     allowed: inCircle,
     prepare: () => ({ query: { since: 1 } }),
+  },
+  'POST /circles/:circleId/writes': {
+    allowed: inCircle,
+    prepare: () => ({
+      body: {
+        writes: [
+          {
+            method: 'PUT',
+            kind: 'notes',
+            id: randomUUID(),
+            body: { text: 'Hello' },
+          },
+        ],
+      },
+    }),
   },
   'PUT /circles/:circleId/tasks/:id/completions/:date': {
     allowed: inCircle,

@@ -1,3 +1,4 @@
+import { writePath } from '@family-care/domain';
 import type { TestServer } from '../../testing/test-server';
 import { ApiError, createHttpApi, ownFailure, type ManualClock } from './app';
 import type { Dice } from './dice';
@@ -103,13 +104,22 @@ export class BadNetwork {
     });
   }
 
+  private noteAccepted(request, reply) {
+    if (!request.path.endsWith('/writes')) return this.accepted.push(request);
+    const circleId = request.path.split('/')[2];
+    for (const [index, write] of request.body.writes.entries()) {
+      if (reply[index].refusal) continue;
+      this.accepted.push({ ...write, path: writePath(circleId, write) });
+    }
+  }
+
   private async arrive(label: string, { token, method, path, body }) {
     const outcome = await this.direct(token, method, path, body).then(
       (reply) => ({ reply, error: undefined }),
       (error) => ({ reply: undefined, error }),
     );
     const { error } = outcome;
-    if (!error) this.accepted.push({ method, path, body });
+    if (!error) this.noteAccepted({ method, path, body }, outcome.reply);
     else if (error.offline || error.status >= 500)
       this.serverErrors.push(error);
     this.note(`${label}: ${method} ${path} → ${error?.code ?? 'ok'}`);

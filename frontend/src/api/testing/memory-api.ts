@@ -124,7 +124,7 @@ export class MemoryApi implements Api {
     }
   }
 
-  private answer({ method, path, body, token }: ApiRequest) {
+  private answer({ method, path, body, token, locale }: ApiRequest) {
     const [pathname, search] = path.split('?');
     const name = `${method} ${decodeURIComponent(pathname)}`;
     const route = this.routes.find(({ pattern }) => pattern.test(name));
@@ -137,6 +137,7 @@ export class MemoryApi implements Api {
         ...route.pattern.exec(name).groups,
       },
       token,
+      locale,
       get user() {
         if (!user) throw refusal(401, 'signedOut', 'Please sign in again.');
         return user;

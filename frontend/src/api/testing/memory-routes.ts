@@ -1,4 +1,5 @@
 import {
+  batchInput,
   circleInput,
   codeInput,
   completionId,
@@ -14,6 +15,7 @@ import {
   signInInput,
   signUpInput,
   toIso,
+  type Locale,
   type User,
 } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
@@ -25,6 +27,7 @@ export type Call = {
   /** The path's `:name` parts, and the query. */
   params: Record<string, string>;
   token?: string;
+  locale: Locale;
   /** Reading it refuses a guest with a 401. */
   user: User;
 };
@@ -134,6 +137,17 @@ export function addCircleRoutes(api: MemoryApi) {
   api.route('PUT /circles/:circleId/tasks/:id/completions/:date', (call) => {
     const id = completionId(call.params.id, call.params.date);
     return write(call, { method: 'PUT', kind: 'completions', id });
+  });
+  api.route('POST /circles/:circleId/writes', (call) => {
+    circleOf(call);
+    return parseInput(batchInput, call.body).writes.map((each) => {
+      try {
+        write(call, each);
+        return { id: each.id };
+      } catch (error) {
+        return { id: each.id, refusal: error.toReply(call.locale) };
+      }
+    });
   });
   for (const kind of kinds) {
     const path = `/circles/:circleId/${kindPath(kind)}`;

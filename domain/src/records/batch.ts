@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { limits } from '../input/limits';
+import { errorReplySchema } from '../input/refusal';
+import { kinds } from './kinds';
+import { ruleOf } from './rules';
+
+/** A stretch of a phone's outbox. Each write is judged by itself, in order. */
+export const batchInput = z.object({
+  writes: z
+    .array(
+      z.object({
+        method: z.enum(['PUT', 'DELETE']),
+        kind: z.enum(kinds.filter((kind) => ruleOf(kind).queued)),
+        id: z.string().max(200),
+        body: z.unknown().optional(),
+      }),
+    )
+    .max(limits.writesPerBatch),
+});
+export type Batch = z.output<typeof batchInput>;
+
+/** What became of one write of a batch: it is stored unless it has a refusal. */
+export const verdictSchema = z.object({
+  id: z.string(),
+  refusal: errorReplySchema.optional(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
