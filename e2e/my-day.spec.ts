@@ -12,6 +12,8 @@ import { pairedFamily } from './testing/reminder-steps';
 async function fullDay(server: JourneyServer) {
   const family = await pairedFamily(server);
   const { memberId, put } = family;
+  const cousin = { displayName: 'Maximiliano', phone: '+34 600 000 222' };
+  await put('members', cousin);
   const medicine = { memberId, dose: '12,5 mg', startDate: '2027-01-01' };
   await put('medications', {
     ...medicine,
@@ -64,11 +66,10 @@ function cutOffText(phone: Page) {
   return phone.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('[role=main] [dir=auto]')]
       .filter((element) => {
-        const range = document.createRange();
-        range.selectNodeContents(element);
-        const text = range.getBoundingClientRect();
+        const text = element.getBoundingClientRect();
         const box = element.parentElement!.getBoundingClientRect();
         return (
+          element.scrollWidth > element.clientWidth + 1 ||
           text.left < Math.max(0, box.left) - 1 ||
           text.right > Math.min(innerWidth, box.right) + 1 ||
           text.bottom > box.bottom + 1

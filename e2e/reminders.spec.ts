@@ -14,7 +14,7 @@ test('a reminder is pushed, and its sender sees when it was read', async ({
   const relative = await openPhone({ as: grandma });
   await expectPushWhenAllowed({ sender, relative });
   await relative.getByRole('button', { name: 'Got it: Drink water' }).click();
-  await expect(sender.getByText('Seen', { exact: true })).toBeVisible();
+  await expect(sender.getByRole('alert')).toContainText('Seen');
   await expectAccessible(sender);
   await screenshot(sender, 'reminder-sent');
 });
@@ -55,9 +55,7 @@ test("a reminder is scheduled on the relative's clock, and arrives then", async 
   await expect(sender.getByText('Esa hora ya ha pasado.')).toBeVisible();
   await time.fill('10:00');
   await sender.getByRole('button', { name: 'Programar' }).click();
-  await sender
-    .getByText('Programado', { exact: true })
-    .scrollIntoViewIfNeeded();
+  await expect(sender.getByRole('alert')).toContainText('Programado');
   await expectAccessible(sender);
   await screenshot(sender, 'reminder-scheduled-es');
   expect(await ana.call('GET', `${path}/reminders`)).toMatchObject([

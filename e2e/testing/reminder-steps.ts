@@ -45,7 +45,7 @@ export async function setNotifications(
 export async function sendReminder(sender: Page, text: string) {
   await sender.getByRole('textbox', { name: 'Message' }).fill(text);
   await sender.getByRole('button', { name: 'Send now' }).click();
-  await expect(sender.getByText(/^Reminder sent to/)).toBeVisible();
+  await expect(sender.getByText(/^Reminder for /)).toBeVisible();
 }
 
 type Phones = { sender: Page; relative: Page };
@@ -55,14 +55,14 @@ export async function expectPushWhenAllowed({ sender, relative }: Phones) {
   const shown = await setNotifications(relative, 'granted');
   await sendReminder(sender, 'Drink water');
   await expect.poll(shown).toMatchObject([{ body: 'Drink water' }]);
-  await expect(sender.getByText('On their phone')).toBeVisible();
+  await expect(sender.getByRole('alert')).toContainText('On their phone');
 }
 
 /** With the sender on the Send reminder screen. */
 export async function expectInboxWhenDenied({ sender, relative }: Phones) {
   const shown = await setNotifications(relative, 'denied');
   await sendReminder(sender, 'Drink water');
-  await expect(sender.getByText(/notifications are off/)).toBeVisible();
+  await expect(sender.getByRole('alert')).toContainText('In their inbox');
   await relative.goto('/app/inbox');
   const inbox = relative.getByRole('main').filter({ hasText: 'Latest' });
   await expect(inbox.getByText('Drink water').first()).toBeVisible();

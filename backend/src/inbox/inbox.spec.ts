@@ -7,8 +7,9 @@ const server = useTestServer();
 
 async function reminded() {
   const home = await createFamilyWithRosa(server);
-  const { id } = await home.remind();
-  await server.runJobs();
+  const { id, status } = await home.remind();
+  // No job has run: one for "now" is sent before its reply.
+  expect(status).toBe('sent');
   const [item] = await inboxOf(home.rosa, 'reminder');
   const send = (receipt, by = home.rosa) =>
     by.put(`/me/inbox/${item.id}`, { receipt });

@@ -11,7 +11,7 @@ const newest = prepared((db) =>
     .select(itemColumns)
     .from(inbox)
     .where(eq(owner, sql.placeholder('userId')))
-    .orderBy(desc(inbox.createdAt), inbox.id)
+    .orderBy(desc(inbox.createdAt), inbox.kind, desc(inbox.cause))
     .limit(sql.placeholder('limit'))
     .prepare('inbox_newest'),
 );

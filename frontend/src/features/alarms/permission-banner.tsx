@@ -8,11 +8,7 @@ import { alarmsStrings } from './strings';
 import { askPermission, usePermission } from './use-permission';
 
 /** Says how to turn notifications on, while they are off. */
-export function PermissionBanner({
-  large,
-}: {
-  large?: boolean;
-}): ReactElement | null {
+export function PermissionBanner(): ReactElement | null {
   const t = useStrings(alarmsStrings);
   const permission = usePermission();
   if (!permission || permission === 'granted') return null;
@@ -30,10 +26,9 @@ export function PermissionBanner({
     <Notice
       tone="info"
       icon={BellOff}
-      large={large}
       title={t('off')}
       detail={permission === 'askable' ? t('askable') : howToUnblock}
-      actions={action && <Button large={large} {...action} />}
+      actions={action && <Button {...action} />}
     />
   );
 }

@@ -74,7 +74,7 @@ export function MyDayScreen(): ReactElement {
         <Day key={view.circle.id} view={view} />
       ))}
       {views.length === 0 && <EmptyState title={t('notCaredFor')} />}
-      <PermissionBanner large />
+      <PermissionBanner />
       <SyncLine />
       <Button
         large

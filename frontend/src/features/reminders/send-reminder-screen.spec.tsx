@@ -47,7 +47,7 @@ it("schedules by the relative's clock, and cancels", async () => {
   await press('button', 'Schedule');
   expect(stored()).toMatchObject([{ sendAt: '2027-01-12T08:00:00.000Z' }]);
   await press('button', 'Cancel reminder: Pills');
-  expect(screen.getByText('Cancelled')).toBeTruthy();
+  expect(screen.getAllByText('Cancelled')).toHaveLength(2);
 });
 
 it('keeps what was typed when offline or too long', async () => {

@@ -2,9 +2,7 @@ import {
   compareText,
   progressOf,
   zoneAt,
-  type Member,
   type Reminder,
-  type ReminderProgress,
 } from '@family-care/domain';
 import type { ReactElement } from 'react';
 import {
@@ -15,31 +13,20 @@ import {
   useAction,
 } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
-import { useClient, type CircleView } from '../../store';
-import type { Tone } from '../../theme';
+import { useClient } from '../../store';
 import { useNames } from '../shared/use-names';
 import { useTheirTime } from '../shared/use-their-time';
+import type { Subject } from '../shared/with-relative';
+import { progressTones } from './just-sent';
 import { remindersStrings } from './strings';
 
 const MOST_PAST = 10;
-
-const tones: Record<ReminderProgress, Tone> = {
-  scheduled: 'neutral',
-  cancelled: 'neutral',
-  sent: 'info',
-  onPhone: 'info',
-  seen: 'done',
-  inboxOnly: 'warning',
-  noPhone: 'warning',
-};
-
-type Props = { view: CircleView; member: Member };
 
 function ReminderRow({
   view,
   member,
   reminder,
-}: Props & { reminder: Reminder }): ReactElement {
+}: Subject & { reminder: Reminder }): ReactElement {
   const t = useStrings(remindersStrings);
   const format = useFormat();
   const names = useNames(view.records);
@@ -73,13 +60,16 @@ function ReminderRow({
         )
       }
     >
-      <StatusLabel tone={tones[progress]} label={t(`progress.${progress}`)} />
+      <StatusLabel
+        tone={progressTones[progress]}
+        label={t(`progress.${progress}`)}
+      />
     </RowCard>
   );
 }
 
 /** A relative's scheduled reminders, and how far the latest others have come. */
-export function SentReminders({ view, member }: Props): ReactElement | null {
+export function SentReminders({ view, member }: Subject): ReactElement | null {
   const t = useStrings(remindersStrings);
   const reminders = Object.values(view.records.reminders)
     .filter(({ toMemberId }) => toMemberId === member.id)

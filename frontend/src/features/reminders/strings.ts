@@ -20,12 +20,10 @@ export const remindersStrings = defineStrings('reminders', {
     time: 'Time',
     send: 'Send now',
     schedule: 'Schedule',
-    sentTo: 'Reminder sent to {{name}}.',
-    scheduledFor: 'Reminder scheduled for {{when}}.',
+    reminderFor: 'Reminder for {{name}}',
     noPhone: '{{name}} has no phone connected',
     noPhoneHelp:
       "A reminder can't reach them until the circle's admin pairs their phone.",
-    notDelivered: 'Not delivered: {{name}} has no phone connected.',
     mayBeLate:
       'If their app is closed, it can arrive late. If it is urgent, call.',
     recent: 'Reminders',
@@ -61,12 +59,10 @@ export const remindersStrings = defineStrings('reminders', {
     time: 'Hora',
     send: 'Enviar ahora',
     schedule: 'Programar',
-    sentTo: 'Recordatorio enviado a {{name}}.',
-    scheduledFor: 'Recordatorio programado para el {{when}}.',
+    reminderFor: 'Recordatorio para {{name}}',
     noPhone: '{{name}} no tiene ningún teléfono conectado',
     noPhoneHelp:
       'No le llegará ningún recordatorio hasta que quien administra el círculo vincule su teléfono.',
-    notDelivered: 'No entregado: {{name}} no tiene ningún teléfono conectado.',
     mayBeLate:
       'Si tiene la aplicación cerrada, puede llegar tarde. Si es urgente, llama.',
     recent: 'Recordatorios',
