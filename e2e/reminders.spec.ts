@@ -3,6 +3,7 @@ import {
   expectInboxWhenDenied,
   expectPushWhenAllowed,
   pairedFamily,
+  setNotifications,
 } from './testing/reminder-steps';
 
 test('a reminder is pushed, and its sender sees when it was read', async ({
@@ -63,7 +64,10 @@ test("a reminder is scheduled on the relative's clock, and arrives then", async 
   ]);
 
   const relative = await openPhone({ as: grandma });
+  const shown = await setNotifications(relative, 'granted');
+  await expect(relative.getByText('Up to date')).toBeVisible();
   server.clock.set('2027-01-12T09:00:00Z');
+  await expect.poll(shown).toMatchObject([{ body: 'Bebe agua' }]);
   await expect(relative.getByText('Bebe agua')).toBeVisible();
 });
 

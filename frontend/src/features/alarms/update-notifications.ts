@@ -4,6 +4,7 @@ import {
   type Alarm,
   type Locale,
 } from '@family-care/domain';
+import { notifier } from '../../platform/notifications';
 import { phoneLocale } from '../../platform/phone-settings';
 import { storage } from '../../platform/storage';
 import {
@@ -38,12 +39,16 @@ export function pushChannelOf(client: Client): PushChannel {
 
 function plannedAlarms(client: Client, userId: string): Alarm[] {
   const state = client.store.getState();
-  return planAlarms({
+  const alarms = planAlarms({
     circles: selectCircles(state).map(({ records }) => records),
     choices: selectPreference(state, alarmChoices)[userId] ?? {},
     userId,
     now: client.now(),
   });
+  // A tab's timers die with it, so there reminders ring from the inbox alone.
+  return notifier.ringsWhenClosed
+    ? alarms
+    : alarms.filter(({ id }) => !id.startsWith(reminderAlarmId('')));
 }
 
 async function clearAll(locale: Locale): Promise<void> {
