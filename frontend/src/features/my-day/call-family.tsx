@@ -1,5 +1,4 @@
 import { currentMembers } from '@family-care/domain';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Button } from '../../components';
 import { useStrings } from '../../i18n';
@@ -27,7 +26,6 @@ export function CallFamily({
           key={id}
           large
           variant="outlined"
-          icon={Phone}
           label={t('call', { name })}
           onPress={() => call(phone)}
         />
