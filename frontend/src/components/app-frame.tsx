@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '../platform/gesture-root';
 import { useColors } from '../theme';
 import { paperTheme } from '../theme/library-themes';
 import { ConfirmProvider } from './confirm';
@@ -14,7 +14,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
   const theme = useMemo(() => paperTheme(colors), [colors]);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
@@ -25,6 +25,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           </ConfirmProvider>
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

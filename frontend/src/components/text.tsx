@@ -30,7 +30,11 @@ export function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[sizes[variant], { color: colors[color], flexShrink: 1 }, style]}
+      style={[
+        sizes[variant],
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

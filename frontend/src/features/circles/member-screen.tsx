@@ -1,7 +1,6 @@
 import type { Member } from '@family-care/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import {
   Button,
   Column,
@@ -15,6 +14,7 @@ import { useStrings } from '../../i18n';
 import { goBack, useScreenTitle, type ScreenProps } from '../../navigation';
 import { useCircle, useClient, type CircleView } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
+import { useCall } from '../shared/use-call';
 import { MemberForm } from './member-form';
 import { PairingPanel } from './pairing-panel';
 import { circlesStrings } from './strings';
@@ -24,7 +24,7 @@ export function MemberScreen({
   route,
 }: ScreenProps<'MemberForm'>): ReactElement {
   const t = useStrings(circlesStrings);
-  const { run } = useAction();
+  const call = useCall();
   const { circleId, memberId } = route.params;
   const view = useCircle(circleId);
   const member = memberId ? view?.records.members[memberId] : undefined;
@@ -41,9 +41,7 @@ export function MemberScreen({
             icon={Phone}
             title={t('member.call', { name: member.displayName })}
             detail={phone}
-            onPress={() =>
-              run(() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`))
-            }
+            onPress={() => call(phone)}
           />
         ) : null}
         <Text color="secondary">{t('member.onlyAdmin')}</Text>

@@ -8,13 +8,14 @@ import {
   Sheet,
   Text,
   TextBox,
+  useAction,
   useField,
   type FieldProps,
 } from '../../components';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import { useNow } from '../../store';
 import { circlesStrings } from './strings';
-import { findZones } from './time-zones';
+import type { findZones } from './time-zones';
 
 export function TimeZoneField<Values extends FieldValues>({
   label,
@@ -27,9 +28,17 @@ export function TimeZoneField<Values extends FieldValues>({
   const now = useNow();
   const { value, onChange, error } = useField(binding);
   const [query, setQuery] = useState<string>();
-  const found = findZones(query ?? '', locale);
+  const [zones, setZones] = useState<{ findZones: typeof findZones }>();
+  const { run } = useAction();
+  const found = zones?.findZones(query ?? '', locale) ?? [];
   const clockIn = (zone: string): string =>
     `${format.zone(zone)} · ${format.time(now, zone)}`;
+
+  // The list of places is large and seldom needed, so it stays out of the first download.
+  async function open(): Promise<void> {
+    setZones(await import('./time-zones'));
+    setQuery('');
+  }
 
   function choose(timeZone: string): void {
     onChange(timeZone);
@@ -43,7 +52,7 @@ export function TimeZoneField<Values extends FieldValues>({
         title={clockIn(value)}
         spokenLabel={`${label}: ${clockIn(value)}`}
         pressIcon={Pencil}
-        onPress={() => setQuery('')}
+        onPress={() => run(open)}
       />
       {query !== undefined && (
         <Sheet title={label} onClose={() => setQuery(undefined)}>

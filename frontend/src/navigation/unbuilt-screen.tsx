@@ -1,6 +1,0 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components';
-
-export function UnbuiltScreen(): ReactElement {
-  return <Screen />;
-}
