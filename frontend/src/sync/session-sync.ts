@@ -159,7 +159,12 @@ export class SessionSync {
       const { isLive } = this.scope.state().status;
       if (!isLive) this.live?.revive();
       const isQuiet = isLive && !this.outbox.pending().length;
-      this.inBackground(isQuiet ? this.pullAll() : this.everything());
+      this.inBackground(isQuiet ? this.checkForNews() : this.everything());
     });
+  }
+
+  private checkForNews(): Promise<void> {
+    const { circles, inbox } = this.account;
+    return allOf([this.pullAll().finally(circles), inbox()]);
   }
 }

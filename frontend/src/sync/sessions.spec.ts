@@ -217,6 +217,17 @@ test('the inbox hint refetches the inbox, the user and features’ resources', a
   expect(selectResource(ana.state, status)).toBe('guest');
 });
 
+test('a lost hint about the inbox or a new circle costs a minute at most', async () => {
+  const { ana, ben, api, clock } = family;
+  const { id } = await ben.client.createCircle('Second');
+  api.circles.get(id).admit(ana.user, clock.now());
+  api.inboxes.set(ana.user.id, [{ id: 'unannounced' }]);
+  api.hint = () => {};
+  await clock.advance(MINUTE);
+  expect(ana.circle(id).circle.name).toBe('Second');
+  expect(ana.state.account.inbox).toEqual([{ id: 'unannounced' }]);
+});
+
 test('a kind that did not change keeps its identity', async () => {
   const { ana, put, addMedicine, circleId } = family;
   await addMedicine();
