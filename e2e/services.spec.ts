@@ -130,6 +130,7 @@ test('9. one hour of care, or care tomorrow, is blocked; three hours next week i
   });
   await expect(shown(phone, 'The minimum is 2 hours.')).toBeVisible();
   await expect(shown(phone, /at least 48 hours ahead/)).toBeVisible();
+  await expect(shown(phone, /Thursday 14 January, from 14:00/)).toBeVisible();
   await expect(button(phone, /Call 900 100 200/)).toBeVisible();
   await screenshot(phone, 'form-blocked');
   expect(await ana.call('GET', '/requests')).toEqual([]);

@@ -12,14 +12,17 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
+  Column,
   DateField,
   IconButton,
   Row,
+  Text,
   TextField,
   type AppForm,
 } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { useNow, useResource } from '../../store';
+import { space } from '../../theme';
 import { operatorContact } from '../services/catalogue';
 import { useZoneHint } from '../shared/use-zone-hint';
 import { CallButton } from './call-button';
@@ -98,16 +101,22 @@ export function TimeFields({
 
   return (
     <>
-      <DateField
-        form={form}
-        name="date"
-        label={t('date')}
-        min={earliest.date}
-        hint={t('earliest', {
-          day: format.longDay(earliest.date),
-          time: slotTimes[earliest.slot].start,
-        })}
-      />
+      <Column gap={space.tight}>
+        {' '}
+        <DateField
+          form={form}
+          name="date"
+          label={t('date')}
+          min={earliest.date}
+        />
+        {/* Not the hint, which an error hides just when it is needed. */}
+        <Text variant="secondary">
+          {t('earliest', {
+            day: format.longDay(earliest.date),
+            time: slotTimes[earliest.slot].start,
+          })}
+        </Text>
+      </Column>
       <ChoiceField
         form={form}
         name="slot"

@@ -35,8 +35,12 @@ function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
       <Text variant="secondary" color={ink}>
         {label}
       </Text>
-      <Row wrap gap={0} style={styles.amount}>
-        <Text variant="panelTitle" color={ink} style={applies && styles.bold}>
+      <Row wrap gap={0} style={styles.line}>
+        <Text
+          variant="panelTitle"
+          color={ink}
+          style={[styles.amount, applies && styles.bold]}
+        >
           {amount}
         </Text>
         <Text variant="secondary" color={ink}>
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.control,
   },
-  amount: { alignItems: 'baseline', columnGap: space.tight },
+  line: { alignItems: 'baseline' },
+  amount: { marginRight: space.tight },
   bold: { fontWeight: '700' },
 });
