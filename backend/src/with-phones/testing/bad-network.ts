@@ -20,7 +20,7 @@ const fates = {
 export class BadNetwork {
   isHealed = false;
   /** The writes that the server answered with a success. */
-  readonly accepted: { method: string; path: string; body: unknown }[] = [];
+  readonly accepted: { method: string; path: string; body; at: number }[] = [];
   readonly serverErrors: unknown[] = [];
   private readonly http;
   private readonly sockets = new Set<{ phone; listeners }>();
@@ -105,11 +105,13 @@ export class BadNetwork {
   }
 
   private noteAccepted(request, reply) {
-    if (!request.path.endsWith('/writes')) return this.accepted.push(request);
+    const at = this.clock.now();
+    if (!request.path.endsWith('/writes'))
+      return this.accepted.push({ ...request, at });
     const circleId = request.path.split('/')[2];
     for (const [index, write] of request.body.writes.entries()) {
       if (reply[index].refusal) continue;
-      this.accepted.push({ ...write, path: writePath(circleId, write) });
+      this.accepted.push({ ...write, at, path: writePath(circleId, write) });
     }
   }
 
