@@ -1,5 +1,5 @@
+import { familyWithBen } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
-import { planningFamily } from './testing/plans';
 import { answer, button, field, tab } from './testing/screens';
 
 const path = '/app/calendar';
@@ -8,7 +8,7 @@ test("an appointment added from abroad is at the relative's time, and somebody g
   server,
   openPhone,
 }) => {
-  const { ana, ben } = await planningFamily(server);
+  const { ana, ben } = await familyWithBen(server);
   const abroad = await openPhone({
     as: ana,
     path,
@@ -45,7 +45,7 @@ test('a busy day reads well on the narrowest phone, in Spanish weeks', async ({
   server,
   openPhone,
 }) => {
-  const { ana, put } = await planningFamily(server);
+  const { ana, put } = await familyWithBen(server);
   for (const kind of [
     'annotation',
     'event',
@@ -76,7 +76,7 @@ test('an earlier month is fetched when looked at, and its event edited and delet
   server,
   openPhone,
 }) => {
-  const { ana, put } = await planningFamily(server);
+  const { ana, put } = await familyWithBen(server);
   await put('events', { kind: 'event', title: 'Lunch', start: '2026-11-01' });
   const phone = await openPhone({ as: ana, path });
   await button(phone, 'Previous month').tap();

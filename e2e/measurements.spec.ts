@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, test } from './testing/fixtures';
-import {
-  expectFeverFlaggedAndFiftyRefused,
-  measurementsRow,
-} from './testing/reading-steps';
+import { measurementsRow } from './testing/reading-steps';
 import { button, field, tab } from './testing/screens';
-import { familyWithGrandma } from './testing/service-steps';
 
 async function family(server) {
   const { ana, circle, grandma } = await familyWithGrandma(server);
@@ -21,15 +18,6 @@ async function family(server) {
       }),
   };
 }
-
-test('a temperature of 38.4 is saved and flagged, and 50 is refused', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, saved } = await family(server);
-  await expectFeverFlaggedAndFiftyRefused(await openPhone({ as: ana }));
-  expect(await saved()).toMatchObject([{ value1: 38.4, flagged: true }]);
-});
 
 test('a blood pressure is four taps from Home, besides its digits', async ({
   server,

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pairedFamily } from './testing/family';
 import {
   expect,
   expectAccessible,
@@ -6,7 +7,6 @@ import {
   test,
   type JourneyServer,
 } from './testing/fixtures';
-import { pairedFamily } from './testing/reminder-steps';
 
 /** At 14:05, with this morning's round unrecorded and the 14:00 one due. */
 async function fullDay(server: JourneyServer) {

@@ -1,5 +1,5 @@
+import { familyWithBen } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
-import { planningFamily } from './testing/plans';
 import { answer, button, field, tab } from './testing/screens';
 
 test('a note is four taps from Home, and everyone reads it as typed', async ({
@@ -7,7 +7,7 @@ test('a note is four taps from Home, and everyone reads it as typed', async ({
   openPhone,
 }) => {
   const text = `<b>"Mum's"</b> <img src=x> &amp; {{name}} 👵🏽\nsecond line`;
-  const { ana, ben, path } = await planningFamily(server);
+  const { ana, ben, path } = await familyWithBen(server);
   const phone = await openPhone({ as: ana });
   const otherPhone = await openPhone({ as: ben, path: `/app${path}/notes` });
 
@@ -31,7 +31,7 @@ test('going back asks before a typed note is thrown away', async ({
   server,
   openPhone,
 }) => {
-  const { ana, path } = await planningFamily(server);
+  const { ana, path } = await familyWithBen(server);
   const phone = await openPhone({ as: ana, path: `/app${path}/notes` });
   await button(phone, 'Add note').tap();
   await field(phone, 'Note').fill('Half a thought');
@@ -45,7 +45,7 @@ test('older notes load on scroll, a windowful is drawn, and they can be edited',
   server,
   openPhone,
 }) => {
-  const { ana, path, put } = await planningFamily(server);
+  const { ana, path, put } = await familyWithBen(server);
   for (let number = 1; number <= 130; number++) {
     if (number === 121) server.clock.set('2027-02-20T07:00:00Z');
     server.clock.advance(60_000);

@@ -1,39 +1,6 @@
+import { pairedFamily } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
-import {
-  expectInboxWhenDenied,
-  expectPushWhenAllowed,
-  pairedFamily,
-  setNotifications,
-} from './testing/reminder-steps';
-
-test('a reminder is pushed, and its sender sees when it was read', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, grandma, reminderPath } = await pairedFamily(server);
-  const sender = await openPhone({ as: ana, path: reminderPath });
-  const relative = await openPhone({ as: grandma });
-  await expectPushWhenAllowed({ sender, relative });
-  await relative.getByRole('button', { name: 'Got it: Drink water' }).click();
-  await expect(sender.getByRole('alert')).toContainText('Seen');
-  await expectAccessible(sender);
-  await screenshot(sender, 'reminder-sent');
-});
-
-test('with notifications denied, it is in the inbox', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, grandma, reminderPath, path } = await pairedFamily(server);
-  const sender = await openPhone({ as: ana, path: reminderPath });
-  const relative = await openPhone({ as: grandma });
-  await expectInboxWhenDenied({ sender, relative });
-  expect(await ana.call('GET', `${path}/reminders`)).toMatchObject([
-    { status: 'failed' },
-  ]);
-  await expectAccessible(relative);
-  await screenshot(relative, 'inbox-denied');
-});
+import { setNotifications } from './testing/reminder-steps';
 
 test("a reminder is scheduled on the relative's clock, and arrives then", async ({
   server,

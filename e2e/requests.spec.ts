@@ -1,66 +1,14 @@
+import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
+import { button, field, shown } from './testing/screens';
 import {
   atDesk,
-  button,
-  confirmAtDesk,
   confirmed,
-  expectReadOnlyVisit,
-  expectToldOfConfirmation,
-  familyWithGrandma,
-  field,
   openService,
   sendRequest,
-  shown,
 } from './testing/service-steps';
 
 test.use({ environment: { OPERATOR_PHONE: '900 100 200' } });
-
-test('10. a confirmed request is on the calendar, read-only, and its requester is told', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, ask } = await familyWithGrandma(server);
-  await ask({ answers: { diabetes: 'yes' }, comments: 'Ring twice' });
-  await ask({ serviceId: 'hourly-care', hours: 4, date: '2027-01-15' });
-  const phone = await openPhone({ as: ana, path: '/app/requests' });
-  await expect(button(phone, /^Podiatry.*Pending/)).toBeVisible();
-
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
-  await expect(desk.getByRole('heading', { level: 2 })).toHaveText([
-    /Friday 15 January/,
-    /Wednesday 20 January/,
-  ]);
-  await expectAccessible(desk);
-  await screenshot(desk, 'desk-queue');
-  await confirmAtDesk(desk, 'Podiatry');
-
-  await expect(
-    button(phone, /^Podiatry.*Wed 20 Jan, 10:00.*Confirmed/),
-  ).toBeVisible();
-  await expectAccessible(phone);
-  await screenshot(phone, 'requests');
-  await expectToldOfConfirmation(phone);
-  await expectReadOnlyVisit(phone, 'Podiatry');
-});
-
-test('11. twelve hours before a confirmed visit, Cancel is disabled', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, ask } = await familyWithGrandma(server);
-  await confirmed(await server.signUpCoordinator(), await ask());
-  server.clock.set('2027-01-19T21:00:00Z');
-  const phone = await openPhone({ as: ana, path: '/app/requests' });
-  await button(phone, /^Podiatry/).click();
-  await expect(button(phone, 'Cancel request')).toBeDisabled();
-  await expect(shown(phone, /more than 24 hours ahead/)).toBeVisible();
-  await expect(button(phone, 'Call 900 100 200')).toBeVisible();
-  await expectAccessible(phone);
-  await screenshot(phone, 'request-close');
-});
 
 test('a new time is proposed, accepted from another zone, and then cancelled', async ({
   server,

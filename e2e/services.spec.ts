@@ -1,3 +1,4 @@
+import { familyWithGrandma } from './testing/family';
 import {
   expect,
   expectAccessible,
@@ -5,17 +6,12 @@ import {
   screenshot,
   test,
 } from './testing/fixtures';
+import { button, field, shown } from './testing/screens';
 import {
   addPolicyNumber,
   atDesk,
-  button,
   expectOwnPrice,
-  familyWithGrandma,
-  field,
-  openService,
   sendRequest,
-  shown,
-  verifyPolicy,
 } from './testing/service-steps';
 
 test.use({ environment: { OPERATOR_PHONE: '900 100 200' } });
@@ -62,31 +58,6 @@ test('a guest sees both prices in one tap, finds a service by need, and comes ba
   await expect(shown(phone, '€38 once your policy is verified')).toBeVisible();
 });
 
-test('8. the standard price shows until a coordinator verifies the policy, then the customer price', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana } = await familyWithGrandma(server);
-  const phone = await openPhone({ as: ana });
-  await openService(phone, 'Home physiotherapy');
-  await expectOwnPrice(phone, 'Standard price €49');
-  await field(phone, 'Address').fill('Calle Mayor 1');
-  await addPolicyNumber(phone, 'pol-123');
-
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
-  await desk.getByRole('tab', { name: 'Policies (1)' }).click();
-  await expectAccessible(desk);
-  await screenshot(desk, 'desk-policies');
-  await verifyPolicy(desk, 'Ana');
-
-  await expectOwnPrice(phone, 'Customer price €39');
-  await expect(shown(phone, 'Total: €39')).toBeVisible();
-  await expect(field(phone, 'Address')).toHaveValue('Calle Mayor 1');
-});
-
 test('a refused policy says why, and can be put right or removed', async ({
   server,
   openPhone,
@@ -112,38 +83,6 @@ test('a refused policy says why, and can be put right or removed', async ({
   await button(phone, 'Remove policy number').click();
   await button(phone, 'Remove policy number').last().click();
   await expect(button(phone, 'Add policy number')).toBeVisible();
-});
-
-test('9. one hour of care, or care tomorrow, is blocked; three hours next week is sent', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana } = await familyWithGrandma(server);
-  const phone = await openPhone({ as: ana });
-  await openService(phone, 'Hourly care');
-  await expectAccessible(phone);
-  await screenshot(phone, 'form');
-  await sendRequest(phone, {
-    Address: 'Calle Mayor 1',
-    Hours: '1',
-    Day: '2027-01-13',
-  });
-  await expect(shown(phone, 'The minimum is 2 hours.')).toBeVisible();
-  await expect(shown(phone, /at least 48 hours ahead/)).toBeVisible();
-  await expect(shown(phone, /Thursday 14 January, from 14:00/)).toBeVisible();
-  await expect(button(phone, /Call 900 100 200/)).toBeVisible();
-  await screenshot(phone, 'form-blocked');
-  expect(await ana.call('GET', '/requests')).toEqual([]);
-
-  await field(phone, 'Day').fill('2027-01-20');
-  await button(phone, 'One hour more').click();
-  await button(phone, 'One hour more').click();
-  await expect(shown(phone, 'Total: €60')).toBeVisible();
-  await button(phone, 'Send request').dblclick();
-  await expect(
-    button(phone, /^Hourly care.*Grandma.*Pending.*€60/),
-  ).toBeVisible();
-  expect(await ana.call('GET', '/requests')).toHaveLength(1);
 });
 
 test('a price that a coordinator changes under an open form is shown, and asked about again', async ({

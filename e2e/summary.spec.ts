@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, test } from './testing/fixtures';
 import { printedPage } from './testing/printing';
 import { button, field } from './testing/screens';
-import { familyWithGrandma } from './testing/service-steps';
 
 const print = (phone) =>
   printedPage(phone, () => button(phone, 'Print or save as PDF').tap());

@@ -1,30 +1,12 @@
+import { familyWithBen } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
-import { expectOfflineTickToArrive, planningFamily } from './testing/plans';
 import { button, field, tab } from './testing/screens';
-
-test('a tick made in airplane mode reaches the others on reconnecting', async ({
-  server,
-  openPhone,
-}) => {
-  const { ana, ben, grandma, path, put } = await planningFamily(server);
-  await put('tasks', {
-    memberId: grandma.id,
-    title: 'Walk',
-    recurrence: 'daily',
-  });
-  const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
-  const otherPhone = await openPhone({ as: ben, path: `/app${path}/tasks` });
-
-  await expectOfflineTickToArrive({ phone, otherPhone, title: 'Walk' });
-  await expect(otherPhone.getByText(/Done by Ana, 08:0\d/)).toBeVisible();
-  await expectAccessible(otherPhone);
-});
 
 test('a tick is three taps from Home, which counts it', async ({
   server,
   openPhone,
 }) => {
-  const { ana, grandma, put } = await planningFamily(server);
+  const { ana, grandma, put } = await familyWithBen(server);
   await put('tasks', {
     memberId: grandma.id,
     title: 'Walk',
@@ -47,7 +29,7 @@ test('a task with turns is added, and passes on the next day', async ({
   server,
   openPhone,
 }) => {
-  const { ana, path } = await planningFamily(server);
+  const { ana, path } = await familyWithBen(server);
   const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
   await button(phone, 'Add task').tap();
   await field(phone, 'Task').fill('Evening call');
@@ -69,7 +51,7 @@ test('a stale edit shows what changed and loses neither change', async ({
   server,
   openPhone,
 }) => {
-  const { ana, ben, grandma, path, put } = await planningFamily(server);
+  const { ana, ben, grandma, path, put } = await familyWithBen(server);
   const walk = await put('tasks', {
     memberId: grandma.id,
     title: 'Walk',

@@ -1,22 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, type JourneyServer } from './fixtures';
-
-/** Ana's circle, with Grandma, who is cared for and whose phone is paired. */
-export async function pairedFamily(server: JourneyServer) {
-  const ana = await server.signUp('Ana');
-  const circle = await ana.call('POST', '/circles', { name: 'Home' });
-  const path = `/circles/${circle.id}`;
-  const put = (kind: string, body: object, id: string = crypto.randomUUID()) =>
-    ana.call('PUT', `${path}/${kind}/${id}`, body);
-  const { id: memberId } = await put('members', {
-    ...{ displayName: 'Grandma', phone: '+34 600 000 111' },
-    ...{ isCaredFor: true, livesAlone: true },
-  });
-  const pairing = `${path}/members/${memberId}/pairing-code`;
-  const grandma = await server.pair((await ana.call('POST', pairing)).code);
-  const reminderPath = `/app${path}/relatives/${memberId}/reminder`;
-  return { ana, grandma, circle, path, memberId, put, reminderPath };
-}
+import { expect } from './fixtures';
 
 /**
  * Stands in for the browser's notifications, which a headless one never shows,

@@ -10,6 +10,10 @@ export function tab(page: Page, name: string) {
 }
 
 /** Screens underneath stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
 export function field(page: Page, label: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }

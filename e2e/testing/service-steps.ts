@@ -1,45 +1,6 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import { expect, type JourneyServer, type Person } from './fixtures';
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
-
-/** Screens under the one in view stay in the page, hidden. */
-export function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export function field(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-/** Ana, who looks after Grandma in the circle "Home". */
-export async function familyWithGrandma(server: JourneyServer) {
-  const ana = await server.signUp('Ana');
-  const circle = await ana.call('POST', '/circles', { name: 'Home' });
-  const grandma = await ana.call(
-    'PUT',
-    `/circles/${circle.id}/members/${randomUUID()}`,
-    { displayName: 'Grandma', isCaredFor: true },
-  );
-
-  /** Asks through the API for podiatry for Grandma, on the morning of 20 January. */
-  function ask(fields = {}) {
-    return ana.call('PUT', `/requests/${randomUUID()}`, {
-      serviceId: 'podiatry',
-      circleId: circle.id,
-      beneficiaryMemberId: grandma.id,
-      address: 'Calle Mayor 1, Madrid',
-      date: '2027-01-20',
-      slot: 'morning',
-      ...fields,
-    });
-  }
-
-  return { ana, circle, grandma, ask };
-}
+import { expect, type Person } from './fixtures';
+import { button, field, shown } from './screens';
 
 /** Confirms through the API, for 10:00 in Madrid on 20 January. */
 export function confirmed(coordinator: Person, { id }: { id: string }) {
