@@ -208,7 +208,38 @@ describe('an entry against an old schedule', () => {
   );
 });
 
+describe('an entry that no phone could have made', () => {
+  it('is refused for a day after the course has ended', () => {
+    const { record } = setUp({ endDate: '2027-01-11' });
+    expect(refusalOf(() => record('01-12 09:00')).code).toBe('noSuchDose');
+  });
+
+  it("is refused, not dropped, under the id of another dose's entry", () => {
+    const { circle, record } = setUp({ times: ['09:00', '10:00'] });
+    const first = record('01-12 10:00');
+    const again = (time) =>
+      circle.put('doses', { ...first, time }, { id: first.id });
+    expect(again('09:00')).toBe(first);
+    expect(refusalOf(() => again('10:00')).code).toBe('entryExists');
+  });
+});
+
 describe('as needed', () => {
+  it('puts a dose that is recorded late at the time it was given', () => {
+    const { circle, record, dose } = setUp({ asNeeded: true });
+    record('01-13 08:00', { time: '22:00' });
+    record('01-13 08:10', { date: '2027-01-13', time: '08:10' }, BEN);
+    expect(dose()).toMatchObject({
+      time: '22:00',
+      recordedAt: iso('01-13 08:00'),
+      conflict: null,
+    });
+    expect(circle.doses('2027-01-13')).toMatchObject([{ time: '08:10' }]);
+    expect(refusalOf(() => record('01-20 08:00', { time: '22:00' })).code).toBe(
+      'tooLate',
+    );
+  });
+
   it('makes each entry a dose, and counts the last 24 hours', () => {
     const { circle, medicine, record, undo } = setUp({ asNeeded: true });
     record('01-11 15:00');

@@ -1,8 +1,12 @@
 import { invalid, movedOn } from '../input/refusal';
 import type { Member } from '../members/member';
 import { localDate, localInstant } from '../members/member-time';
-import { requireMember, type RecordRule } from '../records/record-rule';
-import { actionTime, DAY, HOUR } from '../time/instants';
+import {
+  alreadyHas,
+  requireMember,
+  type RecordRule,
+} from '../records/record-rule';
+import { actionTime, DAY, HOUR, toIso } from '../time/instants';
 import {
   doseEntryInput,
   type DoseEntry,
@@ -42,6 +46,7 @@ type Recording = {
 type Placement = {
   date: string;
   time: string | null;
+  givenAt?: string;
   /** What an up-to-date phone showed at the time of the action. */
   revision: MedicationRevision;
   /** What the plan gives for this dose now; undefined if it has no such dose. */
@@ -64,6 +69,18 @@ function requireTimely(scheduledAt: number, actedAt: number): void {
   }
 }
 
+/** An as-needed dose was given when it was recorded, unless an earlier time is named. */
+function whenGiven({
+  input: { date, time },
+  member,
+  actedAt,
+}: Recording): number {
+  if (time === null) return actedAt;
+  const named = localInstant(member, { date, time });
+  requireTimely(named, actedAt);
+  return Math.min(named, actedAt);
+}
+
 function placeAsNeeded(recording: Recording): Placement {
   const { input, medication, member, actedAt, now } = recording;
   if (input.status === 'skipped') {
@@ -72,14 +89,16 @@ function placeAsNeeded(recording: Recording): Placement {
       es: 'Un medicamento a demanda no se puede omitir.',
     });
   }
-  const date = localDate(member, actedAt);
-  const revision = revisionAt(medication, actedAt);
+  const at = whenGiven(recording);
+  const date = localDate(member, at);
+  const revision = revisionAt(medication, at);
   const isPlanned =
     !medication.deletedAt &&
     runsOn(revision, date) &&
     (scheduleOn(medication, date) ?? revision).asNeeded;
   const planned = isPlanned ? revisionAt(medication, now) : undefined;
-  return { date, time: null, revision, planned };
+  const givenAt = at < actedAt ? toIso(at) : undefined;
+  return { date, time: null, givenAt, revision, planned };
 }
 
 /** Any dose that a phone could once have shown is accepted. */
@@ -90,6 +109,7 @@ function place(recording: Recording): Placement {
   const wasScheduled =
     time !== null &&
     date >= revisions[0].scheduleFrom &&
+    revisions.some((revision) => runsOn(revision, date)) &&
     revisions.some((revision) => timesOn(revision, date).includes(time));
 
   if (wasScheduled) {
@@ -129,6 +149,14 @@ function placeUndo(
   return { date, time, revision, planned: revision };
 }
 
+/** An undo and an as-needed entry are stored under a date that the rule works out. */
+function isResent(entry: DoseEntry, input: DoseEntryInput): boolean {
+  const { medicationId, status, date, time, replaces } = input;
+  if (!alreadyHas(entry, { medicationId, status })) return false;
+  if (status === 'undone') return [entry.replaces, entry.id].includes(replaces);
+  return entry.time === null || alreadyHas(entry, { date, time });
+}
+
 export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
   input: doseEntryInput,
   queued: true,
@@ -141,9 +169,7 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
     const { records, userId, now } = context;
     const { medicationId, status, replaces, reason } = input;
     if (existing) {
-      const isResent =
-        existing.medicationId === medicationId && existing.status === status;
-      if (isResent) return existing;
+      if (isResent(existing, input)) return existing;
       throw movedOn('entryExists', {
         en: "An entry can't be changed. Undo it and record the dose again.",
         es: 'Una anotación no se puede cambiar. Deshazla y anota la toma de nuevo.',
@@ -169,7 +195,7 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
     const recordedAt = actionTime(input.recordedAt, now);
     const actedAt = Date.parse(recordedAt);
     const recording = { input, medication, member, actedAt, now };
-    const { date, time, revision, planned } =
+    const { date, time, givenAt, revision, planned } =
       status === 'undone'
         ? placeUndo(recording, records.doses[replaces ?? ''])
         : place(recording);
@@ -180,6 +206,7 @@ export const doseEntryRule: RecordRule<DoseEntry, DoseEntryInput> = {
       memberId: member.id,
       date,
       time,
+      ...(givenAt && { givenAt }),
       status,
       name: input.name ?? revision.name,
       dose,

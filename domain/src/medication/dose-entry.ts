@@ -19,6 +19,8 @@ export const doseEntrySchema = storedSchema.extend({
   date: z.string(),
   /** Null for an as-needed medicine, whose every entry is a dose of its own. */
   time: z.string().nullable(),
+  /** When an as-needed dose was given, if that was before it was recorded. */
+  givenAt: z.string().optional(),
   status: z.enum(entryStatuses),
   /** The name and amount that the person saw. */
   name: z.string(),
@@ -55,7 +57,7 @@ export const doseSchema = z.object({
   dose: z.string(),
   instructions: z.string().nullable(),
   date: z.string(),
-  /** For an as-needed dose, the relative's time when it was recorded. */
+  /** For an as-needed dose, the relative's time when it was given. */
   time: z.string(),
   scheduledAt: z.string(),
   asNeeded: z.boolean(),

@@ -38,7 +38,7 @@ export function outcomeOf(entries: DoseEntry[]): Outcome {
   // A correction wins over what it corrects, whatever the two clocks said.
   const corrected = seenBy(standing, entries);
   const unseen = standing.filter(({ id }) => !corrected.has(id));
-  const deciding = unseen.at(-1);
+  const deciding = unseen.at(-1) ?? standing.at(-1);
   if (!hasSeveralAuthors(unseen) || unseen.every((e) => e.status !== 'taken')) {
     return { deciding, conflict: null, conflicting: [] };
   }

@@ -30,9 +30,9 @@ export function nextRound(course: Course, days: number): Round | undefined {
 }
 
 /** When a dose was taken, as nearly as its entry tells. */
-export function takenAt({ scheduledAt, recordedAt }: Dose): number {
+export function takenAt({ scheduledAt, recordedAt, asNeeded }: Dose): number {
   const [scheduled, recorded] = [scheduledAt, recordedAt ?? scheduledAt];
-  return Date.parse(recorded) - Date.parse(scheduled) > DAY / 2
+  return asNeeded || Date.parse(recorded) - Date.parse(scheduled) > DAY / 2
     ? Date.parse(scheduled)
     : Date.parse(recorded);
 }

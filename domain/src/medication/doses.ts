@@ -91,6 +91,10 @@ function timedDoses(course: Course, date: string, pauses: Span[]): Dose[] {
   });
 }
 
+function givenAt(entry: DoseEntry): number {
+  return Date.parse(entry.givenAt ?? entry.recordedAt);
+}
+
 function asNeededDoses(course: Course): Dose[] {
   const { entries, member } = course;
   const taken = standingEntries(entries).filter(({ time }) => time === null);
@@ -98,11 +102,11 @@ function asNeededDoses(course: Course): Dose[] {
     seenBy([a], entries).has(b.id);
 
   return taken.map((entry) => {
-    const at = Date.parse(entry.recordedAt);
+    const at = givenAt(entry);
     const blind = taken.filter(
       (other) =>
         other.recordedBy !== entry.recordedBy &&
-        Math.abs(Date.parse(other.recordedAt) - at) <= HOUR &&
+        Math.abs(givenAt(other) - at) <= HOUR &&
         !saw(entry, other) &&
         !saw(other, entry),
     );
