@@ -1,11 +1,13 @@
 import {
   deviceTokenInput,
+  deviceTokenSchema,
   passwordInput,
   profileInput,
   userSchema,
+  type DeviceToken,
   type User,
 } from '@family-care/domain';
-import { Controller, Get, HttpCode, Patch, Put } from '@nestjs/common';
+import { Controller, Get, Patch, Put } from '@nestjs/common';
 import type { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type Caller } from '../access/caller';
@@ -44,12 +46,12 @@ export class MeController {
   }
 
   @Put('device-token')
-  @HttpCode(204)
   @Allow('signedIn')
+  @Replies(deviceTokenSchema)
   registerDevice(
     @Acting() caller: Caller,
     @Input(deviceTokenInput) input: z.output<typeof deviceTokenInput>,
-  ): Promise<void> {
+  ): Promise<DeviceToken> {
     return this.me.registerDevice(caller, input);
   }
 }

@@ -4,6 +4,7 @@ import {
   type deviceTokenInput,
   type passwordInput,
   type profileInput,
+  type DeviceToken,
   type User,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
@@ -89,17 +90,13 @@ export class MeService {
     return unlessDeleted(user);
   }
 
-  registerDevice(
+  async registerDevice(
     { userId, sessionId }: Caller,
     device: z.output<typeof deviceTokenInput>,
-  ): Promise<void> {
-    const updatedAt = toIso(this.clock.now());
-    return saveDeviceToken(this.database.db, {
-      ...device,
-      userId,
-      sessionId,
-      updatedAt,
-    });
+  ): Promise<DeviceToken> {
+    const record = { ...device, userId, updatedAt: toIso(this.clock.now()) };
+    await saveDeviceToken(this.database.db, { ...record, sessionId });
+    return record;
   }
 
   /** Not asked of an account that has none, nor just after a magic link. */

@@ -105,10 +105,15 @@ it("keeps a device's latest token until it signs out", async () => {
       .where(eq(deviceTokens.userId, ana.user.id));
   await ana
     .put('/me/device-token', { platform: 'ios', token: 'first' })
-    .expect(204);
+    .expect(200);
   await ana
     .put('/me/device-token', { platform: 'ios', token: 'second' })
-    .expect(204);
+    .expect(200, {
+      platform: 'ios',
+      token: 'second',
+      userId: ana.user.id,
+      updatedAt: new Date(server.clock.now()).toISOString(),
+    });
   expect(await stored()).toMatchObject([{ platform: 'ios', token: 'second' }]);
   await ana.post('/auth/logout');
   expect(await stored()).toEqual([]);

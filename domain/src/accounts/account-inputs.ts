@@ -4,6 +4,7 @@ import {
   instantField,
   keptIfAbsent,
   orNull,
+  pasted,
   phoneField,
   textField,
   timeZoneField,
@@ -13,6 +14,7 @@ import { localeOf } from '../input/wording';
 
 export const emailField = z
   .string()
+  .overwrite(pasted)
   .trim()
   .toLowerCase()
   .max(254)
@@ -20,7 +22,11 @@ export const emailField = z
 
 export const passwordField = z.string().min(8).max(128);
 
-export const policyNumberField = textField(40).toUpperCase();
+export const policyNumberField = textField(40)
+  .overwrite(pasted)
+  .trim()
+  .min(1)
+  .toUpperCase();
 
 const localeField = z.string().max(35).transform(localeOf);
 
@@ -62,6 +68,12 @@ export const deviceTokenInput = z.object({
   platform: z.enum(['ios', 'android', 'web']),
   token: textField(200),
 });
+
+export const deviceTokenSchema = deviceTokenInput.extend({
+  userId: z.string(),
+  updatedAt: z.string(),
+});
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
 export const activityInput = z.object({
   /** When the app was opened; now, if left out. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, textField } from '../input/fields';
+import { idField, pasted, textField } from '../input/fields';
 import { limits } from '../input/limits';
 
 export const INVITE_CODE_LENGTH = 6;
@@ -29,7 +29,7 @@ export const circleChangeInput = z.object({
 /** An invite or pairing code, read without case, spaces or dashes. */
 export const codeInput = z.object({
   code: textField(40).overwrite((code) =>
-    code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase(),
+    pasted(code).replace(/[\s-]/g, '').toUpperCase(),
   ),
 });
 

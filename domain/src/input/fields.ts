@@ -14,6 +14,13 @@ function storable(schema: z.ZodString): z.ZodString {
   );
 }
 
+/** Drops the invisible marks that contact books and chats put around copied text. */
+export function pasted(value: string): string {
+  return value
+    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
 export function textField(most: number): z.ZodString {
   return storable(z.string().trim().min(1).max(most));
 }
@@ -56,8 +63,15 @@ function isPlausible(isoText: string): boolean {
 
 export const dateField = z.iso.date().refine(isPlausible, inRange);
 
-export const instantField = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 may leave out the seconds and the offset's colon; zod's check may not. */
+export const instantField = z
+  .string()
+  .overwrite((value) =>
+    value
+      .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+      .replace(/(T[\d:.]{8,18}[+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true }))
   .refine(isPlausible, inRange)
   .transform((value) => new Date(value).toISOString());
 
@@ -97,11 +111,12 @@ export const decimalField = z
 
 export const phoneField = z
   .string()
+  .overwrite(pasted)
   .trim()
   .min(1)
   .max(30)
   .refine(
-    (value) => /^\(?\+?[\d\s().-]+$/.test(value) && /(\d\D*){3}/.test(value),
+    (value) => /^\(?\+?[\d\s()./-]+$/.test(value) && /(\d\D*){3}/.test(value),
     because({
       en: 'Enter a phone number, like +34 600 123 456.',
       es: 'Escribe un teléfono, como +34 600 123 456.',
