@@ -1,15 +1,19 @@
 import { memberSchema, type Stored } from '@family-care/domain';
-import { Controller, Delete } from '@nestjs/common';
+import { Controller, Delete, HttpCode } from '@nestjs/common';
 import { Allow } from '../access/allow';
 import { Acting, type CircleCaller } from '../access/caller';
 import { PathInput, Replies } from '../http/schemas';
+import { ErasureService } from './erasure.service';
 import { MembersService } from './members.service';
 
-@Controller('circles/:circleId/members')
+@Controller('circles/:circleId')
 export class MembersController {
-  constructor(private readonly members: MembersService) {}
+  constructor(
+    private readonly members: MembersService,
+    private readonly erasure: ErasureService,
+  ) {}
 
-  @Delete(':id')
+  @Delete('members/:id')
   @Allow('member')
   @Replies(memberSchema)
   remove(
@@ -17,5 +21,22 @@ export class MembersController {
     @PathInput('id') id: string,
   ): Promise<Stored> {
     return this.members.remove(caller, id);
+  }
+
+  @Delete('members/:id/records')
+  @HttpCode(204)
+  @Allow('admin')
+  eraseRelative(
+    @Acting() caller: CircleCaller,
+    @PathInput('id') id: string,
+  ): Promise<void> {
+    return this.erasure.eraseRelative(caller, id);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  @Allow('admin')
+  eraseCircle(@Acting() caller: CircleCaller): Promise<void> {
+    return this.erasure.eraseOwnCircle(caller);
   }
 }

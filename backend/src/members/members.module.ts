@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { AccountErasure } from './account-erasure';
+import { ErasureService } from './erasure.service';
 import { ActivityService } from './activity.service';
 import { MembersController } from './members.controller';
 import { MembersService } from './members.service';
@@ -7,6 +7,6 @@ import { OwnMembershipsController } from './own-memberships.controller';
 
 @Module({
   controllers: [MembersController, OwnMembershipsController],
-  providers: [AccountErasure, ActivityService, MembersService],
+  providers: [ErasureService, ActivityService, MembersService],
 })
 export class MembersModule {}

@@ -15,7 +15,7 @@ import { deleteInboxItemsFor, deleteUser } from '../db/queries/traces';
 import { CircleWork, type Work } from '../records/circle-work';
 import { Departures } from '../records/departures';
 import { judgeWrite, replyTo } from '../records/judge-write';
-import type { Wanted } from '../records/locked-circle';
+import { wantedOf } from '../records/wanted';
 
 /** The user who exists only as this member, having signed in by a pairing code. */
 export function pairedUserOf({ access, userId }: Member): string | null {
@@ -57,24 +57,12 @@ export class MembersService {
     const { tx, now } = work;
     const { id: memberId, userId, circleId } = member;
     const records = await circle.load({
-      kinds: ['events', 'alerts'],
+      kinds: ['events', 'alerts', 'reminders'],
       from: windowStart(now),
     });
-    const { events, alerts } = leftBehind({ records, member, now });
+    const loose = wantedOf(leftBehind({ records, member, now }));
     await circle.store(
-      [
-        { kind: 'members', id: memberId, draft: member },
-        ...events.map((draft): Wanted => ({
-          kind: 'events',
-          id: draft.id,
-          draft,
-        })),
-        ...alerts.map((draft): Wanted => ({
-          kind: 'alerts',
-          id: draft.id,
-          draft,
-        })),
-      ],
+      [{ kind: 'members', id: memberId, draft: member }, ...loose],
       { needsReview: true },
     );
     await circle.update(await newInvite(work));

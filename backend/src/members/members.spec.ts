@@ -115,3 +115,25 @@ it('moves activity for an app open, in every circle, and never backwards', async
   await ben.put('/me/activity').expect(204);
   expect((await home.memberOf(ben)).lastActivityAt).toBe(toIso(now));
 });
+
+it('cancels scheduled reminders from and to a member as they go', async () => {
+  const home = await createFamily(server);
+  const remind = (text, { id }, by) =>
+    home.put(
+      'reminders',
+      { toMemberId: id, text, sendAt: '2028-01-01T09:00:00Z' },
+      { by },
+    );
+  await remind('from', home.grandma, home.ben);
+  await remind('to', home.benMember, home.ana);
+  await remind('other', home.grandma, home.ana);
+  await home.ana
+    .delete(`${home.path}/members/${home.benMember.id}`)
+    .expect(200);
+  const reminders = await home.get('/reminders');
+  expect(Object.fromEntries(reminders.map((r) => [r.text, r.status]))).toEqual({
+    from: 'cancelled',
+    to: 'cancelled',
+    other: 'scheduled',
+  });
+});

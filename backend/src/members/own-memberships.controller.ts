@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type Caller } from '../access/caller';
 import { Input } from '../http/schemas';
-import { AccountErasure } from './account-erasure';
+import { ErasureService } from './erasure.service';
 import { ActivityService } from './activity.service';
 
 /** The routes under `/me` that reach into the user's circles. */
@@ -12,7 +12,7 @@ import { ActivityService } from './activity.service';
 export class OwnMembershipsController {
   constructor(
     private readonly activity: ActivityService,
-    private readonly erasure: AccountErasure,
+    private readonly erasure: ErasureService,
   ) {}
 
   @Delete()
@@ -23,7 +23,7 @@ export class OwnMembershipsController {
     @Input(accountDeletionInput)
     { successors }: z.output<typeof accountDeletionInput>,
   ): Promise<void> {
-    return this.erasure.erase(caller, successors);
+    return this.erasure.eraseAccount(caller, successors);
   }
 
   @Put('activity')

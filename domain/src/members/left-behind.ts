@@ -1,6 +1,7 @@
 import type { Alert } from '../alerts/alert';
 import { isAllDay, type CalendarEvent } from '../calendar/calendar-event';
 import type { CircleRecords } from '../records/kinds';
+import type { Reminder } from '../reminders/reminder';
 import { toIso } from '../time/instants';
 import type { Member } from './member';
 import { localDate } from './member-time';
@@ -14,10 +15,10 @@ export function leftBehind({
   member,
   now,
 }: {
-  records: Pick<CircleRecords, 'events' | 'alerts'>;
+  records: Pick<CircleRecords, 'events' | 'alerts' | 'reminders'>;
   member: Member;
   now: number;
-}): { events: CalendarEvent[]; alerts: Alert[] } {
+}): { events: CalendarEvent[]; alerts: Alert[]; reminders: Reminder[] } {
   const isAhead = (event: CalendarEvent): boolean =>
     event.start >= (isAllDay(event) ? localDate(member, now) : toIso(now));
   return {
@@ -28,5 +29,11 @@ export function leftBehind({
       .filter(({ handledBy }) => handledBy && handledBy === member.userId)
       .filter(({ settledAt }) => !settledAt)
       .map((alert) => ({ ...alert, handledBy: null })),
+    reminders: Object.values(records.reminders)
+      .filter(({ status }) => status === 'scheduled')
+      .filter(
+        (r) => r.toMemberId === member.id || r.fromUserId === member.userId,
+      )
+      .map((reminder) => ({ ...reminder, status: 'cancelled' })),
   };
 }

@@ -142,6 +142,18 @@ export const routeTable: Record<string, Expectation> = {
       body: { name: 'Casa', adminMemberId: benMember.id },
     }),
   },
+  'DELETE /circles/:circleId': {
+    allowed: admin,
+    spendsScene: true,
+    async prepare({ ana }) {
+      const { body } = await ana.post('/circles', { name: 'Oops' });
+      return { params: { circleId: body.id } };
+    },
+  },
+  'DELETE /circles/:circleId/members/:id/records': {
+    allowed: admin,
+    prepare: newRelative,
+  },
   'POST /circles/:circleId/invite-code': { allowed: admin },
   'POST /circles/:circleId/members/:id/pairing-code': {
     allowed: admin,

@@ -103,3 +103,54 @@ it('leaves the circle to a paired relative who is its last user', async () => {
   await grandma.delete('/me').expect(204);
   expect(await tablesHolding(home.circle.id)).toEqual([]);
 });
+
+describe('a relative with no account', () => {
+  it.each([
+    ['who is in the circle', false],
+    ['who was removed before', true],
+  ])('%s is erased by the admin', async (_, wasRemoved) => {
+    const { id } = home.grandma;
+    const path = `${home.path}/members/${id}`;
+    await home.put(
+      'members',
+      { displayName: 'Eduvigis', allergies: 'Latex' },
+      { id },
+    );
+    const grandma = await home.pair();
+    await home.addMedicine({ name: 'Digoxin' });
+    await home.put('reminders', { toMemberId: id, text: 'Inhaler' });
+    const hers = await home.put('notes', { text: 'Hello' }, { by: grandma });
+    if (wasRemoved) await home.ana.delete(path).expect(200);
+
+    await home.ana.delete(`${path}/records`).expect(204);
+
+    for (const trace of ['Eduvigis', 'Latex', 'Digoxin', 'Inhaler']) {
+      expect([trace, await tablesHolding(trace)]).toEqual([trace, []]);
+    }
+    await grandma.get('/me').expect(401);
+    expect(await home.get('/notes')).toEqual([hers]);
+  });
+
+  it('is the only sort of member whom the admin can erase', async () => {
+    const path = `${home.path}/members/${home.benMember.id}/records`;
+    expect((await home.ana.delete(path).expect(409)).body.code).toBe(
+      'hasAccount',
+    );
+  });
+});
+
+it('lets an admin erase a circle once nobody else signs in to it', async () => {
+  const { ana, path } = home;
+  await home.addMedicine();
+  await ana.delete(path).expect(409);
+  await ana.delete(`${path}/members/${home.benMember.id}`).expect(200);
+  await home.pair();
+  expect((await ana.delete(path).expect(409)).body.code).toBe('othersRemain');
+  await ana
+    .delete(`${path}/members/${home.grandma.id}/pairing-code`)
+    .expect(200);
+
+  await ana.delete(path).expect(204);
+  expect(await tablesHolding(home.circle.id)).toEqual([]);
+  await ana.get('/circles').expect(200, []);
+});

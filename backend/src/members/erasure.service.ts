@@ -1,11 +1,13 @@
 import {
   currentMembers,
   departed,
+  forbidden,
   handOverFirst,
+  movedOn,
   type Member,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
-import type { Caller } from '../access/caller';
+import type { Caller, CircleCaller } from '../access/caller';
 import { lockActingUser, tellCircle, type InCircle } from '../circles/arrival';
 import { successorIn } from '../circles/circles.service';
 import { deleteCircle } from '../db/queries/circles';
@@ -18,6 +20,16 @@ import { CircleWork } from '../records/circle-work';
 import { Departures } from '../records/departures';
 import type { LockedCircle } from '../records/locked-circle';
 import { MembersService, pairedUserOf } from './members.service';
+
+const ownAccount = movedOn('hasAccount', {
+  en: 'This person has their own account. Only they can erase their records, by deleting it.',
+  es: 'Esta persona tiene su propia cuenta. Solo ella puede borrar sus datos, al eliminarla.',
+});
+
+const othersRemain = movedOn('othersRemain', {
+  en: 'Other people use this circle. Remove them first, or hand it over and leave.',
+  es: 'Otras personas usan este círculo. Quítalas primero, o cédelo y sal.',
+});
 
 /**
  * Who runs the circle once its admin is gone; null if no user is left. A paired
@@ -37,7 +49,7 @@ function nextAdmin(circle: LockedCircle, chosen?: string): string | null {
 }
 
 @Injectable()
-export class AccountErasure {
+export class ErasureService {
   constructor(
     private readonly circles: CircleWork,
     private readonly members: MembersService,
@@ -45,7 +57,10 @@ export class AccountErasure {
   ) {}
 
   /** `successors` names, by circle, the member who takes over from the user. */
-  erase({ userId }: Caller, successors: Record<string, string>): Promise<void> {
+  eraseAccount(
+    { userId }: Caller,
+    successors: Record<string, string>,
+  ): Promise<void> {
     return this.circles.transaction(async (work) => {
       await lockActingUser(work, userId);
       const locked = [];
@@ -67,6 +82,33 @@ export class AccountErasure {
         }
       }
       await this.members.eraseUser(work, userId);
+    });
+  }
+
+  /** For a relative with no account to delete, whether or not she was removed before. */
+  eraseRelative(caller: CircleCaller, memberId: string): Promise<void> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('admin', caller);
+      const member = circle.members[memberId];
+      if (!member) throw forbidden();
+      if (member.access === 'account') throw ownAccount;
+      if (member.id === caller.memberId) throw handOverFirst();
+      await this.eraseMember({ work, circle }, member);
+      const pairedUser = pairedUserOf(member);
+      if (pairedUser) await this.members.eraseUser(work, pairedUser);
+    });
+  }
+
+  /** Only while nobody else signs in to it, so that it vanishes from no other phone. */
+  eraseOwnCircle(caller: CircleCaller): Promise<void> {
+    return this.circles.transaction(async (work) => {
+      const circle = await work.lockAs('admin', caller);
+      const isShared = currentMembers(circle).some(
+        ({ id, access }) => id !== caller.memberId && access !== 'none',
+      );
+      if (isShared) throw othersRemain;
+      await this.eraseCircle({ work, circle });
+      work.afterCommit((hints) => hints.inboxChanged(caller.userId));
     });
   }
 
