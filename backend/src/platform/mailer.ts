@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
+import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 import { Settings } from '../settings';
 import { Clock } from './clock';
 import { Log } from './log';
@@ -14,6 +15,21 @@ import { TimedJobs } from './timed-jobs';
 const KEPT_IN_FOLDER = 14 * DAY;
 
 export type Mail = { to: string; subject: string; text: string };
+
+/** nodemailer would wait ten minutes for a silent server, and a shutdown with it. */
+const PATIENCE_MS = 30_000;
+
+/** Unless told, nodemailer sends the password in the clear to a server that offers no TLS. */
+export function smtpOptions(url: string): SMTPTransport.Options {
+  const { password, hostname } = new URL(url);
+  const isLocal = ['localhost', '127.0.0.1', '[::1]'].includes(hostname);
+  return {
+    url,
+    ...(password && !isLocal && { requireTLS: true }),
+    connectionTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  };
+}
 
 /** Sends through `SMTP_URL`, or else writes to `mail/` in the data directory. */
 @Injectable()
@@ -55,7 +71,7 @@ export class Mailer {
   async send(mail: Mail): Promise<void> {
     const { SMTP_URL, MAIL_FROM } = this.settings;
     if (!SMTP_URL) return this.writeToFolder(mail);
-    await createTransport(SMTP_URL).sendMail({
+    await createTransport(smtpOptions(SMTP_URL)).sendMail({
       ...mail,
       from: MAIL_FROM,
       to: { name: '', address: mail.to },
