@@ -8,6 +8,7 @@ import { RecordsModule } from './records/records.module';
 import { RequestsModule } from './requests/requests.module';
 import { OperatorModule } from './operator/operator.module';
 import { ReviewModule } from './review/review.module';
+import { UpkeepModule } from './upkeep/upkeep.module';
 
 @Module({
   imports: [
@@ -21,6 +22,7 @@ import { ReviewModule } from './review/review.module';
     RecordsModule,
     RequestsModule,
     OperatorModule,
+    UpkeepModule,
   ],
 })
 export class AppModule {}

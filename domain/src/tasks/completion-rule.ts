@@ -22,7 +22,7 @@ export const completionRule: RecordRule<
   queued: true,
   needsReview: false,
   refersTo: (_input, id) => [completionKey(id).taskId],
-  lastDay: ({ oneOff, date }) => (oneOff ? null : date),
+  lastDay: ({ oneOff, archived, date }) => (oneOff && !archived ? null : date),
   actedAt: ({ doneAt }) => doneAt,
 
   put({ id, input: { done, doneAt }, existing }, context) {

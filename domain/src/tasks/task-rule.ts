@@ -35,7 +35,7 @@ export const taskRule: RecordRule<Task, Input> = {
   input: taskInput,
   mostPerCircle: limits.tasksPerCircle,
   needsReview: false,
-  lastDay: () => null,
+  lastDay: ({ archived, createdOn }) => (archived ? createdOn : null),
   remove: () => null,
 
   put({ input, existing }, context) {

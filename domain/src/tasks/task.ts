@@ -35,6 +35,8 @@ export const taskSchema = storedSchema.extend({
   planFrom: z.string(),
   /** What earlier days showed, oldest first; `until` is included. */
   pastPlans: z.array(planSchema.extend({ until: z.string() })),
+  /** A one-off task finished long ago. Phones and lists no longer hold it. */
+  archived: z.literal(true).optional(),
 });
 export type Task = z.infer<typeof taskSchema>;
 
@@ -58,6 +60,7 @@ export const completionSchema = storedSchema.extend({
   doneBy: z.string(),
   doneAt: z.string(),
   oneOff: z.boolean(),
+  archived: z.literal(true).optional(),
 });
 export type Completion = z.infer<typeof completionSchema>;
 

@@ -1,0 +1,38 @@
+import { archiveBefore, DAY, dueForArchive } from '@family-care/domain';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../db/database';
+import { findCirclesWithOneOffTicksBefore } from '../db/queries/upkeep';
+import { TimedJobs } from '../platform/timed-jobs';
+import { CircleWork } from '../records/circle-work';
+import { wantedOf } from '../records/wanted';
+
+/** Keeps finished one-off tasks from filling the task limit and every phone. */
+@Injectable()
+export class TaskArchive {
+  constructor(
+    private readonly database: Database,
+    private readonly circles: CircleWork,
+    jobs: TimedJobs,
+  ) {
+    jobs.add({
+      name: 'archive tasks',
+      everyMs: DAY,
+      run: (now) => this.archive(now),
+    });
+  }
+
+  private async archive(now: number): Promise<void> {
+    const { db } = this.database;
+    for (const id of await findCirclesWithOneOffTicksBefore(
+      db,
+      archiveBefore(now),
+    )) {
+      await this.circles.transaction(async (work) => {
+        const circle = await work.lock(id);
+        if (!circle) return;
+        const records = await circle.load({ kinds: ['tasks', 'completions'] });
+        await circle.store(wantedOf(dueForArchive(records, now)));
+      });
+    }
+  }
+}
