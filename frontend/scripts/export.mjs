@@ -13,6 +13,12 @@ const platforms =
     ? ['--platform', 'web']
     : ['--platform', 'ios', '--platform', 'android', '--no-bytecode'];
 
+// Still experimental, so only for the build that the browser tests run.
+const treeShaking = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 execFileSync(
   process.execPath,
   [expo, 'export', ...platforms, '--output-dir', directory],
@@ -22,8 +28,7 @@ execFileSync(
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
+      ...(target === 'web' && treeShaking),
     },
   },
 );
