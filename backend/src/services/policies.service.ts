@@ -38,7 +38,8 @@ export class PoliciesService {
       const user = await lockUser(work.tx, userId);
       if (!user) throw notFound();
       const holder = policyHolderSchema.parse({ ...user, userId });
-      const policy = decidePolicy({ holder, ...check });
+      const policy = decidePolicy({ holder, locale: user.locale, ...check });
+      if (!policy) return holder;
       await updateUser(work.tx, userId, policy);
       if (policy.customerStatus === 'verified') await lowerQuotes(work, userId);
       await work.deliver([

@@ -1,4 +1,5 @@
 import {
+  alreadyHas,
   findService,
   invalid,
   isPriced,
@@ -76,6 +77,10 @@ export class ServicesService {
         es: 'Este servicio es a consultar, así que no tiene precios.',
       });
     }
+    const { serviceId, priceCustomer, priceStandard } = change;
+    const current = (await currentPrices(this.database.db)).get(serviceId);
+    if (current && alreadyHas(current, { priceCustomer, priceStandard }))
+      return;
     const changedAt = toIso(this.clock.now());
     if (await insertPriceChange(this.database.db, { ...change, changedAt })) {
       return;

@@ -87,6 +87,13 @@ export const hoursField = decimalField.refine(
   because({ en: 'Enter whole hours.', es: 'Escribe horas completas.' }),
 );
 
+/** Answers as a request holds them, so that one can be sent back as it came. */
+const storedAnswers = z
+  .array(z.object({ questionId: z.string(), optionId: z.string() }))
+  .transform((answers) =>
+    Object.fromEntries(answers.map((a) => [a.questionId, a.optionId])),
+  );
+
 export const requestInput = z.object({
   serviceId: textField(60),
   circleId: idField,
@@ -98,7 +105,9 @@ export const requestInput = z.object({
   hours: orNull(hoursField),
   comments: orNull(textField(limits.longText)),
   /** By question id, the option chosen. */
-  answers: z.record(z.string(), z.string()).default({}),
+  answers: z
+    .union([z.record(z.string(), z.string()), storedAnswers])
+    .default({}),
   /** The total that the person saw. It is compared, never stored. */
   priceShown: z.number().nullish(),
 });

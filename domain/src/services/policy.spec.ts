@@ -12,6 +12,7 @@ function decide(body, holder = {}) {
     },
     decision: parseInput(policyDecisionInput, body),
     coordinatorId: 'coordinator',
+    locale: 'es',
   });
 }
 
@@ -29,8 +30,17 @@ test('a refusal keeps its reason', () => {
   expect(policyStanding(policy)).toBe('refused');
 });
 
+test("a refusal with no reason gets one, in the holder's language", () => {
+  expect(decide({ customerStatus: 'none' }).policyRefusal).toBe(
+    'No se ha podido confirmar el número.',
+  );
+});
+
+test('a second verification changes nothing', () => {
+  expect(decide(verify, { customerStatus: 'verified' })).toBeNull();
+});
+
 test.each([
-  ['a refusal with no reason', { customerStatus: 'none' }, {}, 422],
   ["the coordinator's own policy", verify, { userId: 'coordinator' }, 403],
   ['a number changed since', verify, { policyNumber: 'POL-2' }, 409],
   [
@@ -39,7 +49,6 @@ test.each([
     { policyNumber: null },
     409,
   ],
-  ['a second verification', verify, { customerStatus: 'verified' }, 409],
 ])('%s is refused', (_, body, holder, status) => {
   expect(refusalOf(() => decide(body, holder)).status).toBe(status);
 });

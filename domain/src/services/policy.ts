@@ -3,8 +3,8 @@ import { policyNumberField } from '../accounts/account-inputs';
 import { type CustomerStatus, type User, userSchema } from '../accounts/user';
 import { orNull, textField } from '../input/fields';
 import { limits } from '../input/limits';
-import { because } from '../input/parse-input';
 import { forbidden, movedOn } from '../input/refusal';
+import type { Locale } from '../input/wording';
 
 export type PolicyStanding = CustomerStatus | 'guest' | 'refused';
 type Policy = Pick<User, 'customerStatus' | 'policyRefusal'>;
@@ -30,35 +30,32 @@ export const policyHolderSchema = userSchema
   .extend({ userId: z.string() });
 export type PolicyHolder = z.infer<typeof policyHolderSchema>;
 
-export const policyDecisionInput = z
-  .object({
-    /** `none` refuses the number. */
-    customerStatus: z.enum(['verified', 'none']),
-    reason: orNull(textField(limits.shortText)),
-    /** The number that the coordinator checked. */
-    policyNumber: policyNumberField.optional(),
-  })
-  .refine(
-    ({ customerStatus, reason }) => customerStatus === 'verified' || !!reason,
-    {
-      path: ['reason'],
-      ...because({
-        en: 'Say why, so that the person can put it right.',
-        es: 'Explica el motivo, para que la persona pueda corregirlo.',
-      }),
-    },
-  );
+export const policyDecisionInput = z.object({
+  /** `none` refuses the number. */
+  customerStatus: z.enum(['verified', 'none']),
+  reason: orNull(textField(limits.shortText)),
+  /** The number that the coordinator checked. */
+  policyNumber: policyNumberField.optional(),
+});
 export type PolicyDecision = z.infer<typeof policyDecisionInput>;
 
+const noReason = {
+  en: 'The number could not be confirmed.',
+  es: 'No se ha podido confirmar el número.',
+};
+
+/** Null if the policy already stands so. `locale` is the holder's. */
 export function decidePolicy({
   holder,
   decision,
   coordinatorId,
+  locale,
 }: {
   holder: PolicyHolder;
   decision: PolicyDecision;
   coordinatorId: string;
-}): Policy {
+  locale: Locale;
+}): Policy | null {
   if (holder.userId === coordinatorId) {
     throw forbidden({
       en: 'Another coordinator must check your own policy.',
@@ -72,16 +69,12 @@ export function decidePolicy({
       es: 'Esta persona ha cambiado o quitado su número de póliza.',
     });
   }
-  if (holder.customerStatus === decision.customerStatus) {
-    throw movedOn('policyDecided', {
-      en: 'This policy has already been checked.',
-      es: 'Esta póliza ya se ha comprobado.',
-    });
-  }
   const { customerStatus, reason } = decision;
+  if (holder.customerStatus === customerStatus) return null;
   return {
     customerStatus,
-    policyRefusal: customerStatus === 'none' ? reason : null,
+    policyRefusal:
+      customerStatus === 'none' ? (reason ?? noReason[locale]) : null,
   };
 }
 
