@@ -18,6 +18,7 @@ import {
   insertCircle,
   toCircle,
 } from '../db/queries/circles';
+import { deletePairingCodesOf } from '../db/queries/pairing-codes';
 import type { CircleRow } from '../db/schema/circles';
 import { Clock } from '../platform/clock';
 import { CircleWork } from '../records/circle-work';
@@ -107,6 +108,9 @@ export class CirclesService {
       if (name !== circle.row.name || adminId !== caller.userId) {
         await circle.update({ name, adminId });
       }
+      // With a code that they issued, a former admin could come back after removal.
+      if (adminId !== caller.userId)
+        await deletePairingCodesOf(work.tx, circle.row.id);
       return toCircle(circle.row, caller.userId);
     });
   }

@@ -98,3 +98,11 @@ it('does not let a member become the relative, and keeps the code', async () => 
   expect(body.code).toBe('alreadyMember');
   await pairWith(code).expect(200);
 });
+
+it('withdraws unused codes when the circle is handed over', async () => {
+  const code = await home.pairingCode();
+  await home.ana
+    .patch(home.path, { adminMemberId: home.benMember.id })
+    .expect(200);
+  await server.guest.post('/auth/pair', { code }).expect(403);
+});

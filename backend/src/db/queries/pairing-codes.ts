@@ -34,3 +34,10 @@ export async function deletePairingCode(
 ): Promise<void> {
   await db.delete(pairingCodes).where(eq(pairingCodes.memberId, memberId));
 }
+
+export async function deletePairingCodesOf(
+  db: Db,
+  circleId: string,
+): Promise<void> {
+  await db.delete(pairingCodes).where(eq(pairingCodes.circleId, circleId));
+}
