@@ -34,6 +34,12 @@ test.each([
   ['lost his wife', 'psychology'],
   ['bad back', 'home-physiotherapy'],
   ['bañera', 'bathtub-to-shower'],
+  ['tooth pain', 'dental-services'],
+  ['dolor de boca', 'dental-services'],
+  ['caldera', 'custom-quote'],
+  ['electricista', 'handyman'],
+  ['pañales', 'hourly-care'],
+  ['desorientada', 'occupational-therapy'],
 ])('"%s" finds %s first', (query, id) => {
   expect(find(query)[0]).toBe(id);
 });
@@ -46,6 +52,15 @@ test.each(catalogue)('$id is found first by its name in each language', (s) => {
 test('a known word is not read as a typo of another', () => {
   expect(find('duelo')).toEqual(['psychology']);
   expect(find('my father chokes on his food')).toEqual(['speech-therapy']);
+});
+
+test.each(['médico', 'medico a domicilio', 'cortar el pelo', 'cut her hair'])(
+  '"%s" is not on offer, so it finds nothing',
+  (query) => expect(find(query)).toEqual([]),
+);
+
+test('a whole word is not read as the beginning of another', () => {
+  expect(find('foot pain')).not.toContain('custom-quote');
 });
 
 test('a need that several services meet finds them all', () => {

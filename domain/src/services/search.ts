@@ -9,7 +9,7 @@ const fillerWords = new Set(
   doesn for from get gets got had has have he her him his how i if in is it its
   keeps me my no not of on or our out own s she since so some someone t that the
   their them they this to too up very was we when who with won
-  bad need needs want wants help home house trouble problem problems service
+  bad cut cortar cortarse need needs want wants help home house trouble problem problems service
   father mother dad mum mom grandma grandpa husband wife
   al algo alguien bien como con cuando de del desde el ella en es esta está
   estoy ha hace han hay la las le lo los mal mas más mi mis mucho muy para pero
@@ -57,7 +57,8 @@ export function serviceFinder<Entry extends CatalogueEntry>(
 ): (query: string) => Entry[] {
   const index = indexOf(services);
 
-  // A word that the catalogue knows is no typo: "food" must not find "foot".
+  // A word that the catalogue knows is no typo and no beginning:
+  // "food" must not find "foot", nor "pain" "painting".
   function isUnknown(term: string): boolean {
     return index.search(term, { processTerm: String }).length === 0;
   }
@@ -66,8 +67,8 @@ export function serviceFinder<Entry extends CatalogueEntry>(
     const text = query.normalize().slice(0, MOST_QUERY_CHARACTERS).trim();
     const hits = index.search(text, {
       prefix: (term, position, terms) =>
-        term.length > 3 || position === terms.length - 1,
-      fuzzy: (term) => term.length > 5 && isUnknown(term) && 0.2,
+        (term.length > 3 || position === terms.length - 1) && isUnknown(term),
+      fuzzy: (term) => term.length > 6 && isUnknown(term) && 0.2,
     });
     const [best] = hits;
     if (!best) {
