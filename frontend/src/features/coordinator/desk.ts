@@ -1,7 +1,6 @@
 import type { NamedRequest, PolicyHolder } from '@family-care/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { defineResource, useClient } from '../../store';
+import { defineResource } from '../../store';
+import { usePolling } from '../shared/use-polling';
 
 const POLL_MS = 15_000;
 const listedStatuses = ['pending', 'proposed', 'confirmed', 'cancelled'];
@@ -29,15 +28,7 @@ export const waitingPolicies = defineResource({
       : undefined,
 });
 
-/** No socket hint tells a coordinator of new work, so the screen in view asks. */
 export function useDeskPolling(): void {
-  const { refreshResource } = useClient();
-  useFocusEffect(
-    useCallback(() => {
-      const poll = (): unknown =>
-        Promise.allSettled([queue, waitingPolicies].map(refreshResource));
-      const timer = setInterval(poll, POLL_MS);
-      return () => clearInterval(timer);
-    }, [refreshResource]),
-  );
+  usePolling(queue, POLL_MS);
+  usePolling(waitingPolicies, POLL_MS);
 }

@@ -14,10 +14,10 @@ import {
 } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useClient, useResource, useUser } from '../../store';
+import { useClient, useUser } from '../../store';
 import { space } from '../../theme';
 import { useMyRequests } from '../requests/my-requests';
-import { catalogue } from './catalogue';
+import { useCatalogue } from './catalogue';
 import { ByCategory, ByNeed, SearchResults } from './catalogue-lists';
 import { NotLoaded } from './not-loaded';
 import { OfflineNote } from './offline-note';
@@ -48,7 +48,7 @@ export function ServicesScreen(): ReactElement {
   const common = useStrings(commonStrings);
   const { refresh } = useClient();
   const user = useUser();
-  const { value: services, ...progress } = useResource(catalogue);
+  const { value: services, ...progress } = useCatalogue();
   const [view, setView] = useState<(typeof views)[number]>('all');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());

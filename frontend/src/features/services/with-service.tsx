@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useResource } from '../../store';
-import { catalogue } from './catalogue';
+import { useCatalogue } from './catalogue';
 import { NotLoaded } from './not-loaded';
 import { servicesStrings } from './strings';
 
@@ -16,7 +15,7 @@ type Props = {
 /** Draws a screen about one service, or says why it can't. */
 export function WithService({ serviceId, children }: Props): ReactElement {
   const t = useStrings(servicesStrings);
-  const { value, ...progress } = useResource(catalogue);
+  const { value, ...progress } = useCatalogue();
   const service = value?.find(({ id }) => id === serviceId);
   if (service) return children(service);
   return (
