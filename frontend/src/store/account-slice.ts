@@ -12,6 +12,8 @@ type AccountState = {
   /** Null until the server has listed them. */
   circleIds: string[] | null;
   inbox: InboxItem[];
+  /** Ids of the inbox items seen here, until the server has been told. */
+  unsentSeen: string[];
   /** When the app was last opened, until the server has been told. */
   openedAt: number | null;
   /** By circle. Kept here so that "nothing new" doesn't rewrite a whole cache. */
@@ -24,6 +26,7 @@ const initialState: AccountState = {
   user: null,
   circleIds: null,
   inbox: [],
+  unsentSeen: [],
   openedAt: null,
   confirmed: {},
   resources: {},

@@ -28,10 +28,32 @@ export class AccountRefresh {
 
   readonly inbox = coalesced(async () => {
     const { request, state, dispatch } = this.scope;
-    const inbox = await request<InboxItem[]>('GET', '/me/inbox');
-    if (differs(state().account.inbox, inbox)) {
-      dispatch(accountChanged({ inbox }));
-    }
+    const fetched = await request<InboxItem[]>('GET', '/me/inbox');
+    const shown = state().account.inbox;
+    // Nothing becomes unseen, though the server may not have the receipt yet.
+    const seenHere = new Map(shown.map(({ id, seenAt }) => [id, seenAt]));
+    const inbox = fetched.map((item) => ({
+      ...item,
+      seenAt: item.seenAt ?? seenHere.get(item.id) ?? null,
+    }));
+    if (differs(shown, inbox)) dispatch(accountChanged({ inbox }));
+  });
+
+  /** Reports the items that were seen, however long ago that was. */
+  readonly seen = coalesced(async () => {
+    const { request, state, dispatch } = this.scope;
+    const ids = state().account.unsentSeen;
+    if (ids.length === 0) return;
+    const body = { receipt: 'seen' };
+    await allOf(
+      ids.map((id) =>
+        request('PUT', `/me/inbox/${id}`, body).catch(ignoreRefusal),
+      ),
+    );
+    const unsentSeen = state().account.unsentSeen.filter(
+      (id) => !ids.includes(id),
+    );
+    dispatch(accountChanged({ unsentSeen }));
   });
 
   readonly circles = coalesced(async () => {
@@ -56,12 +78,15 @@ export class AccountRefresh {
     const { openedAt } = state().account;
     if (openedAt === null) return;
     const body = { at: toIso(openedAt), foreground: true };
-    await request('PUT', '/me/activity', body).catch((error: unknown) => {
-      if (!isRefusal(error)) throw error;
-    });
+    await request('PUT', '/me/activity', body).catch(ignoreRefusal);
     if (state().account.openedAt !== openedAt) return;
     dispatch(accountChanged({ openedAt: null }));
   });
+}
+
+/** Trying again would only be refused again. */
+function ignoreRefusal(error: unknown): void {
+  if (!isRefusal(error)) throw error;
 }
 
 export function differs(a: unknown, b: unknown): boolean {

@@ -22,7 +22,7 @@ import type { AnyWrite, PendingEntry } from './outbox-entry';
 import type { Surroundings } from './surroundings';
 import { allOf, ignore } from './turns';
 
-type Receipt = z.input<typeof inboxReceiptInput>['receipt'];
+type Receipt = Exclude<z.input<typeof inboxReceiptInput>['receipt'], 'seen'>;
 
 /** All that screens and background tasks can do. Every failure is an `ApiError`. */
 export class Client {
@@ -156,18 +156,18 @@ export class Client {
 
   /** Shows at once. If it fails, the next fetch of the inbox takes it back. */
   sendReceipt = async (itemId: string, receipt: Receipt): Promise<void> => {
-    const at = toIso(this.now());
-    const inbox = this.store.getState().account.inbox.map((item) =>
-      item.id === itemId
-        ? {
-            ...item,
-            receivedAt: item.receivedAt ?? at,
-            seenAt: item.seenAt ?? (receipt === 'seen' ? at : null),
-          }
-        : item,
-    );
-    this.store.dispatch(accountChanged({ inbox }));
+    this.stampInbox([itemId], 'receivedAt');
     await this.request('PUT', `/me/inbox/${itemId}`, { receipt });
+  };
+
+  /** Shows at once, and reaches the server when there is a connection. */
+  markSeen = (itemIds: string[]): void => {
+    const sync = this.engine.requireSync();
+    const waiting = this.store.getState().account.unsentSeen;
+    const unsentSeen = [...new Set([...waiting, ...itemIds])];
+    this.store.dispatch(accountChanged({ unsentSeen }));
+    this.stampInbox(itemIds, 'seenAt');
+    sync.inBackground(sync.account.seen());
   };
 
   setPreference = <Value>({ name }: Preference<Value>, value: Value): void =>
@@ -178,6 +178,16 @@ export class Client {
 
   refreshResource = (resource: Resource<unknown>): Promise<void> =>
     this.engine.refreshResource(resource);
+
+  private stampInbox(ids: string[], field: 'receivedAt' | 'seenAt'): void {
+    const at = toIso(this.now());
+    const inbox = this.store
+      .getState()
+      .account.inbox.map((item) =>
+        ids.includes(item.id) ? { ...item, [field]: item[field] ?? at } : item,
+      );
+    this.store.dispatch(accountChanged({ inbox }));
+  }
 
   private async signInAt(path: string, body: unknown): Promise<void> {
     await this.adoptSession(await this.link.as()<Session>('POST', path, body));

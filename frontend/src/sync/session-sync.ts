@@ -84,6 +84,7 @@ export class SessionSync {
       this.outbox.scan().finally(() => this.send()),
       this.pullAll().finally(() => this.refreshAccount()),
       this.account.activity(),
+      this.account.seen(),
     ]).finally(() => this.sendRequeued());
     this.failures = 0;
   }

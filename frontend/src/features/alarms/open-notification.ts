@@ -21,5 +21,5 @@ export async function openNotification(
     ? itemTarget(item, view)
     : alarmTarget;
   if (id !== PLAN_ENDS) goTo(...(target ?? (['Inbox'] as Target)));
-  if (item) await client.sendReceipt(item.id, 'seen');
+  if (item) client.markSeen([item.id]);
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { useClient, useInbox, useNow, type CircleView } from '../../store';
-import { ignore } from '../../sync/turns';
 import { useNames } from '../shared/use-names';
 import { Block, Lines, Section } from './section';
 import { myDayStrings } from './strings';
@@ -31,7 +30,7 @@ export function Messages({
   const format = useFormat();
   const names = useNames(view.records);
   const now = useNow();
-  const { sendReceipt } = useClient();
+  const { markSeen } = useClient();
   if (items.length === 0) return null;
   return (
     <Section title={t('messages')}>
@@ -52,7 +51,7 @@ export function Messages({
               variant="tonal"
               label={t('gotIt')}
               spokenLabel={t('gotItFor', { text: text ?? '' })}
-              onPress={() => sendReceipt(id, 'seen').catch(ignore)}
+              onPress={() => markSeen([id])}
             />
           )}
         </Block>

@@ -73,3 +73,22 @@ it("shows today's plans of her own, and nobody else's", async () => {
   expect(screen.getByText('Dentist')).toBeTruthy();
   expect(screen.queryByText(/Optician|Nurse/)).toBeNull();
 });
+
+it('remembers a "Got it" said offline, across a restart, and sends it later', async () => {
+  const { rosa, rosaId, api, put, deliverReminder } = family;
+  const text = 'Drink water';
+  deliverReminder(await put('reminders', { toMemberId: rosaId, text }));
+  await meanwhile(() => rosa.client.refresh());
+  const { unmount } = await renderOn(rosa, <MyDayScreen />);
+  await meanwhile(() => rosa.setOnline(false));
+  await press('Got it: Drink water');
+  await unmount();
+
+  const reopened = await rosa.relaunch();
+  await renderOn(reopened, <MyDayScreen />);
+  expect(api.inboxes.get(rosa.user.id)[0].seenAt).toBeNull();
+  await meanwhile(() => reopened.setOnline(true));
+  expect(api.inboxes.get(rosa.user.id)[0].seenAt).toBeTruthy();
+  expect(screen.getByText(text)).toBeTruthy();
+  expect(screen.queryByText('Got it')).toBeNull();
+});
