@@ -30,7 +30,10 @@ function clash(kind: Cause['kind'], dose: Dose, member: Member): Cause {
   // Both as-needed doses of a conflict go by the earlier one.
   const first = dose.asNeeded ? dose.conflicting[0] : undefined;
   const { date, time } = first
-    ? { ...first, time: localTime(member, Date.parse(first.recordedAt)) }
+    ? {
+        ...first,
+        time: localTime(member, Date.parse(first.givenAt ?? first.recordedAt)),
+      }
     : dose;
   return {
     id: `${kind}:${member.id}:${date}:${time}`,

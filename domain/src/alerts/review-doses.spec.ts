@@ -154,6 +154,17 @@ describe('a round recorded twice', () => {
       { facts: { date: '2027-01-10', time: '23:50' } },
     ]);
   });
+
+  it('names the time at which an as-needed dose was given, not recorded', () => {
+    const painkiller = [circle.addMedicine({ asNeeded: true })];
+    circle.runUntil('01-11 08:00');
+    record({ time: '22:00' }, ANA, painkiller);
+    record({ time: '22:30' }, BEN, painkiller);
+    circle.review();
+    expect(circle.told('doseConflict', ANA)).toMatchObject([
+      { facts: { date: '2027-01-10', time: '22:00' } },
+    ]);
+  });
 });
 
 it('tells caregivers once of a round recorded against an old schedule', () => {
