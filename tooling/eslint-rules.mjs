@@ -2,6 +2,7 @@ import eslint from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { oneWayImports } from './layers.mjs';
 
 const tests = ['**/*.spec.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -29,6 +30,7 @@ export default tseslint.config(
       ],
     },
   },
+  oneWayImports.map((rule) => ({ ...rule, ignores: tests })),
   {
     files: ['frontend/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

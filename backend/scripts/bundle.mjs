@@ -12,6 +12,8 @@ const dist = join(import.meta.dirname, '../../dist');
 const unused = [
   '@fastify/static',
   '@nestjs/microservices',
+  '@nestjs/platform-socket.io',
+  '@nestjs/websockets',
   'class-transformer',
   'class-validator',
   'pg-native',

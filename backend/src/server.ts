@@ -15,7 +15,7 @@ import { serveWebApp } from './http/web-app';
 import { systemClock, type Clock } from './platform/clock';
 import { createLog, type Log } from './platform/log';
 import { Mailer } from './platform/mailer';
-import { PlatformModule, type Surroundings } from './platform/platform.module';
+import { PlatformModule, type Surroundings } from './platform.module';
 import { urlOf } from './platform/public-url';
 import { TimedJobs } from './platform/timed-jobs';
 import type { Settings } from './settings';

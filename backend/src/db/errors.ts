@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-type DriverError = { code?: unknown; constraint?: string; message?: string };
+type DriverError = { code?: unknown; message?: string };
 
 /** Lost connections, shutdowns, lack of resources, deadlocks: worth a retry. */
 const PASSING_STATES = /^(08|53|57)...$|^40(001|P01)$/;
@@ -26,9 +26,4 @@ export function isOutage(error: unknown): boolean {
 /** A value that PostgreSQL can't hold, such as text with a NUL. */
 export function isUnstorableValue(error: unknown): boolean {
   return /^22...$/.test(String(driverError(error).code));
-}
-
-/** The name of the unique or foreign key that a write ran into, if any. */
-export function violatedConstraint(error: unknown): string | undefined {
-  return driverError(error).constraint;
 }

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Watch } from '../sync/surroundings';
+import type { Watch } from './capabilities';
 
 /** On the web this follows the tab's visibility. */
 export const watchForeground: Watch = (listener) => {

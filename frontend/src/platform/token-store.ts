@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStore } from '../sync/surroundings';
+import type { TokenStore } from './capabilities';
 
 const KEY = 'session';
 

@@ -1,4 +1,4 @@
-import type { TokenStore } from '../sync/surroundings';
+import type { TokenStore } from './capabilities';
 
 const KEY = 'session';
 

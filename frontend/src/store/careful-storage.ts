@@ -1,5 +1,5 @@
 import type { Storage } from 'redux-persist';
-import type { KeyValueStorage } from '../sync/surroundings';
+import type { KeyValueStorage } from '../platform/capabilities';
 import { insisting } from '../sync/turns';
 
 /**

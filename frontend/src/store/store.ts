@@ -1,6 +1,6 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import type { KeyValueStorage } from '../sync/surroundings';
+import type { KeyValueStorage } from '../platform/capabilities';
 import { accountSlice } from './account-slice';
 import { CarefulStorage } from './careful-storage';
 import { circlesReducer } from './circles-reducer';

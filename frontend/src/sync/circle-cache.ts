@@ -4,7 +4,7 @@ import { isPartKey, readLongText, writeLongText } from './long-text';
 import type { Outbox } from './outbox';
 import { pack, unpack, type PackedRecords } from './packing';
 import type { Scope } from './scope';
-import type { KeyValueStorage, Stop } from './surroundings';
+import type { KeyValueStorage, Stop } from '../platform/capabilities';
 import { insisting, takingTurns } from './turns';
 
 const FORMAT = 1;

@@ -12,7 +12,8 @@ import { differs } from './account-refresh';
 import { Link, type Request } from './link';
 import type { SessionSync } from './session-sync';
 import { Sessions } from './sessions';
-import type { Stop, Surroundings } from './surroundings';
+import type { Stop } from '../platform/capabilities';
+import type { Surroundings } from './surroundings';
 import { allOf, coalesced, ignore } from './turns';
 
 /** One copy of the store and its sync, from launch to close. */

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from './surroundings';
+import type { KeyValueStorage } from '../platform/capabilities';
 import { insisting } from './turns';
 
 /** At up to three bytes a character, well under Android's 2 MB an entry. */

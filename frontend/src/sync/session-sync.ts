@@ -9,7 +9,7 @@ import { Outbox } from './outbox';
 import { Puller } from './puller';
 import type { Scope } from './scope';
 import { Sender } from './sender';
-import type { Stop } from './surroundings';
+import type { Stop } from '../platform/capabilities';
 import { allOf, ignore } from './turns';
 import { Writer } from './writer';
 

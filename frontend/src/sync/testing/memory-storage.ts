@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../surroundings';
+import type { KeyValueStorage } from '../../platform/capabilities';
 
 type Access = { isWrite: boolean; key: string };
 

@@ -1,18 +1,18 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
-import { AccessGuard } from '../access/access.guard';
-import { GuessLimiter } from '../access/guess-limiter';
-import { Database } from '../db/database';
-import { HealthController } from '../health/health.controller';
-import { ErrorFilter } from '../http/error.filter';
-import { Settings } from '../settings';
-import { Clock } from './clock';
-import { LiveHints } from './live-hints';
-import { Log } from './log';
-import { Mailer } from './mailer';
-import { PublicUrl } from './public-url';
-import { TimedJobs } from './timed-jobs';
+import { AccessGuard } from './access/access.guard';
+import { GuessLimiter } from './access/guess-limiter';
+import { Database } from './db/database';
+import { HealthController } from './health/health.controller';
+import { ErrorFilter } from './http/error.filter';
+import { Settings } from './settings';
+import { Clock } from './platform/clock';
+import { LiveHints } from './platform/live-hints';
+import { Log } from './platform/log';
+import { Mailer } from './platform/mailer';
+import { PublicUrl } from './platform/public-url';
+import { TimedJobs } from './platform/timed-jobs';
 
 export type Surroundings = {
   settings: Settings;
