@@ -47,6 +47,9 @@ async function watchForFaults(context: BrowserContext, faults: string[]) {
   context.on('weberror', (event) =>
     faults.push(event.error().stack ?? String(event.error())),
   );
+  context.on('console', (line) => {
+    if (line.text().startsWith('A screen crashed')) faults.push(line.text());
+  });
   await context.addInitScript(() =>
     addEventListener(
       'securitypolicyviolation',

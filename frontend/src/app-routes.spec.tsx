@@ -22,5 +22,6 @@ test.each(Object.entries(appRoutes))(
     });
     expect(navigationRef.getCurrentRoute().name).toBe(name);
     expect(screen.getAllByRole('heading')[0]).toHaveTextContent(/\w/);
+    expect(screen.queryByText(/Something went wrong/)).toBeNull();
   },
 );

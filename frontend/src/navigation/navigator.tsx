@@ -23,6 +23,7 @@ import { pageFragment } from '../platform/page';
 import { useColors } from '../theme';
 import { navigationTheme } from '../theme/library-themes';
 import { AppBar } from './app-bar';
+import { crashGuard } from './crash-guard';
 import {
   destinationOf,
   pathOf,
@@ -52,6 +53,7 @@ type Props = Place & {
 function Tabs({ routes, bell }: Pick<Props, 'routes' | 'bell'>): ReactElement {
   return (
     <Tab.Navigator
+      screenLayout={crashGuard}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         header: ({ options }) => <AppBar title={options.title} right={bell} />,
@@ -140,6 +142,7 @@ export function Navigator({
       onReady={arrive}
     >
       <Stack.Navigator
+        screenLayout={crashGuard}
         initialRouteName={start === 'Home' ? 'Tabs' : start}
         screenOptions={{
           header: ({ options, back, navigation }) => (
