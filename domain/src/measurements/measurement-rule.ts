@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { invalid } from '../input/refusal';
-import { losesTo } from '../records/last-write';
+import { winningStamp } from '../records/last-write';
 import { dayOf, requireOwner, type RecordRule } from '../records/record-rule';
-import { actionTime, CLOCK_TOLERANCE } from '../time/instants';
+import { CLOCK_TOLERANCE } from '../time/instants';
 import { isFlagged } from './flags';
 import { measurementInput, type Measurement } from './measurement';
 import { checkedReading } from './ranges';
@@ -30,20 +30,19 @@ export const measurementRule: RecordRule<
     }
     // A new reading with no time of action was entered when it was taken.
     const claimed = input.updatedAt ?? (existing ? null : takenAt);
-    const updatedAt = actionTime(claimed, context.now);
-    const edit = {
-      values: reading,
-      claimedAt: input.updatedAt,
-      now: context.now,
-    };
-    if (existing && losesTo({ record: existing, at: existing.updatedAt }, edit))
-      return existing;
+    const stamp = winningStamp(
+      existing && { record: existing, at: existing.updatedAt },
+      { values: reading, claimedAt: claimed, now: context.now },
+    );
+    if (!stamp) return existing!;
+    const { at, ...redated } = stamp;
     return {
       ...reading,
       memberId: member.id,
       flagged: isFlagged(reading, member.ownLimits),
       enteredBy: existing?.enteredBy ?? context.userId,
-      updatedAt,
+      updatedAt: at,
+      ...redated,
     };
   },
 };

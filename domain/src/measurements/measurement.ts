@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decimalField, idField, instantField, orNull } from '../input/fields';
-import { storedSchema } from '../records/stored';
+import { redatedField, storedSchema } from '../records/stored';
 
 export const measurementTypes = [
   'bloodPressure',
@@ -24,6 +24,7 @@ export const measurementSchema = storedSchema.extend({
   flagged: z.boolean(),
   enteredBy: z.string(),
   updatedAt: z.string(),
+  redated: redatedField,
 });
 export type Measurement = z.infer<typeof measurementSchema>;
 

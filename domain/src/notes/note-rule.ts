@@ -1,12 +1,11 @@
 import type { z } from 'zod';
-import { losesTo } from '../records/last-write';
+import { winningStamp } from '../records/last-write';
 import {
   dayOf,
   requireAuthor,
   requireMember,
   type RecordRule,
 } from '../records/record-rule';
-import { actionTime } from '../time/instants';
 import { noteInput, type Note } from './note';
 
 export const noteRule: RecordRule<Note, z.output<typeof noteInput>> = {
@@ -22,16 +21,24 @@ export const noteRule: RecordRule<Note, z.output<typeof noteInput>> = {
     if (memberId && memberId !== existing?.memberId) {
       requireMember(context, memberId);
     }
-    const updatedAt = actionTime(input.updatedAt, context.now);
-    const edit = {
-      values: { text, memberId },
-      claimedAt: input.updatedAt,
-      now: context.now,
+    const stamp = winningStamp(
+      existing && { record: existing, at: existing.updatedAt },
+      {
+        values: { text, memberId },
+        claimedAt: input.updatedAt,
+        now: context.now,
+      },
+    );
+    if (!stamp) return existing!;
+    const { at, ...redated } = stamp;
+    return {
+      text,
+      memberId,
+      authorId: context.userId,
+      createdAt: existing?.createdAt ?? at,
+      updatedAt: at,
+      ...redated,
     };
-    if (existing && losesTo({ record: existing, at: existing.updatedAt }, edit))
-      return existing;
-    const createdAt = existing?.createdAt ?? updatedAt;
-    return { text, memberId, authorId: context.userId, createdAt, updatedAt };
   },
 
   remove({ authorId }, context) {

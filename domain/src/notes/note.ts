@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, instantField, orNull, textField } from '../input/fields';
 import { limits } from '../input/limits';
-import { storedSchema } from '../records/stored';
+import { redatedField, storedSchema } from '../records/stored';
 
 export const noteSchema = storedSchema.extend({
   /** Null for a note about the whole circle. */
@@ -10,6 +10,7 @@ export const noteSchema = storedSchema.extend({
   text: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),
+  redated: redatedField,
 });
 export type Note = z.infer<typeof noteSchema>;
 

@@ -1,27 +1,20 @@
 import { toIso } from '..';
 import { testCircle, winter } from '../testing/test-circle';
 
-describe('after an entry from a phone whose clock runs ahead', () => {
-  const ahead = toIso(winter('01-12 09:04'));
-
-  it('a correction that names no time is kept', () => {
-    const circle = testCircle().at('01-12 09:00');
-    const reading = {
-      memberId: circle.grandma.id,
-      type: 'temperature',
-      unit: '°C',
-      takenAt: ahead,
-    } as const;
-    const { id } = circle.put('measurements', { ...reading, value1: 36.4 });
-    expect(
-      circle.put('measurements', { ...reading, value1: 38.4 }, { id }),
-    ).toMatchObject({ value1: 38.4, flagged: true });
-  });
-
-  it('an edit that was made earlier still loses', () => {
-    const circle = testCircle().at('01-12 09:00');
-    const { id } = circle.put('notes', { text: 'New', updatedAt: ahead });
-    const old = { text: 'Old', updatedAt: toIso(winter('01-12 08:00')) };
-    expect(circle.put('notes', old, { id }).text).toBe('New');
-  });
-});
+it.each(['01-10 10:00', '01-12 10:00'])(
+  'ignores a copy of an edit from a fast clock that arrives at %s, after a newer edit',
+  (lateArrival) => {
+    const circle = testCircle();
+    const id = circle.newId();
+    const fast = { text: 'First', updatedAt: toIso(winter('01-11 09:00')) };
+    expect(circle.at('01-10 08:00').put('notes', fast, { id }).updatedAt).toBe(
+      toIso(circle.now),
+    );
+    circle
+      .at('01-10 09:00')
+      .put('notes', { text: 'Second', updatedAt: toIso(circle.now) }, { id });
+    expect(circle.at(lateArrival).put('notes', fast, { id }).text).toBe(
+      'Second',
+    );
+  },
+);

@@ -1,17 +1,35 @@
 import { actionTime } from '../time/instants';
 import { alreadyHas } from './record-rule';
 
+const MOST_REDATED = 20;
+
+type Redated = { redated?: string[] };
+
 /**
- * Last write wins, by the time of the action. An edit loses to a later one, and
- * so does a repeat that brings no later time of its own. One that names no time
- * is being made now, so it is the latest even if the stored one's clock ran ahead.
+ * Last write wins, by the time of the action. Gives what to stamp on a winning
+ * edit, and null for one that loses to a later edit or only repeats the record.
  */
-export function losesTo<Item extends object>(
-  stored: { record: Item; at: string },
+export function winningStamp<Item extends Redated>(
+  stored: { record: Item; at: string } | undefined,
   edit: { values: Partial<Item>; claimedAt: string | null; now: number },
-): boolean {
-  const at = actionTime(edit.claimedAt, edit.now);
-  const isLater = at === edit.claimedAt && at > stored.at;
-  const isEarlier = edit.claimedAt !== null && at < stored.at;
-  return isEarlier || (!isLater && alreadyHas(stored.record, edit.values));
+): ({ at: string } & Redated) | null {
+  const { values, claimedAt, now } = edit;
+  const at = actionTime(claimedAt, now);
+  const redated = stored?.record.redated;
+  if (claimedAt && redated?.includes(claimedAt)) return null;
+  // Dated by its arrival, a late copy would win again, so its own time is remembered.
+  if (claimedAt && claimedAt !== at) {
+    return {
+      at,
+      redated: [...(redated ?? []), claimedAt].slice(-MOST_REDATED),
+    };
+  }
+  if (stored) {
+    // An edit that names no time is being made now, whatever the stored clock said.
+    const isEarlier = claimedAt !== null && at < stored.at;
+    const isLater = claimedAt !== null && at > stored.at;
+    if (isEarlier || (!isLater && alreadyHas(stored.record, values)))
+      return null;
+  }
+  return { at, ...(redated && { redated }) };
 }

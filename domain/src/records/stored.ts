@@ -10,3 +10,6 @@ export const storedSchema = z.object({
 export type Stored = z.infer<typeof storedSchema>;
 
 export type Draft<Item extends Stored> = Omit<Item, keyof Stored>;
+
+/** Times of action from clocks that ran ahead, for which the server's stood in. */
+export const redatedField = z.array(z.string()).optional();

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { dateField, idField } from '../input/fields';
 import { invalid } from '../input/refusal';
 import { localDate } from '../members/member-time';
-import { losesTo } from '../records/last-write';
+import { winningStamp } from '../records/last-write';
 import { requireMember, type RecordRule } from '../records/record-rule';
-import { actionTime, CLOCK_TOLERANCE } from '../time/instants';
+import { CLOCK_TOLERANCE } from '../time/instants';
 import { completionInput, completionKey, type Completion } from './task';
 import { planOn } from './task-plan';
 
@@ -43,17 +43,20 @@ export const completionRule: RecordRule<
         es: 'Esta tarea no se puede marcar antes de su día.',
       });
     }
-    const edit = { values: { done, oneOff }, claimedAt: doneAt, now };
-    if (existing && losesTo({ record: existing, at: existing.doneAt }, edit)) {
-      return existing;
-    }
+    const stamp = winningStamp(
+      existing && { record: existing, at: existing.doneAt },
+      { values: { done, oneOff }, claimedAt: doneAt, now: now },
+    );
+    if (!stamp) return existing!;
+    const { at, ...redated } = stamp;
     return {
       taskId,
       memberId: member.id,
       date,
       done,
       doneBy: userId,
-      doneAt: actionTime(doneAt, now),
+      doneAt: at,
+      ...redated,
       oneOff,
     };
   },

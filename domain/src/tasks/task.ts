@@ -10,7 +10,7 @@ import {
   weekdaysField,
 } from '../input/fields';
 import { limits } from '../input/limits';
-import { storedSchema } from '../records/stored';
+import { redatedField, storedSchema } from '../records/stored';
 
 export const recurrences = ['none', 'daily', 'weekly'] as const;
 
@@ -59,6 +59,7 @@ export const completionSchema = storedSchema.extend({
   done: z.boolean(),
   doneBy: z.string(),
   doneAt: z.string(),
+  redated: redatedField,
   oneOff: z.boolean(),
   archived: z.literal(true).optional(),
 });

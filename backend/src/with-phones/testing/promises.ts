@@ -1,5 +1,4 @@
 import {
-  CLOCK_TOLERANCE,
   noRecords,
   withChanges,
   withinWindow,
@@ -49,19 +48,6 @@ export function checkStillShown(simulation: Simulation) {
   }
 }
 
-/** A known limit: a late copy of an earlier edit, dated in the future, counts as made on arrival. */
-function wasOvertaken({ network, circleId }: Simulation, write) {
-  const path = writePath(circleId, write);
-  const arrivals = network.accepted.filter((sent) => sent.path === path);
-  return arrivals
-    .slice(arrivals.findIndex((sent) => isSame(write, sent)))
-    .filter((sent) => !isSame(write, sent))
-    .some(
-      ({ body, at }) =>
-        Date.parse(body?.updatedAt ?? body?.doneAt) > at + CLOCK_TOLERANCE,
-    );
-}
-
 function checkNothingLost(simulation: Simulation, stored) {
   const { entered, tried, network, circleId } = simulation;
   for (const entry of entered.filter((each) => !isListed(each))) {
@@ -79,7 +65,7 @@ function checkNothingLost(simulation: Simulation, stored) {
     const edits = tried.filter((other) => other.write.id === write.id);
     const isLastWord =
       edits.at(-1).write === write && edits.every((e) => e.phone === phone);
-    if (!record || !isLastWord || wasOvertaken(simulation, write)) continue;
+    if (!record || !isLastWord) continue;
     ok(isSame(write, { ...write, body: record }), `${what} was overwritten`);
   }
   const ids = new Set(tried.map(({ write }) => write.id));
