@@ -14,7 +14,7 @@ import { deletePairingCode } from '../db/queries/pairing-codes';
 import { deleteInboxItemsFor, deleteUser } from '../db/queries/traces';
 import { CircleWork, type Work } from '../records/circle-work';
 import { Departures } from '../records/departures';
-import { judgeWrite, replyTo } from '../records/judge-write';
+import { judgeWrite } from '../records/judge-write';
 import { wantedOf } from '../records/wanted';
 
 /** The user who exists only as this member, having signed in by a pairing code. */
@@ -34,8 +34,7 @@ export class MembersService {
     const write = parseWrite({ method: 'DELETE', kind: 'members', id });
     return this.circles.transaction(async (work) => {
       const circle = await work.lockAs('member', caller);
-      const { userId } = caller;
-      const attempt = { write, circle: circle.row, userId, now: work.now };
+      const attempt = { write, caller, now: work.now };
       const outcome = await judgeWrite(work.tx, attempt);
       if (outcome.changes.length > 0) {
         const member = outcome.record as Member;
@@ -45,7 +44,7 @@ export class MembersService {
         const pairedUser = pairedUserOf(member);
         if (pairedUser) await this.eraseUser(work, pairedUser);
       }
-      return replyTo(attempt, outcome);
+      return outcome.reply;
     });
   }
 

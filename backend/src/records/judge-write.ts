@@ -8,7 +8,6 @@ import {
   ruleOf,
   type ParsedWrite,
   type Stored,
-  type WriteContext,
   type WriteOutcome,
 } from '@family-care/domain';
 import type { Db } from '../db/database';
@@ -19,41 +18,49 @@ const idTaken = movedOn('idTaken', {
   es: 'Este identificador pertenece a otro tipo de registro.',
 });
 
-export type Attempt = Pick<WriteContext, 'circle' | 'userId' | 'now'> & {
+export type Attempt = {
   write: ParsedWrite;
+  caller: { circleId: string; userId: string };
+  now: number;
+};
+
+export type Judgement = WriteOutcome & {
+  /** The circle's version at which it was judged. */
+  from: number;
+  /** The record, or for a deleted one a version at which it is gone. */
+  reply: Stored;
 };
 
 /** Reads what the write's rule needs, and asks it what should be stored. */
 export async function judgeWrite(
   db: Db,
-  { write, ...context }: Attempt,
-): Promise<WriteOutcome> {
+  { write, caller: { circleId, userId }, now }: Attempt,
+): Promise<Judgement> {
   const { kind, id } = write;
-  const circleId = context.circle.id;
-  const needs = needsOf(write, context.now);
-  const rows = await findForWrite(db, { circleId, ...needs });
-  if (rows.some((row) => row.circleId !== circleId)) throw forbidden();
+  const rows = await findForWrite(db, { circleId, ...needsOf(write, now) });
+  if (!rows[0] || rows.some((row) => row.circleId !== circleId)) {
+    throw forbidden();
+  }
+  const { version: from, adminId } = rows[0];
   const addressed = rows.find((row) => row.id === id);
   if (addressed && addressed.kind !== kind) throw idTaken;
 
   const records = parseRows(rows);
   const wasDeleted = addressed?.data === null;
-  const outcome = applyWrite(write, { ...context, records, wasDeleted });
-  if (!addressed && outcome.record && ruleOf(kind).mostPerCircle) {
+  const circle = { id: circleId, adminId, version: from };
+  const context = { circle, userId, now, records, wasDeleted };
+  const { record, changes, needsReview } = applyWrite(write, context);
+  if (!addressed && record && ruleOf(kind).mostPerCircle) {
     const count =
       kind === 'members'
         ? currentMembers(records).length
         : await countCurrent(db, { circleId, kind });
     requireRoom(kind, count);
   }
-  return outcome;
-}
-
-/** The record, or for a deleted one a version at which it is gone. */
-export function replyTo(
-  { write, circle }: Attempt,
-  { record, changes }: WriteOutcome,
-): Stored {
-  const version = changes[0]?.version ?? circle.version;
-  return record ?? { id: write.id, circleId: circle.id, version };
+  const reply = record ?? {
+    id,
+    circleId,
+    version: changes[0]?.version ?? from,
+  };
+  return { record, changes, needsReview, from, reply };
 }

@@ -67,12 +67,17 @@ function writer(kind: Kind): Type {
     @Allow('member')
     @Accepts(ruleOf(kind).input)
     @Replies(recordSchemas[kind])
-    put(
+    async put(
       @Acting() caller: CircleCaller,
       @Param('id') id: string,
       @Body() body: unknown = {},
-    ): Promise<Stored> {
-      return this.writes.write(caller, { method: 'PUT', kind, id, body });
+      @Res() response: Response,
+    ): Promise<void> {
+      const write = { method: 'PUT', kind, id, body } as const;
+      sendJson(
+        response,
+        JSON.stringify(await this.writes.write(caller, write)),
+      );
     }
   }
   return named(kind, Writer);

@@ -4,12 +4,14 @@ import {
   type Batch,
   type Kind,
   type Locale,
+  type ParsedWrite,
   type Reminder,
   type Stored,
   type Verdict,
   type Write,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
+import AsyncLock from 'async-lock';
 import type { CircleCaller } from '../access/caller';
 import { Database } from '../db/database';
 import { commitChanges } from '../db/queries/commit';
@@ -17,11 +19,14 @@ import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
 import { ReviewService } from '../review/review.service';
 import { CircleWork } from './circle-work';
-import { judgeWrite, replyTo, type Attempt } from './judge-write';
+import { judgeWrite } from './judge-write';
 import type { Wanted } from './locked-circle';
 
 @Injectable()
 export class WritesService {
+  /** This process's writes to one circle take turns, so that none loses a race to another. */
+  private readonly turns = new AsyncLock({ maxPending: Infinity });
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -34,7 +39,10 @@ export class WritesService {
     caller: CircleCaller,
     write: Write<Kind, unknown>,
   ): Promise<Stored> {
-    const record = await this.store(caller, write);
+    const parsed = parseWrite(write);
+    const record = await this.turns.acquire(caller.circleId, () =>
+      this.store(caller, parsed),
+    );
     return write.kind === 'reminders' && write.method === 'PUT'
       ? this.review.sendIfDue(record as Reminder)
       : record;
@@ -63,55 +71,37 @@ export class WritesService {
   /** Takes no lock, unless another writer got in first. */
   private async store(
     caller: CircleCaller,
-    request: Write<Kind, unknown>,
+    write: ParsedWrite,
   ): Promise<Stored> {
     const { db } = this.database;
-    const { circleId, userId, adminId, version } = caller;
-    const attempt = {
-      write: parseWrite(request),
-      circle: { id: circleId, adminId, version },
-      userId,
-      now: this.clock.now(),
-    };
-    const outcome = await judgeWrite(db, attempt);
-    const { record, changes, needsReview } = outcome;
-    if (record && changes.length === 0) return record;
+    const { circleId } = caller;
+    const now = this.clock.now();
+    const judged = await judgeWrite(db, { write, caller, now });
+    const { from, changes, needsReview, reply } = judged;
+    if (changes.length === 0) return reply;
 
-    const reviewAt = needsReview ? attempt.now : null;
-    const commit = { circleId, from: version, changes, reviewAt };
-    // Only the lock can tell at which version a record was already gone.
-    if (changes.length === 0 || !(await commitChanges(db, commit))) {
-      return this.writeUnderLock(caller, attempt.write);
+    const reviewAt = needsReview ? now : null;
+    if (!(await commitChanges(db, { circleId, from, changes, reviewAt }))) {
+      return this.underLock(caller, (store) => store(write));
     }
-    this.hints.circleChanged(circleId, version + changes.length);
-    return replyTo(attempt, outcome);
-  }
-
-  private writeUnderLock(
-    caller: CircleCaller,
-    write: Attempt['write'],
-  ): Promise<Stored> {
-    return this.underLock(caller, (store) => store(write));
+    this.hints.circleChanged(circleId, from + changes.length);
+    return reply;
   }
 
   private underLock<Result>(
     caller: CircleCaller,
-    use: (
-      store: (write: Attempt['write']) => Promise<Stored>,
-    ) => Promise<Result>,
+    use: (store: (write: ParsedWrite) => Promise<Stored>) => Promise<Result>,
   ): Promise<Result> {
     return this.circles.transaction(async (work) => {
       const circle = await work.lockAs('member', caller);
-      const { userId } = caller;
       return use(async (write) => {
         const now = this.clock.now();
-        const attempt = { write, circle: circle.row, userId, now };
-        const outcome = await judgeWrite(work.tx, attempt);
+        const outcome = await judgeWrite(work.tx, { write, caller, now });
         const wanted = outcome.changes.map(
           ({ kind, id, record }) => ({ kind, id, draft: record }) as Wanted,
         );
         await circle.store(wanted, outcome);
-        return replyTo(attempt, outcome);
+        return outcome.reply;
       });
     });
   }

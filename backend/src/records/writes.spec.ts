@@ -1,6 +1,7 @@
 import { limits, recordSchemas } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
 import { findCircle, updateCircle } from '../db/queries/circles';
+import * as commit from '../db/queries/commit';
 import { createFamily, type TestFamily } from '../testing/test-family';
 import { useTestServer } from '../testing/test-server';
 import { CircleWork } from './circle-work';
@@ -153,6 +154,32 @@ it('keeps every one of many writes made at once, each at its own version', async
   );
   expect(new Set(notes.map(({ version }) => version)).size).toBe(30);
   expect(await home.get('/notes')).toEqual(expect.arrayContaining(notes));
+});
+
+it('stores a write that another process overtook', async () => {
+  const { commitChanges } = commit;
+  jest
+    .spyOn(commit, 'commitChanges')
+    .mockImplementationOnce(async (db, own) => {
+      await updateCircle(db, own.circleId, { version: own.from + 1 });
+      return commitChanges(db, own);
+    });
+  const before = await versionOf(home);
+  const note = await home.put('notes', { text: 'Overtaken' });
+  expect(note.version).toBe(before + 2);
+  expect(await home.get('/notes')).toContainEqual(note);
+});
+
+it('goes on with the writes that waited behind a refused one', async () => {
+  const replies = await Promise.all(
+    [other, home, other, home].map(({ grandma }) =>
+      home.ana.put(`${home.path}/notes/${randomUUID()}`, {
+        text: 'Hi',
+        memberId: grandma.id,
+      }),
+    ),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([422, 200, 422, 200]);
 });
 
 it('holds the limit on members, also against writes made at once', async () => {

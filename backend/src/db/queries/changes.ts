@@ -30,11 +30,14 @@ export function findChangesAfter(
   return afterVersion(db).execute(page);
 }
 
+/** Told which circle it is, the planner scans the whole table for a large one. */
+const inSomeCircle = sql`${records.circleId} = (select ${sql.placeholder('circleId')}::uuid)`;
+
 const fromDay = prepared((db) =>
   db
     .select(columns)
     .from(records)
-    .where(and(inCircle, gte(records.lastDay, sql.placeholder('start'))))
+    .where(and(inSomeCircle, gte(records.lastDay, sql.placeholder('start'))))
     .limit(sql.placeholder('limit'))
     .prepare('changes_from_day'),
 );

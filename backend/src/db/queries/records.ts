@@ -2,7 +2,9 @@ import { noRecords, type CircleRecords, type Kind } from '@family-care/domain';
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
+import { gathered } from '../gathered';
 import { prepared } from '../prepared';
+import { circles, type CircleRow } from '../schema/circles';
 import { ALWAYS, records } from '../schema/records';
 
 /** A record as it is stored: JSON text, or null once deleted. */
@@ -16,8 +18,8 @@ export const storedColumns = {
 
 export const inCircle = eq(records.circleId, sql.placeholder('circleId'));
 
-export function isCurrent(kind: Kind | SQL): SQL {
-  return sql`${inCircle} and ${records.lastDay} = ${sql.raw(`'${ALWAYS}'`)} and ${records.kind} = ${kind}`;
+export function isCurrent(kind: Kind | SQL, circle = inCircle): SQL {
+  return sql`${circle} and ${records.lastDay} = ${sql.raw(`'${ALWAYS}'`)} and ${records.kind} = ${kind}`;
 }
 
 export function parseRows(rows: StoredRow[]): CircleRecords {
@@ -28,30 +30,47 @@ export function parseRows(rows: StoredRow[]): CircleRecords {
   return parsed;
 }
 
-const forWrite = prepared((db) => {
-  const columns = { ...storedColumns, circleId: records.circleId };
-  const from = sql`${sql.placeholder('dosesFrom')}::date`;
-  const members = isCurrent(sql`'members'`);
-  const named = sql`${records.id} = any(${sql.placeholder('ids')}::text[])`;
-  const recentDoses = and(
-    sql`${from} is not null`,
-    inCircle,
-    between(records.lastDay, from, sql`${from} + 5`),
-    eq(records.kind, sql`'doses'`),
-  );
-  return unionAll(
-    db.select(columns).from(records).where(members),
-    db.select(columns).from(records).where(named),
-    db.select(columns).from(records).where(recentDoses),
-  ).prepare('records_for_write');
+const forWrite = gathered({
+  name: 'records_for_write',
+  key: { circleId: 'uuid', ids: 'text[]', dosesFrom: 'date' },
+  build(db, { circleId, ids, dosesFrom }) {
+    const columns = { ...storedColumns, circleId: records.circleId };
+    const inItsCircle = eq(records.circleId, circleId);
+    const members = isCurrent(sql`'members'`, inItsCircle);
+    const named = sql`${records.id} = any(${ids})`;
+    const recentDoses = and(
+      sql`${dosesFrom} is not null`,
+      inItsCircle,
+      between(records.lastDay, dosesFrom, sql`${dosesFrom} + 5`),
+      eq(records.kind, sql`'doses'`),
+    );
+    const found = unionAll(
+      db.select(columns).from(records).where(members),
+      db.select(columns).from(records).where(named),
+      db.select(columns).from(records).where(recentDoses),
+    ).as('needed');
+    const { kind, id, data, circleId: home } = found;
+    const { version, adminId } = circles;
+    return db
+      .select({ kind, id, data, circleId: home, version, adminId })
+      .from(circles)
+      .crossJoinLateral(found)
+      .where(eq(circles.id, circleId));
+  },
 });
 
-/** The members, recent dose entries if asked, and these ids wherever they live. */
+type RowForWrite = StoredRow &
+  Pick<CircleRow, 'version' | 'adminId'> & { circleId: string };
+
+/**
+ * The members, recent dose entries if asked, and these ids wherever they live.
+ * Each row has the version and admin of the circle, as of the same moment.
+ */
 export function findForWrite(
   db: Db,
   needs: { circleId: string; ids: string[]; dosesFrom: string | null },
-): Promise<(StoredRow & { circleId: string })[]> {
-  return forWrite(db).execute(needs);
+): Promise<RowForWrite[]> {
+  return forWrite(db, needs);
 }
 
 const byKindAndDay = prepared((db) =>

@@ -2,7 +2,7 @@ import { toIso } from '@family-care/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { fingerprint, randomToken } from '../../platform/secrets';
 import type { Db } from '../database';
-import { prepared } from '../prepared';
+import { gathered } from '../gathered';
 import {
   deviceTokens,
   sessions,
@@ -28,43 +28,47 @@ export type CircleAccess = {
 
 type NoCircle = { [Field in keyof CircleAccess]: null };
 
-const callerBySession = prepared((db) =>
-  db
-    .select({
-      userId: users.id,
-      sessionId: sessions.id,
-      role: users.role,
-      customerStatus: users.customerStatus,
-      isPaired: sql<boolean>`${users.email} is null`,
-      circleId: memberships.circleId,
-      memberId: memberships.memberId,
-      version: circles.version,
-      adminId: circles.adminId,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.userId, sessions.userId),
-        eq(memberships.circleId, sql.placeholder('circleId')),
-      ),
-    )
-    .leftJoin(circles, eq(circles.id, memberships.circleId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('caller_by_session'),
-);
+type Found = Caller & (CircleAccess | NoCircle);
+
+const callerBySession = gathered({
+  name: 'caller_by_session',
+  key: { sessionId: 'text', circleId: 'uuid' },
+  build: (db, { sessionId, circleId }) =>
+    db
+      .select({
+        userId: sessions.userId,
+        sessionId: sessions.id,
+        role: users.role,
+        customerStatus: users.customerStatus,
+        isPaired: sql<boolean>`${users.email} is null`.as('is_paired'),
+        circleId: memberships.circleId,
+        memberId: memberships.memberId,
+        version: circles.version,
+        adminId: circles.adminId,
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(
+        memberships,
+        and(
+          eq(memberships.userId, sessions.userId),
+          eq(memberships.circleId, circleId),
+        ),
+      )
+      .leftJoin(circles, eq(circles.id, memberships.circleId))
+      .where(eq(sessions.id, sessionId)),
+});
 
 /** Whose token this is and, if they belong to that circle, their place in it. */
 export async function findCaller(
   db: Db,
   { token, circleId = null }: { token: string; circleId?: string | null },
-): Promise<(Caller & (CircleAccess | NoCircle)) | undefined> {
-  const [row] = await callerBySession(db).execute({
+): Promise<Found | undefined> {
+  const [row] = await callerBySession(db, {
     sessionId: fingerprint(token),
     circleId,
   });
-  return row as (Caller & (CircleAccess | NoCircle)) | undefined;
+  return row as Found | undefined;
 }
 
 /** Returns the new session's token, which is stored nowhere. */

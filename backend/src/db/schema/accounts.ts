@@ -34,6 +34,7 @@ export const users = pgTable(
     createdAt: instant('created_at').notNull(),
   },
   (table) => [
+    index('users_by_policy').on(table.policyNumber),
     index('users_awaiting_verification')
       .on(table.createdAt)
       .where(sql`${table.customerStatus} = 'pending'`),

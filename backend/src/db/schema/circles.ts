@@ -25,7 +25,10 @@ export const circles = pgTable(
     reviewedVersion: integer('reviewed_version').notNull().default(0),
     createdAt: instant('created_at').notNull(),
   },
-  (table) => [index('circles_by_next_review').on(table.nextReviewAt)],
+  (table) => [
+    index('circles_by_next_review').on(table.nextReviewAt),
+    index('circles_by_admin').on(table.adminId),
+  ],
 );
 
 /** The access index: one row for each current member who has a user. */

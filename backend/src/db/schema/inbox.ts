@@ -38,6 +38,7 @@ export const inbox = pgTable(
     unique('inbox_once').on(table.userId, table.kind, table.cause),
     index('inbox_by_user').on(table.userId, table.createdAt),
     index('inbox_by_circle').on(table.circleId),
+    index('inbox_by_actor').on(table.actorId),
     index('inbox_by_age').on(table.createdAt),
   ],
 );

@@ -51,6 +51,7 @@ export const records = pgTable(
     index('readings_by_type')
       .on(table.memberId, table.readingType, table.listedAt, table.version)
       .where(sql`${table.readingType} is not null`),
+    index('records_by_member').on(table.memberId),
     index('members_by_user')
       .on(table.userId)
       .where(sql`${table.userId} is not null`),

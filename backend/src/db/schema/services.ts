@@ -76,6 +76,7 @@ export const serviceRequests = pgTable(
   (table) => [
     index('requests_by_requester').on(table.requesterId, table.createdAt),
     index('requests_by_circle').on(table.circleId),
+    index('requests_by_beneficiary').on(table.beneficiaryMemberId),
     index('requests_by_start').on(table.startsAt),
     index('open_requests')
       .on(table.closesAt)
