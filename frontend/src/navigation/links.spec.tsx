@@ -6,6 +6,12 @@ const routes = {
   CircleSetup: { path: 'join/:code?', access: 'signedIn' },
   Home: { path: 'home' },
   Services: { path: 'services', access: 'anyone' },
+  Service: {
+    path: 'services/:serviceId',
+    access: 'anyone',
+    parent: 'Services',
+  },
+  RequestService: { path: 'services/:serviceId/request', parent: 'Service' },
 };
 
 test.each([
@@ -37,6 +43,20 @@ test('Services is a tab in a circle, and a page over Welcome for a guest', () =>
   ).toEqual({
     routes: [{ name: 'Welcome' }, services],
   });
+});
+
+test('a link to an inner page has its parents under it, but not for a relative', () => {
+  const link = destinationOf('/app/services/podiatry/request?copyOf=1', routes);
+  expect(
+    stackFor({ stage: 'inCircle', start: 'Home' }, link, routes).routes,
+  ).toEqual([
+    { name: 'Tabs', state: { routes: [{ name: 'Services', params: {} }] } },
+    { name: 'Service', params: { serviceId: 'podiatry' } },
+    link,
+  ]);
+  expect(
+    stackFor({ stage: 'inCircle', start: 'MyDay' }, link, routes).routes,
+  ).toEqual([{ name: 'MyDay' }, link]);
 });
 
 test("a guest's link into a circle opens Welcome", () => {

@@ -50,7 +50,18 @@ export function pathOf(state: InitialState, routes: RouteTable): string {
   return getPathFromState({ routes: [route] }, pathConfig(routes));
 }
 
-/** The stack that shows a destination, with the start screen under it for Back. */
+/** A destination after its parents, which take from it the params of their paths. */
+function trailTo(destination: Destination, routes: RouteTable): Destination[] {
+  const name = routes[destination.name]?.parent;
+  if (!name) return [destination];
+  const params = Object.entries(destination.params ?? {}).filter(([key]) =>
+    routes[name]?.path.includes(`:${key}`),
+  );
+  const parent = { name, params: Object.fromEntries(params) };
+  return [...trailTo(parent, routes), destination];
+}
+
+/** The stack that shows a destination, with its parents and the start screen under it for Back. */
 export function stackFor(
   { stage, start }: Place,
   destination: Destination | undefined,
@@ -65,6 +76,9 @@ export function stackFor(
   const first = placed({ name: start });
   const route = destination && routes[destination.name];
   if (!route || !isOpenAt(stage, route)) return { routes: [first] };
-  const last = placed(destination);
-  return { routes: last.name === first.name ? [last] : [first, last] };
+  // A relative's Back leads to her own day, not through the family's screens.
+  const trail = (
+    start === 'MyDay' ? [destination] : trailTo(destination, routes)
+  ).map(placed);
+  return { routes: trail[0]?.name === first.name ? trail : [first, ...trail] };
 }

@@ -29,6 +29,8 @@ export type Route<Name extends RouteName> = {
   title: (params: RouteParams[Name]) => string;
   /** `inCircle` unless told. */
   access?: keyof typeof stagesByAccess;
+  /** Where Back leads when a link or a reload opened this screen. */
+  parent?: RouteName;
   /** Reads params that are not text from a link. */
   parse?: Record<string, (text: string) => unknown>;
   /** Keeps the params out of the address's query, which servers log. */

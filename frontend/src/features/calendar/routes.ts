@@ -31,11 +31,13 @@ export const calendarRoutes: Routes<'Calendar' | 'EventDetail' | 'EventForm'> =
     EventDetail: {
       screen: EventDetailScreen,
       path: 'circles/:circleId/events/:eventId',
+      parent: 'Calendar',
       title: () => translate(calendarStrings)('titles.event'),
     },
     EventForm: {
       screen: EventFormScreen,
       path: 'circles/:circleId/event/:eventId?',
+      parent: 'Calendar',
       title: ({ eventId }) =>
         translate(calendarStrings)(eventId ? 'titles.edit' : 'titles.add'),
     },

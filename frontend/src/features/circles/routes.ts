@@ -28,6 +28,7 @@ export const circlesRoutes: Routes<'CircleSetup' | 'Circle' | 'MemberForm'> = {
   MemberForm: {
     screen: MemberScreen,
     path: 'circles/:circleId/member/:memberId?',
+    parent: 'Circle',
     title: ({ memberId }) =>
       translate(circlesStrings)(memberId ? 'member.title' : 'addRelative'),
   },

@@ -21,6 +21,7 @@ export const coordinatorRoutes: Routes<'Coordinator' | 'QueuedRequest'> = {
   QueuedRequest: {
     screen: QueuedRequestScreen,
     path: 'coordinator/requests/:requestId',
+    parent: 'Coordinator',
     title: () => translate(coordinatorStrings)('titles.request'),
     access: 'signedIn',
   },

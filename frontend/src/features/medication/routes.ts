@@ -17,11 +17,13 @@ export const medicationRoutes: Routes<'Medication' | 'MedicationForm'> = {
   Medication: {
     screen: MedicationScreen,
     path: 'circles/:circleId/relatives/:memberId/medicines/:medicationId',
+    parent: 'Relative',
     title: () => translate(medicationStrings)('titles.medicine'),
   },
   MedicationForm: {
     screen: MedicationFormScreen,
     path: 'circles/:circleId/relatives/:memberId/medicine-form',
+    parent: 'Relative',
     title: ({ medicationId }) =>
       translate(medicationStrings)(medicationId ? 'titles.edit' : 'titles.add'),
   },

@@ -20,6 +20,7 @@ export const notesRoutes: Routes<'Notes' | 'NoteForm'> = {
   NoteForm: {
     screen: NoteFormScreen,
     path: 'circles/:circleId/note',
+    parent: 'Notes',
     title: () => translate(notesStrings)('titles.add'),
   },
 };

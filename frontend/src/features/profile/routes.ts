@@ -32,6 +32,7 @@ export const profileRoutes: Routes<
   Password: {
     screen: PasswordScreen,
     path: 'profile/password',
+    parent: 'Profile',
     title: (params) =>
       translate(profileStrings)(
         params?.afterLink ? 'password.set' : 'password.change',
@@ -48,6 +49,7 @@ export const profileRoutes: Routes<
   DeleteAccount: {
     screen: DeleteAccountScreen,
     path: 'profile/delete',
+    parent: 'Profile',
     title: () => translate(profileStrings)('deletion.action'),
     access: 'signedIn',
   },

@@ -21,6 +21,7 @@ export const relativeRoutes: Routes<'Relative' | 'ReviewMedicines'> = {
   ReviewMedicines: {
     screen: ReviewMedicinesScreen,
     path: 'circles/:circleId/relatives/:memberId/review',
+    parent: 'Relative',
     title: () => translate(absenceStrings)('review.title'),
   },
 };

@@ -26,18 +26,21 @@ export const requestsRoutes: Routes<
   RequestService: {
     screen: RequestServiceScreen,
     path: 'services/:serviceId/request',
+    parent: 'Service',
     title: () => translate(requestsStrings)('titles.requestService'),
     parse: { inHospital: (text) => text === 'true' },
   },
   MyRequests: {
     screen: MyRequestsScreen,
     path: 'requests',
+    parent: 'Services',
     title: () => translate(requestsStrings)('titles.myRequests'),
     access: 'signedIn',
   },
   Request: {
     screen: RequestScreen,
     path: 'requests/:requestId',
+    parent: 'MyRequests',
     title: () => translate(requestsStrings)('titles.request'),
     access: 'signedIn',
   },

@@ -23,6 +23,7 @@ export const servicesRoutes: Routes<'Services' | 'Service'> = {
   Service: {
     screen: ServiceScreen,
     path: 'services/:serviceId',
+    parent: 'Services',
     title: () => translate(servicesStrings)('titles.service'),
     access: 'anyone',
   },

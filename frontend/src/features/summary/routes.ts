@@ -15,11 +15,13 @@ export const summaryRoutes: Routes<'CareSummary' | 'CareDetails'> = {
   CareSummary: {
     screen: CareSummaryScreen,
     path: 'circles/:circleId/relatives/:memberId/summary',
+    parent: 'Relative',
     title: () => translate(summaryStrings)('title'),
   },
   CareDetails: {
     screen: CareDetailsScreen,
     path: 'circles/:circleId/relatives/:memberId/care-details',
+    parent: 'CareSummary',
     title: () => translate(summaryStrings)('details.title'),
   },
 };
