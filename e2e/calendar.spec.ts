@@ -15,7 +15,7 @@ test("an appointment added from abroad is at the relative's time, and somebody g
     timezoneId: 'America/Mexico_City',
   });
   await abroad.getByRole('radio', { name: '20 January' }).tap();
-  await button(abroad, 'Add event').tap();
+  await button(abroad, 'Add an event').tap();
   await field(abroad, 'Title').fill('Cardiology');
   await button(abroad, 'Save').tap();
   await expect(abroad.getByRole('alert')).toContainText('Enter a time');

@@ -270,7 +270,7 @@ test("Home lists every circle's relatives worst first, on their own clocks", asy
   await expect(shown(phone, '11:01 in Madrid').first()).toBeVisible();
   await expectAccessible(phone);
   await screenshot(phone, 'home-two');
-  await button(phone, 'See doses').click();
+  await button(phone, /See doses$/).click();
   await expect(
     shown(phone, '10:00 in Madrid (03:00 for you)').first(),
   ).toBeVisible();

@@ -13,7 +13,7 @@ test('a note is four taps from Home, and everyone reads it as typed', async ({
 
   await button(phone, /^Grandma/).tap();
   await tab(phone, 'Notes').tap();
-  await button(phone, 'Add note').tap();
+  await button(phone, 'Add a note').tap();
   await expect(field(phone, 'Note')).toBeFocused();
   await phone.keyboard.insertText(text);
   await button(phone, 'Save').tap();
@@ -33,7 +33,7 @@ test('going back asks before a typed note is thrown away', async ({
 }) => {
   const { ana, path } = await familyWithBen(server);
   const phone = await openPhone({ as: ana, path: `/app${path}/notes` });
-  await button(phone, 'Add note').tap();
+  await button(phone, 'Add a note').tap();
   await field(phone, 'Note').fill('Half a thought');
   await expectAccessible(phone);
   await button(phone, 'Back').tap();

@@ -31,7 +31,7 @@ test('a task with turns is added, and passes on the next day', async ({
 }) => {
   const { ana, path } = await familyWithBen(server);
   const phone = await openPhone({ as: ana, path: `/app${path}/tasks` });
-  await button(phone, 'Add task').tap();
+  await button(phone, 'Add a task').tap();
   await field(phone, 'Task').fill('Evening call');
   await phone.getByRole('radio', { name: 'Every day' }).tap();
   await field(phone, 'Time (optional)').fill('20:00');

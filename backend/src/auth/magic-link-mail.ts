@@ -12,7 +12,7 @@ const wording = {
   es: {
     subject: 'Tu enlace para entrar en Family Care',
     browser: 'Abre este enlace para entrar en Family Care:',
-    phone: 'Si tienes la aplicación en el teléfono, usa este otro:',
+    phone: 'Si tienes la app en el móvil, usa este otro:',
     closing:
       'Sirve una sola vez, durante 10 minutos. Si no lo has pedido, ignora este mensaje.',
   },

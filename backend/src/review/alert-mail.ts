@@ -15,7 +15,7 @@ const wording = {
   },
   es: {
     browser: 'Mira qué ha pasado y quién se encarga:',
-    phone: 'Si tienes la aplicación en el teléfono:',
+    phone: 'Si tienes la app en el móvil:',
     closing:
       'Family Care no es un servicio de emergencias. Si alguien puede estar en peligro, llámale o llama al número de emergencias.\nPuedes desactivar estos correos en tu perfil.',
   },

@@ -91,7 +91,7 @@ function lastCall(at: number): Alarm {
     title: { en: 'Open Family Care', es: 'Abre Family Care' },
     body: {
       en: 'No more alarms will ring until you open the app.',
-      es: 'No sonarán más alarmas hasta que abras la aplicación.',
+      es: 'No sonarán más alarmas hasta que abras la app.',
     },
     about: null,
   };

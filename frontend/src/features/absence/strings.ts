@@ -34,7 +34,7 @@ export const absenceStrings = defineStrings('absence', {
     start: {
       title: 'En el hospital o fuera',
       explanation:
-        'Pone en pausa las tomas, tareas, alarmas y avisos de {{name}} hasta que lo termines.',
+        'Pone en pausa las tomas, tareas, alarmas y alertas de {{name}} hasta que lo termines.',
       reason: 'Dónde',
       date: 'Desde',
       time: 'A las',
@@ -43,10 +43,10 @@ export const absenceStrings = defineStrings('absence', {
     },
     reasons: { hospital: 'En el hospital', away: 'Fuera de casa' },
     since: '{{reason}} desde {{when}}',
-    paused: 'Las tomas, las tareas y los avisos están en pausa.',
+    paused: 'Las tomas, las tareas y las alertas están en pausa.',
     end: 'Ya está en casa',
     endTitle: '¿{{name}} ya está en casa?',
-    endMessage: 'Las tomas, las tareas y los avisos se reanudan ahora.',
+    endMessage: 'Las tomas, las tareas y las alertas se reanudan ahora.',
     companionship: 'Pedir acompañamiento',
     review: {
       title: 'Revisar la medicación',

@@ -25,13 +25,13 @@ export const alarmsStrings = defineStrings('alarms', {
     title: 'Alarmas y alertas',
     alarmsFor: 'Alarmas de las tomas de {{name}}',
     ownAlarms: 'Alarmas de mis medicamentos',
-    onThisPhone: 'Suena en este teléfono en cada toma.',
+    onThisPhone: 'Suena en este móvil en cada toma.',
     inThisTab: 'Solo suena mientras esta página está abierta.',
     email: 'Enviarme las alertas por correo',
     emailHint:
-      'Es la única forma de que una alerta te llegue al momento con la aplicación cerrada.',
+      'Es la única forma de que una alerta te llegue al momento con la app cerrada.',
     limits:
-      'Con la aplicación cerrada, los recordatorios y las alertas pueden tardar horas. Family Care no es un servicio de emergencias.',
+      'Con la app cerrada, los recordatorios y las alertas pueden tardar horas. Family Care no es un servicio de emergencias.',
     openToRead: 'Abre Family Care para ver más.',
     off: 'Las notificaciones están desactivadas',
     askable: 'Actívalas para oír alarmas, recordatorios y alertas.',

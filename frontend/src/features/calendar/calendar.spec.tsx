@@ -40,7 +40,7 @@ it('adds an annotation to the chosen day', async () => {
     screen.getByText('Nothing planned in January 2027.'),
   ).toBeOnTheScreen();
   await press(/20 January/, 'radio');
-  await press('Add event');
+  await press('Add an event');
   await type('Title', 'Fasting');
   await press('Annotation', 'radio');
   await press('Save');

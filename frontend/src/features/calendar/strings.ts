@@ -5,7 +5,7 @@ export const calendarStrings = defineStrings('calendar', {
     titles: {
       calendar: 'Calendar',
       event: 'Event',
-      add: 'New event',
+      add: 'Add an event',
       edit: 'Edit event',
     },
     views: { label: 'View', month: 'Month', agenda: 'Agenda' },
@@ -15,7 +15,7 @@ export const calendarStrings = defineStrings('calendar', {
       event: 'Event',
       annotation: 'Annotation',
     },
-    add: 'Add event',
+    add: 'Add an event',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     filter: {
@@ -86,7 +86,7 @@ export const calendarStrings = defineStrings('calendar', {
     titles: {
       calendar: 'Calendario',
       event: 'Evento',
-      add: 'Nuevo evento',
+      add: 'Añadir un evento',
       edit: 'Editar evento',
     },
     views: { label: 'Vista', month: 'Mes', agenda: 'Agenda' },
@@ -96,7 +96,7 @@ export const calendarStrings = defineStrings('calendar', {
       event: 'Evento',
       annotation: 'Anotación',
     },
-    add: 'Añadir evento',
+    add: 'Añadir un evento',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
     filter: {

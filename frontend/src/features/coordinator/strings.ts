@@ -139,7 +139,7 @@ export const coordinatorStrings = defineStrings('coordinator', {
       },
     },
     prices: {
-      customer: 'Precio de cliente (€)',
+      customer: 'Precio cliente (€)',
       standard: 'Precio estándar (€)',
       pair: 'Cliente {{customer}} · Estándar {{standard}}',
       hint: 'Impuestos incluidos, {{unit}}. Las solicitudes ya hechas conservan su precio.',

@@ -125,7 +125,7 @@ export const measurementsStrings = defineStrings('measurements', {
     },
     list: {
       kinds: 'Tipos de medición',
-      title: 'Anotaciones',
+      title: 'Registros',
       more: 'Ver más',
       none: 'Sin datos',
       noReadings: 'Aún no hay mediciones',

@@ -127,11 +127,9 @@ export const medicationStrings = defineStrings('medication', {
       later: '{{count}} tomas más tarde',
       allTaken: 'Las {{count}} tomadas',
       stale: 'Puede que alguien ya se lo haya dado',
-      staleDetail:
-        'Este teléfono no está al día. Compruébalo antes de dárselo.',
+      staleDetail: 'Este móvil no está al día. Compruébalo antes de dárselo.',
       missed: 'Nadie lo ha anotado. Pregunta si se lo tomó.',
-      lastConnected:
-        'El teléfono de {{name}} se conectó por última vez {{age}}.',
+      lastConnected: 'El móvil de {{name}} se conectó por última vez {{age}}.',
     },
     dose: {
       by: '{{name}}, {{when}}',

@@ -69,7 +69,7 @@ export const myDayStrings = defineStrings('myDay', {
     goesAlong: 'Te acompaña {{name}}',
     fine: 'Estoy bien',
     saidFine: 'Has dicho que estás bien a las {{time}}.',
-    addReading: 'Anotar una medición',
+    addReading: 'Añadir una medición',
     family: 'Tu familia',
     call: 'Llamar a {{name}}',
   },

@@ -9,7 +9,7 @@ it('keeps a note written and edited offline, and marks it until it is sent', asy
   const { ana, circleId, server, clock } = await testFamily();
   await renderApp(ana, 'Notes', { circleId });
   await doing(() => ana.setOnline(false));
-  await press('Add note');
+  await press('Add a note');
   await type('Note', 'Slept badly');
   await press('Save');
   await doing(() => clock.advance(60_000));

@@ -2,8 +2,8 @@ import { defineStrings } from '../../i18n/translate';
 
 export const notesStrings = defineStrings('notes', {
   en: {
-    titles: { notes: 'Notes', add: 'New note', edit: 'Edit note' },
-    add: 'Add note',
+    titles: { notes: 'Notes', add: 'Add a note', edit: 'Edit note' },
+    add: 'Add a note',
     edit: 'Edit the note of {{when}}',
     edited: 'edited',
     about: 'About {{name}}',
@@ -30,8 +30,8 @@ export const notesStrings = defineStrings('notes', {
     },
   },
   es: {
-    titles: { notes: 'Notas', add: 'Nueva nota', edit: 'Editar nota' },
-    add: 'Añadir nota',
+    titles: { notes: 'Notas', add: 'Añadir una nota', edit: 'Editar nota' },
+    add: 'Añadir una nota',
     edit: 'Editar la nota de {{when}}',
     edited: 'editada',
     about: 'Sobre {{name}}',

@@ -31,14 +31,14 @@ export const notSavedStrings = defineStrings('notSaved', {
     emptyDetail:
       'Si el servidor rechaza un registro, se queda aquí con el motivo.',
     kinds: {
-      taken: 'Dosis tomada',
-      skipped: 'Dosis omitida',
-      undone: 'Dosis deshecha',
+      taken: 'Toma anotada',
+      skipped: 'Toma omitida',
+      undone: 'Toma deshecha',
       ticked: 'Tarea hecha',
       unticked: 'Tarea desmarcada',
       reading: 'Medición',
       note: 'Nota',
-      checkIn: 'Hablé con esta persona',
+      checkIn: 'Ya hemos hablado',
       other: 'Registro',
     },
     deletion: 'Eliminar: {{what}}',

@@ -40,7 +40,7 @@ it("schedules by the relative's clock, and cancels", async () => {
     timeZone: 'America/Mexico_City',
   });
   await open(abuelo.id);
-  expect(screen.getByText('Abuelo has no phone connected')).toBeTruthy();
+  expect(screen.getByText('Abuelo has no phone paired')).toBeTruthy();
   type('Pills');
   await press('radio', 'At a time');
   expect(screen.getByText('02:00')).toBeTruthy();

@@ -21,7 +21,7 @@ export const remindersStrings = defineStrings('reminders', {
     send: 'Send now',
     schedule: 'Schedule',
     reminderFor: 'Reminder for {{name}}',
-    noPhone: '{{name}} has no phone connected',
+    noPhone: '{{name}} has no phone paired',
     noPhoneHelp:
       "A reminder can't reach them until the circle's admin pairs their phone.",
     mayBeLate:
@@ -60,11 +60,11 @@ export const remindersStrings = defineStrings('reminders', {
     send: 'Enviar ahora',
     schedule: 'Programar',
     reminderFor: 'Recordatorio para {{name}}',
-    noPhone: '{{name}} no tiene ningún teléfono conectado',
+    noPhone: '{{name}} no tiene un móvil vinculado',
     noPhoneHelp:
-      'No le llegará ningún recordatorio hasta que quien administra el círculo vincule su teléfono.',
+      'No le llegará ningún recordatorio hasta que quien administra el círculo vincule su móvil.',
     mayBeLate:
-      'Si tiene la aplicación cerrada, puede llegar tarde. Si es urgente, llama.',
+      'Si tiene la app cerrada, puede llegar tarde. Si es urgente, llama.',
     recent: 'Recordatorios',
     from: '{{when}} · de {{name}}',
     cancel: 'Cancelar recordatorio',
@@ -72,9 +72,9 @@ export const remindersStrings = defineStrings('reminders', {
     progress: {
       scheduled: 'Programado',
       cancelled: 'Cancelado',
-      noPhone: 'No entregado: sin teléfono',
+      noPhone: 'No entregado: sin móvil',
       sent: 'Enviado',
-      onPhone: 'En su teléfono',
+      onPhone: 'En su móvil',
       inboxOnly: 'En sus avisos; notificaciones desactivadas',
       seen: 'Visto',
     },

@@ -14,7 +14,7 @@ export const policyStrings = defineStrings('policy', {
     removeTitle: 'Remove your policy number?',
     removeMessage:
       'New requests will have the standard price. Those already made keep theirs.',
-    signUp: 'Create an account',
+    signUp: 'Create account',
     applies: {
       guest: 'Standard prices apply',
       none: 'Standard prices apply',
@@ -45,7 +45,7 @@ export const policyStrings = defineStrings('policy', {
     removeTitle: '¿Quitar tu número de póliza?',
     removeMessage:
       'Las nuevas solicitudes tendrán el precio estándar. Las ya hechas conservan el suyo.',
-    signUp: 'Crear una cuenta',
+    signUp: 'Crear cuenta',
     applies: {
       guest: 'Se aplican los precios estándar',
       none: 'Se aplican los precios estándar',

@@ -63,7 +63,7 @@ export const servicesStrings = defineStrings('services', {
     myRequests: 'Mis solicitudes',
     awaitingAnswer_one: '{{count}} espera tu respuesta',
     awaitingAnswer_other: '{{count}} esperan tu respuesta',
-    fromCache: 'Estos son los últimos precios que vio este teléfono.',
+    fromCache: 'Estos son los últimos precios que vio este móvil.',
     gone: 'Este servicio ya no se ofrece',
     seeAll: 'Ver todos los servicios',
     category: {

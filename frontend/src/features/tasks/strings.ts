@@ -2,8 +2,8 @@ import { defineStrings } from '../../i18n/translate';
 
 export const tasksStrings = defineStrings('tasks', {
   en: {
-    titles: { tasks: 'Tasks', add: 'New task', edit: 'Edit task' },
-    add: 'Add task',
+    titles: { tasks: 'Tasks', add: 'Add a task', edit: 'Edit task' },
+    add: 'Add a task',
     edit: 'Edit {{title}}',
     onlyMine: 'Only mine',
     previousDay: 'Previous day',
@@ -55,8 +55,8 @@ export const tasksStrings = defineStrings('tasks', {
     },
   },
   es: {
-    titles: { tasks: 'Tareas', add: 'Nueva tarea', edit: 'Editar tarea' },
-    add: 'Añadir tarea',
+    titles: { tasks: 'Tareas', add: 'Añadir una tarea', edit: 'Editar tarea' },
+    add: 'Añadir una tarea',
     edit: 'Editar {{title}}',
     onlyMine: 'Solo las mías',
     previousDay: 'Día anterior',

@@ -28,7 +28,7 @@ it('adds a weekly task whose people take turns in the order tapped', async () =>
   const { open, saved, anaId, benId } = await family();
   await open();
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
-  await press('Add task');
+  await press('Add a task');
   await type('Task', ' Shopping ');
   await press('Every week', 'radio');
   await press('Save');
