@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     gap: space.tight,
     maxWidth: '100%',
     paddingHorizontal: space.inset,
+    paddingVertical: space.tight + 2,
     borderWidth: 1,
     borderRadius: radius.control,
   },

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,6 +10,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radius, space, toneColors, useColors, type Tone } from '../theme';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const toneIcons: Record<Tone, LucideIcon> = {
@@ -25,6 +27,8 @@ type NoticeProps = Toned & {
   title: string;
   detail?: string;
   actions?: ReactNode;
+  /** Makes the words a target. The label, for screen readers, says where it leads. */
+  link?: { label: string; onPress: () => void };
   /** Has screen readers say it as it appears: for the result of an action. */
   announce?: boolean;
 };
@@ -36,6 +40,7 @@ export function Notice({
   title,
   detail,
   actions,
+  link,
   announce,
 }: NoticeProps): ReactElement {
   const { ink, tint } = toneColors(useColors(), tone);
@@ -45,27 +50,38 @@ export function Notice({
     if (announce) AccessibilityInfo.announceForAccessibility(title);
   }, [announce, title]);
 
+  const words = (
+    <Row style={styles.top}>
+      <Icon icon={icon} color={ink} size={large ? 30 : 22} />
+      <Column gap={2} style={styles.words}>
+        <Text variant={large ? 'large' : 'strong'} style={{ color: ink }}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant={large ? 'large' : 'secondary'} style={{ color: ink }}>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {link && <Icon icon={ChevronRight} color={ink} />}
+    </Row>
+  );
+
   return (
     <Column
       role={announce ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <Row style={styles.top}>
-        <Icon icon={icon} color={ink} size={large ? 30 : 22} />
-        <Column gap={2} style={styles.words}>
-          <Text variant={large ? 'large' : 'strong'} style={{ color: ink }}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text
-              variant={large ? 'large' : 'secondary'}
-              style={{ color: ink }}
-            >
-              {detail}
-            </Text>
-          ) : null}
-        </Column>
-      </Row>
+      {link ? (
+        <Tappable
+          aria-label={[title, detail, link.label].filter(Boolean).join('\n')}
+          onPress={link.onPress}
+        >
+          {words}
+        </Tappable>
+      ) : (
+        words
+      )}
       {actions && <Row wrap>{actions}</Row>}
     </Column>
   );

@@ -25,7 +25,7 @@ export function Panel({
   return (
     <Column style={[styles.panel, { backgroundColor: colors.panel }]}>
       {Boolean(title || name) && (
-        <Row>
+        <Row wrap>
           <View style={styles.titles}>
             <Text variant="panelTitle" heading={2}>
               {title}
@@ -48,5 +48,5 @@ export function Panel({
 
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.panel, padding: space.inset },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 115 },
 });

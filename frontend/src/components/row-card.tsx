@@ -71,7 +71,7 @@ function Frame({
 }: Controls & { children: ReactNode }): ReactElement {
   return (
     <Card>
-      <Row gap={0}>
+      <Row wrap gap={0}>
         {children}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </Row>
@@ -161,14 +161,17 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, boxShadow: '0 1px 3px #00000033' },
+  // With large text, a trailing button moves under the words rather than squeeze them.
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.inset,
     padding: space.inset,
   },
   grow: { flex: 1 },
-  trailing: { paddingRight: space.tight },
+  trailing: { marginLeft: 'auto', paddingRight: space.tight },
   actions: { paddingHorizontal: space.inset, paddingBottom: space.inset },
 });

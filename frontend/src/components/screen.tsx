@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusableScroll } from '../platform/page';
 import { maxPageWidth, space, useColors } from '../theme';
 import { AddButton, addButtonSize, type AddButtonProps } from './add-button';
+import { Scroller } from './scroller';
 
 type Props = {
   children?: ReactNode;
@@ -54,9 +55,8 @@ export function Screen({
         {layout === 'fill' ? (
           <View style={[styles.column, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
+          <Scroller
             {...focusableScroll}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,
               styles.content,
@@ -70,7 +70,7 @@ export function Screen({
             }
           >
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {add && (
           <View style={[styles.column, styles.anchor]}>

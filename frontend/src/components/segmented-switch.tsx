@@ -12,7 +12,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Switches between sub-views. Buttons that don't fit move to a second line. */
+/** Switches between sub-views. It stays in view, so its text grows less than the page's. */
 export function SegmentedSwitch<Value extends string | number>({
   label,
   options,
@@ -24,7 +24,7 @@ export function SegmentedSwitch<Value extends string | number>({
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.tabBar }]}
+      style={[styles.track, { backgroundColor: colors.field }]}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -42,6 +42,7 @@ export function SegmentedSwitch<Value extends string | number>({
             <Text
               variant="secondary"
               color={selected ? 'onAccent' : 'text'}
+              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {option.label}

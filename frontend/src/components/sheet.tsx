@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings, useStrings } from '../i18n';
 import { maxPageWidth, radius, space, useColors } from '../theme';
@@ -8,6 +8,7 @@ import { IconButton } from './button';
 import { ConfirmHost } from './confirm';
 import { Row } from './layout';
 import { Overlay } from './overlay';
+import { Scroller } from './scroller';
 import { Text } from './text';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -31,12 +32,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           </Text>
           <IconButton icon={X} label={t('close')} onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
       </View>
       <ConfirmHost />
     </Overlay>

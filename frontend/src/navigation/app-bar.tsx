@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../components';
 import { commonStrings, useStrings } from '../i18n';
@@ -8,10 +8,17 @@ import { maxPageWidth, minTarget, space, useColors } from '../theme';
 
 type Props = { title?: string; onBack?: () => void; right?: ReactNode };
 
-export function AppBar({ title, onBack, right }: Props): ReactElement {
+const LETTER_WIDTH = 11.5;
+
+export function AppBar({ title = '', onBack, right }: Props): ReactElement {
   const t = useStrings(commonStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  // A title too long for one line is set smaller, so that the bar stays low.
+  const isLong =
+    title.length * LETTER_WIDTH * fontScale >
+    width - 2 * (minTarget + space.tight);
   return (
     <View
       role="banner"
@@ -31,9 +38,9 @@ export function AppBar({ title, onBack, right }: Props): ReactElement {
         <Text
           variant="screenTitle"
           heading={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
+          numberOfLines={3}
+          maxFontSizeMultiplier={isLong ? 1.2 : 1.5}
+          style={[styles.title, isLong && styles.long]}
         >
           {title}
         </Text>
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
   },
   side: { flexDirection: 'row', minWidth: minTarget, minHeight: minTarget },
   title: { flex: 1, textAlign: 'center' },
+  long: { fontSize: 18, lineHeight: 22 },
 });

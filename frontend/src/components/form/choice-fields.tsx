@@ -21,10 +21,10 @@ export function ChoiceField<Values extends FieldValues>({
   multiple,
   ...binding
 }: ChoiceProps<Values>): ReactElement {
-  const { value, onChange, error } = useField(binding);
+  const { value, onChange, error, ref } = useField(binding);
   const chips = { label, options, value, onChange };
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} ref={ref}>
       {multiple ? <MultiChoiceChips {...chips} /> : <ChoiceChips {...chips} />}
     </FieldFrame>
   );
@@ -35,9 +35,9 @@ export function WeekdaysField<Values extends FieldValues>({
   hint,
   ...binding
 }: FieldProps<Values>): ReactElement {
-  const { value, onChange, error } = useField(binding);
+  const { value, onChange, error, ref } = useField(binding);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} ref={ref}>
       <WeekdayChips label={label} value={value ?? []} onChange={onChange} />
     </FieldFrame>
   );
@@ -48,9 +48,9 @@ export function SwitchField<Values extends FieldValues>({
   hint,
   ...binding
 }: FieldProps<Values>): ReactElement {
-  const { value, onChange, error } = useField(binding);
+  const { value, onChange, error, ref } = useField(binding);
   return (
-    <FieldFrame error={error}>
+    <FieldFrame error={error} ref={ref}>
       <SwitchRow
         label={label}
         hint={hint}

@@ -22,9 +22,9 @@ function PickedField<Values extends FieldValues>({
   ...box
 }: Props<Values> & { mode: 'date' | 'time' }): ReactElement {
   const t = useStrings(commonStrings);
-  const { value, onChange, error } = useField({ form, name });
+  const { value, onChange, error, ref } = useField({ form, name });
   return (
-    <FieldFrame label={box.label} hint={hint} error={error}>
+    <FieldFrame label={box.label} hint={hint} error={error} ref={ref}>
       <Row>
         <DateTimeBox {...box} value={value ?? ''} onChange={onChange} />
         {optional && value ? (

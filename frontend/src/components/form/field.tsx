@@ -1,15 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   useController,
   type ControllerRenderProps,
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { space, useColors } from '../../theme';
 import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { Row } from '../layout';
+import { useReveal } from '../scroller';
 import { Text } from '../text';
 import type { AppForm } from './use-app-form';
 
@@ -45,6 +53,8 @@ type FrameProps = {
   error?: string;
   counter?: string;
   children?: ReactNode;
+  /** The `ref` of a field with no text box, by which a refused form scrolls to it. */
+  ref?: Ref<{ focus: () => void }>;
 };
 
 export function FieldFrame({
@@ -53,8 +63,14 @@ export function FieldFrame({
   error,
   counter,
   children,
+  ref,
 }: FrameProps): ReactElement {
   const colors = useColors();
+  const frame = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [
+    reveal,
+  ]);
 
   useEffect(() => {
     if (error)
@@ -62,7 +78,7 @@ export function FieldFrame({
   }, [label, error]);
 
   return (
-    <Column gap={space.tight}>
+    <View ref={frame} style={styles.frame}>
       {label ? (
         <Text variant="secondary" style={styles.label}>
           {label}
@@ -83,11 +99,12 @@ export function FieldFrame({
           {counter}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { gap: space.tight },
   label: { fontWeight: '600' },
   counter: { textAlign: 'right' },
 });

@@ -119,8 +119,8 @@ export function MonthGrid(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Nearly edge to edge, so that a day is 44 wide on the narrowest phone.
-  grid: { marginHorizontal: space.tight - space.edge },
+  // Edge to edge, since seven full targets are wider than the narrowest phone.
+  grid: { marginHorizontal: -space.edge },
   week: { borderTopWidth: StyleSheet.hairlineWidth },
   weekday: { flex: 1, textAlign: 'center', paddingBottom: space.tight },
   cell: {

@@ -26,7 +26,7 @@ export function TimeZoneField<Values extends FieldValues>({
   const format = useFormat();
   const locale = useLocale();
   const now = useNow();
-  const { value, onChange, error } = useField(binding);
+  const { value, onChange, error, ref } = useField(binding);
   const [query, setQuery] = useState<string>();
   const [zones, setZones] = useState<{ findZones: typeof findZones }>();
   const { run } = useAction();
@@ -46,7 +46,7 @@ export function TimeZoneField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} ref={ref}>
       <RowCard
         icon={Globe}
         title={clockIn(value)}

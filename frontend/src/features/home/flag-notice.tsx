@@ -1,6 +1,6 @@
 import { sortedSet, type Concern } from '@family-care/domain';
 import type { ReactElement } from 'react';
-import { Button, Notice } from '../../components';
+import { Notice } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useNow } from '../../store';
@@ -76,26 +76,20 @@ export function FlagNotice({
     memberId: subject.member.id,
   };
   const isReading = flag.kind === 'flaggedReading';
+  const link = {
+    label: t(isReading ? 'flags.seeReadings' : 'flags.seeDoses'),
+    onPress: () =>
+      goTo('Relative', {
+        ...place,
+        tab: isReading ? 'measurements' : 'medication',
+      }),
+  };
   return (
     <Notice
       {...useFlagWords(subject, flag)}
       tone={flag.kind === 'doseMismatch' ? 'warning' : 'danger'}
-      actions={
-        <>
-          {flag.kind !== 'noActivity' && (
-            <Button
-              label={t(isReading ? 'flags.seeReadings' : 'flags.seeDoses')}
-              onPress={() =>
-                goTo('Relative', {
-                  ...place,
-                  tab: isReading ? 'measurements' : 'medication',
-                })
-              }
-            />
-          )}
-          <AlertActions {...place} kind={flag.kind} />
-        </>
-      }
+      link={flag.kind === 'noActivity' ? undefined : link}
+      actions={<AlertActions {...place} kind={flag.kind} />}
     />
   );
 }

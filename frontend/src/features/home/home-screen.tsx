@@ -2,7 +2,7 @@ import { relativesOf, relativeStatus, worstFirst } from '@family-care/domain';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Row, Screen } from '../../components';
+import { Button, Column, EmptyState, Row, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCircles, useClient, useNow, type CircleView } from '../../store';
@@ -52,14 +52,16 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen onRefresh={refresh}>
-      <SyncLine />
-      {relatives.length > 1 && (
-        <Row wrap>
-          {relatives.map((relative) => (
-            <Glance key={relative.member.id} {...relative} />
-          ))}
-        </Row>
-      )}
+      <Column>
+        <SyncLine />
+        {relatives.length > 1 && (
+          <Row wrap>
+            {relatives.map((relative) => (
+              <Glance key={relative.member.id} {...relative} />
+            ))}
+          </Row>
+        )}
+      </Column>
       {circles.some(({ me }) => me.isCaredFor) && (
         <Button
           large

@@ -3,6 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Row,
@@ -13,6 +14,7 @@ import {
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { newId, useCircle, useClient, useNow } from '../../store';
+import { space } from '../../theme';
 import { useCall } from '../shared/use-call';
 import { useNames } from '../shared/use-names';
 import { inboxStrings } from './strings';
@@ -25,7 +27,7 @@ type Props = {
   alertId?: string;
 };
 
-/** What a caregiver can do about an alert, and who is already on it. */
+/** What a caregiver can do about an alert, and who is already on it: for a row that wraps. */
 export function AlertActions({
   circleId,
   memberId,
@@ -68,9 +70,10 @@ export function AlertActions({
   }
 
   return (
-    <Row wrap style={{ flexShrink: 1 }}>
+    <>
       {phone ? (
         <Button
+          style={styles.action}
           variant="outlined"
           icon={Phone}
           label={t('call')}
@@ -80,6 +83,7 @@ export function AlertActions({
       ) : (
         view.isAdmin && (
           <Button
+            style={styles.action}
             variant="outlined"
             icon={Phone}
             label={t('addPhone')}
@@ -102,6 +106,7 @@ export function AlertActions({
       )}
       {alerts.length > 0 && (!handler || isMine) && (
         <Button
+          style={styles.action}
           variant={isMine ? 'text' : 'outlined'}
           icon={isMine ? undefined : Hand}
           label={t(isMine ? 'notOnIt' : 'onIt')}
@@ -111,12 +116,17 @@ export function AlertActions({
       )}
       {kind === 'noActivity' && (
         <Button
+          style={styles.action}
           variant="outlined"
           icon={MessageCircle}
           label={t('spokeTo')}
           onPress={() => checkingIn.run(checkIn)}
         />
       )}
-    </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, paddingHorizontal: space.gap },
+});

@@ -5,10 +5,11 @@ import {
   type MeasurementType,
 } from '@family-care/domain';
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyState, Screen } from '../../components';
+import { Column, EmptyState, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCircle, useClient } from '../../store';
+import { PageTop } from '../shared/page-top';
 import { measurementsStrings } from './strings';
 import { TypeHistory } from './type-history';
 import { typeIcons } from './type-icons';
@@ -49,6 +50,7 @@ export function MeasurementsTab({
   if (!type) {
     return (
       <Screen onRefresh={refresh}>
+        <PageTop circleId={circleId} memberId={memberId} />
         <EmptyState
           icon={typeIcons.heartRate}
           title={t('list.noReadings')}
@@ -60,12 +62,15 @@ export function MeasurementsTab({
   }
   return (
     <Screen add={add} onRefresh={refresh}>
-      <TypeTiles
-        latest={latestOfEachType(readings)}
-        own={member.ownLimits}
-        value={type}
-        onChange={setChosen}
-      />
+      <Column>
+        <PageTop circleId={circleId} memberId={memberId} />
+        <TypeTiles
+          latest={latestOfEachType(readings)}
+          own={member.ownLimits}
+          value={type}
+          onChange={setChosen}
+        />
+      </Column>
       <TypeHistory
         key={type}
         view={view}

@@ -123,5 +123,5 @@ export function TypeHistory({
 }
 
 const styles = StyleSheet.create({
-  periods: { maxWidth: '60%', minWidth: 150 },
+  periods: { maxWidth: '100%', minWidth: 150 },
 });

@@ -6,7 +6,7 @@ import {
   type OwnLimits,
 } from '@family-care/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Tappable, Text } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { useNow } from '../../store';
@@ -36,16 +36,19 @@ export function TypeTiles({
   const words = useReadingWords();
   const now = useNow();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width >= 3 * NARROWEST_TILE * fontScale ? '30%' : '45%';
+  const fitsThree = width >= 3 * NARROWEST_TILE * fontScale;
+  const isRead = (type: MeasurementType): number =>
+    Number(latest.some((each) => each.type === type));
+  const types = [...measurementTypes].sort((a, b) => isRead(b) - isRead(a));
 
-  return (
+  const tiles = (
     <Row
-      wrap
+      wrap={fitsThree}
       role="radiogroup"
       aria-label={t('list.kinds')}
       style={styles.tiles}
     >
-      {measurementTypes.map((type) => {
+      {types.map((type) => {
         const reading = latest.find((each) => each.type === type);
         const flag = reading && flagOf(reading, own);
         const age = reading ? format.age(reading.takenAt, now) : t('list.none');
@@ -60,7 +63,8 @@ export function TypeTiles({
             onPress={() => onChange(type)}
             style={[
               styles.tile,
-              { flexBasis, backgroundColor: flag ? colors.dangerTint : fill },
+              fitsThree && styles.third,
+              { backgroundColor: flag ? colors.dangerTint : fill },
               checked && { borderColor: colors.accent },
             ]}
           >
@@ -86,10 +90,25 @@ export function TypeTiles({
       })}
     </Row>
   );
+  // Three rows of two would push the chart off a narrow screen.
+  return fitsThree ? (
+    tiles
+  ) : (
+    <ScrollView
+      horizontal
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {tiles}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
+  strip: { marginHorizontal: -space.edge },
+  stripContent: { paddingHorizontal: space.edge },
+  third: { flexBasis: '30%' },
   tile: {
     flexGrow: 1,
     justifyContent: 'flex-start',

@@ -10,9 +10,10 @@ import { Column, EmptyState, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useClient, useNow } from '../../store';
+import { space } from '../../theme';
 import { AbsenceNotice } from '../absence/absence-notice';
+import { PageTop } from '../shared/page-top';
 import { Stepper } from '../shared/stepper';
-import { SyncLine } from '../shared/sync-line';
 import { useDayName } from '../shared/use-day-name';
 import type { Subject } from '../shared/with-relative';
 import { DayDoses } from './day-doses';
@@ -43,25 +44,27 @@ export function MedicationTab(subject: Subject): ReactElement {
 
   return (
     <Screen add={hasAny ? add : undefined} onRefresh={refresh}>
-      <AbsenceNotice {...subject} />
+      <Column gap={space.tight}>
+        <PageTop circleId={view.circle.id} memberId={member.id} />
+        <AbsenceNotice {...subject} />
+        {hasAny && (
+          <Stepper
+            title={dayName(date, today)}
+            previous={{
+              label: t('day.earlier'),
+              disabled: date <= shiftDate(today, -LATEST_RECORDING / DAY),
+              onPress: () => step(-1),
+            }}
+            next={{
+              label: t('day.later'),
+              disabled: !earlier,
+              onPress: () => step(1),
+            }}
+          />
+        )}
+      </Column>
       {hasAny ? (
         <>
-          <Column gap={0}>
-            <SyncLine circleId={view.circle.id} />
-            <Stepper
-              title={dayName(date, today)}
-              previous={{
-                label: t('day.earlier'),
-                disabled: date <= shiftDate(today, -LATEST_RECORDING / DAY),
-                onPress: () => step(-1),
-              }}
-              next={{
-                label: t('day.later'),
-                disabled: !earlier,
-                onPress: () => step(1),
-              }}
-            />
-          </Column>
           <DayDoses key={date} {...subject} date={date} />
           <MedicineList {...subject} />
         </>

@@ -19,6 +19,7 @@ export function TakeRoundButton({
     <Button
       variant={round.state === 'due' ? 'filled' : 'tonal'}
       icon={CheckCheck}
+      style={{ flexGrow: 1 }}
       label={label}
       spokenLabel={`${label}, ${round.time}`}
       onPress={() => take(round.open)}

@@ -13,7 +13,7 @@ import { goTo, type ScreenProps } from '../../navigation';
 import { useCircle, useNow } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
 import { LongList } from '../shared/long-list';
-import { SyncLine } from '../shared/sync-line';
+import { PageTop } from '../shared/page-top';
 import { NoteCard } from './note-card';
 import { EditNoteSheet } from './note-form';
 import { notesStrings } from './strings';
@@ -66,15 +66,12 @@ export function NotesTab({
   // A young circle has nothing older to wait for, or to miss when offline.
   const hasPast = dayOf(view.circle.createdAt) <= windowStart(now);
   const isUnsure = hasPast && Boolean(isLoading || error || loadOlder);
+  const add = {
+    label: t('add'),
+    onPress: () => goTo('NoteForm', { circleId, memberId }),
+  };
   return (
-    <Screen
-      layout="fill"
-      header={<SyncLine circleId={circleId} />}
-      add={{
-        label: t('add'),
-        onPress: () => goTo('NoteForm', { circleId, memberId }),
-      }}
-    >
+    <Screen layout="fill" add={notes.length > 0 || isUnsure ? add : undefined}>
       <LongList
         data={notes}
         extraData={view}
@@ -88,12 +85,16 @@ export function NotesTab({
         )}
         onEndReached={() => !error && loadOlder?.()}
         onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <PageTop circleId={circleId} memberId={memberId} />
+        }
         ListEmptyComponent={
           isUnsure ? null : (
             <EmptyState
               icon={NotebookPen}
               title={t('empty.title')}
               detail={t('empty.detail')}
+              action={add}
             />
           )
         }

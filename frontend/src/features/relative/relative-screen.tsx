@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, SegmentedSwitch } from '../../components';
+import { SegmentedSwitch } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
-import { goTo, useScreenTitle, type RouteParams } from '../../navigation';
+import { useScreenTitle, type RouteParams } from '../../navigation';
 import { maxPageWidth, space } from '../../theme';
 import { MeasurementsTab } from '../measurements/measurements-tab';
 import { MedicationTab } from '../medication/medication-tab';
@@ -44,20 +42,6 @@ function Relative({
           value={tab}
           onChange={(chosen) => navigation.setParams({ tab: chosen } as never)}
         />
-        <Row wrap gap={0} style={styles.shortcuts}>
-          <Button
-            variant="text"
-            icon={BellRing}
-            label={t('remind')}
-            onPress={() => goTo('SendReminder', place)}
-          />
-          <Button
-            variant="text"
-            icon={FileText}
-            label={t('summary')}
-            onPress={() => goTo('CareSummary', place)}
-          />
-        </Row>
       </View>
       {tab === 'medication' && <MedicationTab view={view} member={member} />}
       {tab === 'measurements' && <MeasurementsTab {...place} />}
@@ -76,5 +60,4 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.edge,
   },
-  shortcuts: { justifyContent: 'space-evenly' },
 });

@@ -26,7 +26,7 @@ type Props = {
 
 function BeneficiaryField({ form, people, earlier }: Props): ReactElement {
   const t = useStrings(requestFormStrings);
-  const { value, onChange, error } = useField({
+  const { value, onChange, error, ref } = useField({
     form,
     name: 'beneficiaryMemberId',
   });
@@ -56,7 +56,7 @@ function BeneficiaryField({ form, people, earlier }: Props): ReactElement {
   }
 
   return (
-    <FieldFrame label={t('who')} error={error}>
+    <FieldFrame label={t('who')} error={error} ref={ref}>
       <ChoiceChips
         label={t('who')}
         options={options}

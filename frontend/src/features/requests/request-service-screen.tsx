@@ -11,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Column,
-  FieldFrame,
   LoadingState,
   Screen,
   SubmitButton,
@@ -93,8 +92,6 @@ function RequestForm({ service, params, earlier }: Props): ReactElement {
   const hours =
     minHours && Math.max(minHours, hoursField.safeParse(typedHours).data ?? 0);
   const price = priceOf({ prices: service, customerStatus, hours });
-  // The field at fault may be scrolled out of view.
-  const { submitCount, errors } = form.formState;
 
   return (
     <Screen
@@ -102,9 +99,6 @@ function RequestForm({ service, params, earlier }: Props): ReactElement {
       footer={
         <>
           {price && <RequestTotal price={price} hours={hours} />}
-          {submitCount > 0 && Object.keys(errors).length > 0 && (
-            <FieldFrame error={t('needsFixing')} />
-          )}
           <SubmitButton form={form} label={t('send')} />
         </>
       }

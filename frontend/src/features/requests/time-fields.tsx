@@ -102,7 +102,6 @@ export function TimeFields({
   return (
     <>
       <Column gap={space.tight}>
-        {' '}
         <DateField
           form={form}
           name="date"

@@ -4,6 +4,8 @@ export const sharedStrings = defineStrings('shared', {
   en: {
     formerMember: 'Former member',
     unsent: 'Not sent yet',
+    remind: 'Send reminder',
+    summary: 'Care summary',
     gone: 'This is no longer here',
     goneDetail: 'It was removed, or you are no longer in its circle.',
     sync: {
@@ -21,6 +23,8 @@ export const sharedStrings = defineStrings('shared', {
   es: {
     formerMember: 'Antiguo miembro',
     unsent: 'Sin enviar',
+    remind: 'Recordatorio',
+    summary: 'Resumen',
     gone: 'Esto ya no está aquí',
     goneDetail: 'Se ha eliminado o ya no estás en su círculo.',
     sync: {

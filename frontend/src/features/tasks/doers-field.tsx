@@ -27,7 +27,7 @@ export function DoersField<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const t = useStrings(tasksStrings);
   const format = useFormat();
-  const { value, onChange, error } = useField(binding);
+  const { value, onChange, error, ref } = useField(binding);
   const chosen: string[] = takesTurns ? value : value.slice(0, 1);
   const names = chosen.flatMap(
     (id) => members.find((member) => member.id === id)?.displayName ?? [],
@@ -42,6 +42,7 @@ export function DoersField<Values extends FieldValues>({
       label={label}
       hint={takesTurns ? hint : undefined}
       error={error}
+      ref={ref}
     >
       <MultiChoiceChips
         label={label}

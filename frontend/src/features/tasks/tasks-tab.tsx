@@ -6,7 +6,7 @@ import { useStrings } from '../../i18n';
 import { goTo, type ScreenProps } from '../../navigation';
 import { useCircle, useClient } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
-import { SyncLine } from '../shared/sync-line';
+import { PageTop } from '../shared/page-top';
 import { tasksStrings } from './strings';
 import { TaskBoard } from './task-board';
 
@@ -38,11 +38,8 @@ export function TasksTab({
     : undefined;
 
   return (
-    <Screen
-      header={<SyncLine circleId={circleId} />}
-      add={add}
-      onRefresh={refresh}
-    >
+    <Screen add={hasTasks ? add : undefined} onRefresh={refresh}>
+      <PageTop circleId={circleId} memberId={memberId} />
       {hasTasks ? (
         <TaskBoard view={view} relatives={relatives} />
       ) : (
@@ -50,6 +47,7 @@ export function TasksTab({
           icon={ListChecks}
           title={t('empty.title')}
           detail={t(add ? 'empty.detail' : 'empty.noRelative')}
+          action={add}
         />
       )}
     </Screen>

@@ -35,7 +35,7 @@ export function ReadingForm({
 
   return (
     <Screen layout="form" footer={<SubmitButton form={form} large />}>
-      <Row>
+      <Row wrap>
         <Icon icon={typeIcons[type]} color={colors.accent} size={30} />
         <View style={styles.title}>
           <Text variant="large" heading={2}>
@@ -92,4 +92,6 @@ export function ReadingForm({
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -25,12 +25,12 @@ export function TimesField({
   hint?: string;
 }): ReactElement {
   const t = useStrings(medicineFormStrings);
-  const { value, onChange, error } = useField({ form, name: 'times' });
+  const { value, onChange, error, ref } = useField({ form, name: 'times' });
   const times = value as string[];
   const suggested = usualTimes.find((time) => !times.includes(time)) ?? '';
 
   return (
-    <FieldFrame label={t('times')} hint={hint} error={error}>
+    <FieldFrame label={t('times')} hint={hint} error={error} ref={ref}>
       {times.map((time, index) => (
         <Row key={index}>
           <DateTimeBox
