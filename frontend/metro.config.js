@@ -12,6 +12,9 @@ const aliases = {
 const unusedInZod = [
   '../locales/index.js',
   './compile.js',
+  './serialize.js',
+  '../core/serialize.js',
+  './deserialize.js',
   './from-json-schema.js',
 ];
 

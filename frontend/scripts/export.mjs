@@ -14,6 +14,7 @@ const platforms =
     : ['--platform', 'ios', '--platform', 'android', '--no-bytecode'];
 
 // Still experimental, so only for the build that the browser tests run.
+// It runs outside Metro's cache, and takes most of a rebuild's time.
 const treeShaking = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
@@ -28,7 +29,7 @@ execFileSync(
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      ...(target === 'web' && treeShaking),
+      ...(target === 'web' && !process.env.QUICK_BUILD && treeShaking),
     },
   },
 );

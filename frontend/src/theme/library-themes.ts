@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { darkColors, type Colors } from './colors';
 
+// Importing Paper's own dark theme would bring all of Paper into the bundle.
 export function paperTheme(colors: Colors): MD3Theme {
-  const base = colors === darkColors ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    dark: colors === darkColors,
     colors: {
       ...base.colors,
       primary: colors.accent,
@@ -20,6 +21,8 @@ export function paperTheme(colors: Colors): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.panel,
       onSurfaceVariant: colors.secondary,
+      surfaceDisabled: colors.panel,
+      onSurfaceDisabled: colors.secondary,
       inverseSurface: colors.text,
       inverseOnSurface: colors.page,
       inversePrimary: colors.accentTint,
