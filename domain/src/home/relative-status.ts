@@ -3,16 +3,20 @@ import { isFlagged } from '../measurements/flags';
 import type { Measurement } from '../measurements/measurement';
 import type { Dose } from '../medication/dose-entry';
 import { nextRound } from '../medication/dose-timing';
-import { dosesBetween } from '../medication/doses';
 import { countDoses, type DoseCounts } from '../medication/history';
-import { currentRounds, type Round } from '../medication/rounds';
+import {
+  currentRounds,
+  dosesAround,
+  isStillToCome,
+  roundsOf,
+  type Round,
+} from '../medication/rounds';
 import { MISSED_AFTER } from '../medication/schedule';
 import type { Absence } from '../members/absence';
 import type { Member } from '../members/member';
 import { absenceAt, localDate } from '../members/member-time';
 import { latestReadings } from '../records/cache-window';
 import type { CircleRecords } from '../records/kinds';
-import { shiftDate } from '../time/dates';
 import { DAY } from '../time/instants';
 
 /** Something that needs a person. The kinds are those of the alerts. */
@@ -81,14 +85,15 @@ function concernsOf(
 export function relativeStatus(subject: Subject): RelativeStatus {
   const { records, member, now } = subject;
   const today = localDate(member, now);
-  const span = { from: shiftDate(today, -2), to: shiftDate(today, 1) };
-  const doses = dosesBetween({ ...subject, ...span });
-  const rounds = currentRounds(subject);
+  const doses = dosesAround(subject);
+  const rounds = currentRounds(subject, doses);
   return {
     flags: concernsOf(subject, doses, rounds),
     today: countDoses(doses.filter(({ date }) => date === today)),
     atHand: rounds.filter(({ at }) => at <= now && now < at + MISSED_AFTER),
-    next: nextRound(subject, DAYS_TO_LOOK_AHEAD),
+    next:
+      roundsOf(doses, now).find(isStillToCome) ??
+      nextRound(subject, DAYS_TO_LOOK_AHEAD),
     absence: absenceAt({ ...records, memberId: member.id, now }),
   };
 }

@@ -5,7 +5,7 @@ import { shiftDate } from '../time/dates';
 import { DAY } from '../time/instants';
 import type { Dose } from './dose-entry';
 import { dosesBetween, type DoseRecords } from './doses';
-import { roundsOf, type Round } from './rounds';
+import { isStillToCome, roundsOf, type Round } from './rounds';
 
 type Course = {
   records: DoseRecords;
@@ -23,7 +23,7 @@ export function nextRound(course: Course, days: number): Round | undefined {
     const round = roundsOf(
       dosesBetween({ ...course, ...span }),
       course.now,
-    ).find(({ state }) => state === 'due' || state === 'ahead');
+    ).find(isStillToCome);
     if (round) return round;
   }
   return undefined;

@@ -45,23 +45,25 @@ export function roundsOf(doses: Dose[], now: number): Round[] {
   });
 }
 
+type Subject = { records: DoseRecords; member: Member; now: number };
+
+/** The doses from the day before yesterday to tomorrow. */
+export function dosesAround({ records, member, now }: Subject): Dose[] {
+  const today = localDate(member, now);
+  const [from, to] = [shiftDate(today, -2), shiftDate(today, 1)];
+  return dosesBetween({ records, member, from, to, now });
+}
+
 /**
  * Today's rounds, with earlier ones that are still open and flagged, and
  * tomorrow's that are about to be due.
  */
-export function currentRounds({
-  records,
-  member,
-  now,
-}: {
-  records: DoseRecords;
-  member: Member;
-  now: number;
-}): Round[] {
+export function currentRounds(
+  subject: Subject,
+  doses = dosesAround(subject),
+): Round[] {
+  const { member, now } = subject;
   const today = localDate(member, now);
-  const [from, to] = [shiftDate(today, -2), shiftDate(today, 1)];
-  const doses = dosesBetween({ records, member, from, to, now });
-
   return roundsOf(doses, now).filter((round) => {
     if (round.date >= today) {
       return round.date === today || round.at - now <= ASK_IF_EARLIER_THAN;
@@ -71,6 +73,10 @@ export function currentRounds({
     const isRecent = now < round.at + MISSED_AFTER + MISSED_FLAG_LASTS;
     return isRecent && (round.open.length > 0 || isFresh);
   });
+}
+
+export function isStillToCome({ state }: Round): boolean {
+  return state === 'due' || state === 'ahead';
 }
 
 /** Every dose was taken as planned, long enough ago that nobody is still at it. */

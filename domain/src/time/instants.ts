@@ -3,6 +3,7 @@ import {
   millisecondsInHour,
   millisecondsInMinute,
 } from 'date-fns/constants';
+import { rememberer } from './rememberer';
 
 export const MINUTE = millisecondsInMinute;
 export const HOUR = millisecondsInHour;
@@ -11,8 +12,10 @@ export const DAY = millisecondsInDay;
 /** How far ahead of the server's clock a phone's instant may be. */
 export const CLOCK_TOLERANCE = 5 * MINUTE;
 
+const isoText = rememberer<number, string>();
+
 export function toIso(instant: number): string {
-  return new Date(instant).toISOString();
+  return isoText(instant, () => new Date(instant).toISOString());
 }
 
 /** When an action happened. A phone whose clock runs ahead loses nothing. */

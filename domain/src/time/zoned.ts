@@ -1,9 +1,10 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { utcDateOf } from './dates';
 import { DAY, MINUTE, toIso } from './instants';
+import { rememberer } from './rememberer';
 
-const MOST_REMEMBERED_OFFSETS = 20_000;
-const dayOffsets = new Map<string, number>();
+const dayOffset = rememberer<string, number>();
+const wallInstant = rememberer<string, number>();
 
 function lookUpOffset(timeZone: string, instant: number): number {
   return tzOffset(timeZone, new Date(instant)) * MINUTE;
@@ -11,14 +12,9 @@ function lookUpOffset(timeZone: string, instant: number): number {
 
 // Asking Intl is slow, above all on a phone, so each day is asked once.
 function offsetAtUtcMidnight(timeZone: string, day: number): number {
-  const key = `${day}${timeZone}`;
-  let offset = dayOffsets.get(key);
-  if (offset === undefined) {
-    if (dayOffsets.size >= MOST_REMEMBERED_OFFSETS) dayOffsets.clear();
-    offset = lookUpOffset(timeZone, day * DAY);
-    dayOffsets.set(key, offset);
-  }
-  return offset;
+  return dayOffset(`${day}${timeZone}`, () =>
+    lookUpOffset(timeZone, day * DAY),
+  );
 }
 
 /** Milliseconds that the zone's clocks are ahead of UTC at an instant. */
@@ -51,11 +47,13 @@ export function instantOfWallTime({
   time: string;
   timeZone: string;
 }): number {
-  const wall = Date.parse(`${date}T${time}:00Z`);
-  const before = offsetAt(wall - DAY, timeZone);
-  const after = offsetAt(wall + DAY, timeZone);
-  const fitting = [before, after].find(
-    (offset) => offsetAt(wall - offset, timeZone) === offset,
-  );
-  return wall - (fitting ?? before);
+  return wallInstant(`${date}${time}${timeZone}`, () => {
+    const wall = Date.parse(`${date}T${time}:00Z`);
+    const before = offsetAt(wall - DAY, timeZone);
+    const after = offsetAt(wall + DAY, timeZone);
+    const fitting = [before, after].find(
+      (offset) => offsetAt(wall - offset, timeZone) === offset,
+    );
+    return wall - (fitting ?? before);
+  });
 }
