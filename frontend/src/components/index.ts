@@ -14,6 +14,7 @@ export { FieldFrame, useField, type FieldProps } from './form/field';
 export { SubmitButton } from './form/submit-button';
 export { TextField } from './form/text-field';
 export { useAppForm, type AppForm } from './form/use-app-form';
+export { Gradual } from './gradual';
 export { Icon } from './icon';
 export { Column, Row } from './layout';
 export { Notice, StatusLabel } from './notice';

@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radius, space, toneColors, useColors, type Tone } from '../theme';
 import { Icon } from './icon';
@@ -88,7 +88,7 @@ export function Notice({
 }
 
 /** A state in a word or two, such as "Taken" or "Missed". */
-export function StatusLabel({
+export const StatusLabel = memo(function StatusLabel({
   tone,
   icon = toneIcons[tone],
   large,
@@ -106,7 +106,7 @@ export function StatusLabel({
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control, padding: space.inset },

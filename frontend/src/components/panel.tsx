@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors } from '../theme';
+import { Gradual } from './gradual';
 import { Column, Row } from './layout';
 import { Text } from './text';
+
+const ROWS_IN_VIEW = 8;
 
 type Props = {
   title?: string;
@@ -41,7 +44,7 @@ export function Panel({
           {action}
         </Row>
       )}
-      {children}
+      <Gradual first={ROWS_IN_VIEW}>{children}</Gradual>
     </Column>
   );
 }

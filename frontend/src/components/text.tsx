@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 import { useColors, type Colors } from '../theme';
 
@@ -12,6 +12,8 @@ const sizes = StyleSheet.create({
   display: { fontSize: 32, lineHeight: 40, fontWeight: '600' },
 });
 
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } });
+
 type Props = TextProps & {
   variant?: keyof typeof sizes;
   color?: keyof Colors;
@@ -19,7 +21,7 @@ type Props = TextProps & {
   heading?: 1 | 2 | 3;
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'secondary' ? 'secondary' : 'text',
   heading,
@@ -30,12 +32,8 @@ export function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        sizes[variant],
-        { color: colors[color], flexShrink: 1, minWidth: 0 },
-        style,
-      ]}
+      style={[sizes[variant], styles.text, { color: colors[color] }, style]}
       {...props}
     />
   );
-}
+});

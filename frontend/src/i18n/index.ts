@@ -1,6 +1,6 @@
 import type { Locale } from '@family-care/domain';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useSyncExternalStore } from 'react';
 import { phoneTimeZone } from '../platform/phone-settings';
 import { createFormat, type Format } from './format';
 import { currentLocale, i18n, translate, type Translate } from './translate';
@@ -9,20 +9,27 @@ export type { Format } from './format';
 export { commonStrings } from './strings';
 export { translate, type TextKey, type Translate } from './translate';
 
+// Every row asks for these, so they are made once for all.
+const sharedTranslate = weakMapMemoize(translate);
+const sharedFormat = weakMapMemoize((locale: Locale, timeZone: string) =>
+  createFormat({ locale, timeZone }),
+);
+
+function watchLocale(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 export function useLocale(): Locale {
-  useTranslation('common', { i18n, useSuspense: false });
-  return currentLocale();
+  return useSyncExternalStore(watchLocale, currentLocale);
 }
 
 export function useStrings<S extends { namespace: string; en: unknown }>(
   strings: S,
 ): Translate<S> {
-  const locale = useLocale();
-  return useMemo(() => translate(strings, locale), [strings, locale]);
+  return sharedTranslate(strings, useLocale());
 }
 
 export function useFormat(): Format {
-  const locale = useLocale();
-  const timeZone = phoneTimeZone();
-  return useMemo(() => createFormat({ locale, timeZone }), [locale, timeZone]);
+  return sharedFormat(useLocale(), phoneTimeZone());
 }

@@ -4,6 +4,7 @@ import {
   getStateFromPath,
   type InitialState,
 } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   isOpenAt,
   tabNames,
@@ -16,7 +17,8 @@ export type RouteTable = Record<string, AnyRoute>;
 export type Place = { stage: Stage; start: string };
 type StackState = { routes: (Destination & { state?: StackState })[] };
 
-function pathConfig(
+// The library compiles the paths anew for each object that it is given.
+const pathConfig = weakMapMemoize(function pathConfig(
   routes: RouteTable,
 ): NonNullable<Parameters<typeof getStateFromPath>[1]> {
   const screens = Object.entries(routes).map(([name, { path, parse }]) => [
@@ -24,7 +26,7 @@ function pathConfig(
     { path: `app/${path}`, parse },
   ]);
   return { screens: Object.fromEntries(screens) };
-}
+});
 
 export function destinationOf(
   path: string,

@@ -31,6 +31,7 @@ import {
   type Place,
   type RouteTable,
 } from './links';
+import { PacedStore } from './paced-store';
 import { isOpenAt, tabNames } from './route';
 import { TabBar } from './tab-bar';
 import { waiting } from './waiting-destination';
@@ -50,10 +51,14 @@ type Props = Place & {
   onReady: () => void;
 };
 
+function screenFrame(props: { children: ReactElement }): ReactElement {
+  return <PacedStore>{crashGuard(props)}</PacedStore>;
+}
+
 function Tabs({ routes, bell }: Pick<Props, 'routes' | 'bell'>): ReactElement {
   return (
     <Tab.Navigator
-      screenLayout={crashGuard}
+      screenLayout={screenFrame}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         header: ({ options }) => <AppBar title={options.title} right={bell} />,
@@ -142,7 +147,7 @@ export function Navigator({
       onReady={arrive}
     >
       <Stack.Navigator
-        screenLayout={crashGuard}
+        screenLayout={screenFrame}
         initialRouteName={start === 'Home' ? 'Tabs' : start}
         screenOptions={{
           header: ({ options, back, navigation }) => (

@@ -58,6 +58,13 @@ export function useNow(): number {
   return useAppState(({ status }) => status.now);
 }
 
+/** A plain value worked out from the time, for a row that needn't be drawn at every tick. */
+export function useFromNow<Value extends string | boolean>(
+  workOut: (now: number) => Value,
+): Value {
+  return useAppState(({ status }) => workOut(status.now));
+}
+
 type ConnectionView = {
   connection: Connection;
   isOnline: boolean;

@@ -2,7 +2,6 @@ import {
   applyWrite,
   parseWrite,
   toIso,
-  withChanges,
   type Circle,
   type CircleRecords,
   type Kind,
@@ -66,14 +65,16 @@ export function judge(
   writes: Write<Kind, unknown>[],
   situation: Situation,
 ): Queued[] {
-  let { records } = situation;
-  return writes.map((wanted, index) => {
+  // Each write sees those before it, in one copy: a kind holds thousands of records.
+  const records = { ...situation.records };
+  for (const kind of new Set(writes.map((write) => write.kind))) {
+    Object.assign(records, { [kind]: { ...records[kind] } });
+  }
+  return writes.map((wanted) => {
     const queued = judgeOne(wanted, { ...situation, records });
     const { method, kind, id } = queued.write;
-    const record = method === 'PUT' ? queued.record : null;
-    if (index < writes.length - 1) {
-      records = withChanges(records, [{ kind, id, record } as never]);
-    }
+    if (method === 'DELETE') delete records[kind][id];
+    else Object.assign(records[kind], { [id]: queued.record });
     return queued;
   });
 }

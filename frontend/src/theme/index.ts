@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -15,6 +16,13 @@ export const radius = { panel: 8, control: 10, card: 13, sheet: 20 };
 export const minTarget = 48;
 export const maxPageWidth = 720;
 
-export function useColors(): Colors {
+/** The app's frame watches the phone's setting, so that each of a screen's texts needn't. */
+export const ColorsContext = createContext(lightColors);
+
+export function usePhoneColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+export function useColors(): Colors {
+  return use(ColorsContext);
 }

@@ -2,7 +2,14 @@ import { relativesOf, relativeStatus, worstFirst } from '@family-care/domain';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { Button, Column, EmptyState, Row, Screen } from '../../components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Gradual,
+  Row,
+  Screen,
+} from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCircles, useClient, useNow, type CircleView } from '../../store';
@@ -71,16 +78,18 @@ export function HomeScreen(): ReactElement {
         />
       )}
       {relatives.length === 0 && own && <NobodyYet view={own} />}
-      {relatives.map((relative) => (
-        <RelativeCard
-          key={relative.member.id}
-          {...relative}
-          namesCircle={circles.length > 1}
-        />
-      ))}
-      {circles.map((view) => (
-        <FamilyPanel key={view.circle.id} view={view} />
-      ))}
+      <Gradual first={1}>
+        {relatives.map((relative) => (
+          <RelativeCard
+            key={relative.member.id}
+            {...relative}
+            namesCircle={circles.length > 1}
+          />
+        ))}
+        {circles.map((view) => (
+          <FamilyPanel key={view.circle.id} view={view} />
+        ))}
+      </Gradual>
     </Screen>
   );
 }

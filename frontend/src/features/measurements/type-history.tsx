@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
+  Gradual,
   LoadingState,
   Panel,
   SegmentedSwitch,
@@ -110,14 +111,16 @@ export function TypeHistory({
           <OwnLimitsRow view={view} member={member} />
         )}
       </Panel>
-      {trend.readings.length > 0 && (
-        <EntryList
-          key={`${dayCount} ${to}`}
-          view={view}
-          member={member}
-          trend={trend}
-        />
-      )}
+      <Gradual>
+        {trend.readings.length > 0 && (
+          <EntryList
+            key={`${dayCount} ${to}`}
+            view={view}
+            member={member}
+            trend={trend}
+          />
+        )}
+      </Gradual>
     </>
   );
 }

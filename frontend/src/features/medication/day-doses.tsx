@@ -7,7 +7,7 @@ import {
   runsOn,
   scheduleOn,
 } from '@family-care/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Panel, Text } from '../../components';
 import { useStrings } from '../../i18n';
 import { useNow } from '../../store';
@@ -50,7 +50,10 @@ export function DayDoses({
   );
   const hasAsNeeded = onOffer.length + takenAsNeeded.length > 0;
 
-  const onOpen: OpenDose = ({ id }, sheet) => setOpened({ doseId: id, sheet });
+  const onOpen = useCallback<OpenDose>(
+    ({ id }, sheet) => setOpened({ doseId: id, sheet }),
+    [],
+  );
   const close = (): void => setOpened(undefined);
   const dose = [
     ...rounds.flatMap((round) => round.doses),

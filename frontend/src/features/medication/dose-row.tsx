@@ -1,8 +1,10 @@
-import { recordingTiming, type Dose } from '@family-care/domain';
-import type { ReactElement } from 'react';
+import { recordingTiming, type Dose, type Member } from '@family-care/domain';
+import { dequal } from 'dequal';
+import { memo, type ReactElement } from 'react';
 import { Button, CheckRow, RowCard, StatusLabel } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
-import { useNow } from '../../store';
+import { useFromNow } from '../../store';
+import { rowView, type RowView } from '../shared/row-view';
 import { UnsentMark } from '../shared/unsent-mark';
 import type { Subject } from '../shared/with-relative';
 import { DoseStatus } from './dose-status';
@@ -17,15 +19,17 @@ export function isRecordable({ scheduledAt }: Dose, now: number): boolean {
   return timing === 'fine' || timing === 'early';
 }
 
+type Props = { view: RowView; member: Member; dose: Dose; onOpen: OpenDose };
+
 /** A tap records an open dose. On a recorded one it only shows more, so a double tap is harmless. */
-export function DoseRow({
+const DoseCard = memo(function DoseCard({
   dose,
   onOpen,
   ...subject
-}: Subject & { dose: Dose; onOpen: OpenDose }): ReactElement {
+}: Props): ReactElement {
   const t = useStrings(medicationStrings);
   const common = useStrings(commonStrings);
-  const now = useNow();
+  const mayRecord = useFromNow((now) => isRecordable(dose, now));
   const { take, undo } = useDoseActions(subject.view, subject.member);
   const { name, status, conflict } = dose;
   const detail = [dose.dose, dose.instructions].filter(Boolean).join(' · ');
@@ -40,7 +44,7 @@ export function DoseRow({
         {isUndoUnsent && <UnsentMark />}
       </>
     );
-    if (!isRecordable(dose, now)) {
+    if (!mayRecord) {
       return (
         <RowCard title={name} detail={detail}>
           {lines}
@@ -93,4 +97,9 @@ export function DoseRow({
       ))}
     </RowCard>
   );
+}, dequal);
+
+export function DoseRow({ view, ...props }: Props & Subject): ReactElement {
+  const ids = props.dose.entries.map(({ id }) => id);
+  return <DoseCard {...props} view={rowView(view, ids)} />;
 }

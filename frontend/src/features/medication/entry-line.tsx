@@ -1,11 +1,11 @@
-import type { DoseEntry } from '@family-care/domain';
+import type { DoseEntry, Member } from '@family-care/domain';
 import type { ReactElement } from 'react';
 import { Row, Text } from '../../components';
 import { useStrings } from '../../i18n';
 import { useNow } from '../../store';
+import type { RowView } from '../shared/row-view';
 import { useNames } from '../shared/use-names';
 import { UnsentMark } from '../shared/unsent-mark';
-import type { Subject } from '../shared/with-relative';
 import { DoseStatus } from './dose-status';
 import { medicationStrings } from './strings';
 import { useMedicineWords } from './wording';
@@ -15,7 +15,11 @@ export function EntryLine({
   view,
   member,
   entry,
-}: Subject & { entry: DoseEntry }): ReactElement {
+}: {
+  view: RowView;
+  member: Member;
+  entry: DoseEntry;
+}): ReactElement {
   const t = useStrings(medicationStrings);
   const words = useMedicineWords();
   const nameOf = useNames(view.records).ofUser;

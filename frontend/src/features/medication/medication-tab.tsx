@@ -6,7 +6,7 @@ import {
 } from '@family-care/domain';
 import Pill from 'lucide-react-native/icons/pill';
 import { useState, type ReactElement } from 'react';
-import { Column, EmptyState, Screen } from '../../components';
+import { Column, EmptyState, Gradual, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useClient, useNow } from '../../store';
@@ -66,7 +66,9 @@ export function MedicationTab(subject: Subject): ReactElement {
       {hasAny ? (
         <>
           <DayDoses key={date} {...subject} date={date} />
-          <MedicineList {...subject} />
+          <Gradual>
+            <MedicineList {...subject} />
+          </Gradual>
         </>
       ) : (
         <EmptyState

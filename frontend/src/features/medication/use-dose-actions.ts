@@ -6,7 +6,8 @@ import {
 } from '@family-care/domain';
 import { useAction, useConfirm } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
-import { useClient, type CircleView } from '../../store';
+import { useClient } from '../../store';
+import type { RowView } from '../shared/row-view';
 import { useNames } from '../shared/use-names';
 import { recordingOf, undoingOf } from './dose-writes';
 import { medicationStrings } from './strings';
@@ -27,7 +28,7 @@ export function decidingEntries(doses: Dose[]): DoseEntry[] {
   );
 }
 
-export function useDoseActions(view: CircleView, member: Member): DoseActions {
+export function useDoseActions(view: RowView, member: Member): DoseActions {
   const [t, common] = [
     useStrings(medicationStrings),
     useStrings(commonStrings),

@@ -1,4 +1,4 @@
-import { absenceAt } from '@family-care/domain';
+import { absenceAt, type Member } from '@family-care/domain';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Hospital from 'lucide-react-native/icons/hospital';
@@ -8,19 +8,27 @@ import { useState, type ReactElement } from 'react';
 import { IconButton, RowCard, Sheet } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useNow } from '../../store';
+import { useCircle, useNow } from '../../store';
 import { requestCompanionship } from '../absence/absence-notice';
 import { AbsenceSheet } from '../absence/absence-sheet';
 import { absenceStrings } from '../absence/strings';
-import type { Subject } from '../shared/with-relative';
 import { relativeStrings } from './strings';
 
-export function RelativeMenu({ view, member }: Subject): ReactElement {
+export function RelativeMenu({
+  circleId,
+  member,
+}: {
+  circleId: string;
+  member: Member;
+}): ReactElement | null {
   const t = useStrings(relativeStrings);
   const absence = useStrings(absenceStrings);
   const now = useNow();
   const [sheet, setSheet] = useState<'menu' | 'absence'>();
-  const place = { circleId: view.circle.id, memberId: member.id };
+  const view = useCircle(circleId);
+  if (!view) return null;
+
+  const place = { circleId, memberId: member.id };
   const isAway = absenceAt({
     absences: view.records.absences,
     memberId: member.id,

@@ -26,12 +26,13 @@ function Relative({
   const navigation = useNavigation();
   const tab = tabs.find((name) => name === params.tab) ?? 'medication';
   const place = { circleId: view.circle.id, memberId: member.id };
+  const { circleId } = place;
   useScreenTitle(member.displayName);
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => <RelativeMenu view={view} member={member} />,
+      headerRight: () => <RelativeMenu circleId={circleId} member={member} />,
     });
-  }, [navigation, view, member]);
+  }, [navigation, circleId, member]);
 
   return (
     <>

@@ -5,7 +5,7 @@ import {
 } from '@family-care/domain';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Notice, Panel, RowCard } from '../../components';
+import { Gradual, Notice, Panel, RowCard } from '../../components';
 import { useLocale, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { ServiceCard } from './service-card';
@@ -14,29 +14,39 @@ import { servicesStrings } from './strings';
 
 type Props = { services: Service[] };
 
+const CARDS_IN_VIEW = 3;
+
 function ServicesPanel({
   title,
   services,
-}: Props & { title: string }): ReactElement | null {
-  if (services.length === 0) return null;
+}: Props & { title: string }): ReactElement {
   return (
     <Panel title={title}>
-      {services.map((service) => (
-        <ServiceCard key={service.id} service={service} />
-      ))}
+      <Gradual first={CARDS_IN_VIEW}>
+        {services.map((service) => (
+          <ServiceCard key={service.id} service={service} />
+        ))}
+      </Gradual>
     </Panel>
   );
 }
 
-export function ByCategory({ services }: Props): ReactElement[] {
+export function ByCategory({ services }: Props): ReactElement {
   const t = useStrings(servicesStrings);
-  return serviceCategories.map((name) => (
-    <ServicesPanel
-      key={name}
-      title={t(`category.${name}`)}
-      services={services.filter(({ category }) => category === name)}
-    />
-  ));
+  const shown = serviceCategories.filter((name) =>
+    services.some(({ category }) => category === name),
+  );
+  return (
+    <Gradual first={1}>
+      {shown.map((name) => (
+        <ServicesPanel
+          key={name}
+          title={t(`category.${name}`)}
+          services={services.filter(({ category }) => category === name)}
+        />
+      ))}
+    </Gradual>
+  );
 }
 
 export function ByNeed({ services }: Props): ReactElement {

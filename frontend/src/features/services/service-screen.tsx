@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Column,
+  Gradual,
   Icon,
   Panel,
   Row,
@@ -101,7 +102,7 @@ function ServicePage({ service }: { service: Service }): ReactElement {
         />
       )}
       {user && <EarlierRequests serviceId={serviceId} />}
-      {guide && <Guide guide={guide} />}
+      <Gradual>{guide && <Guide guide={guide} />}</Gradual>
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ export function LongList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       {...focusableScroll}
+      initialNumToRender={6}
       windowSize={9}
       refreshing={refreshing}
       onRefresh={pull}

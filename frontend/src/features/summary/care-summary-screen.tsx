@@ -3,6 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, type ReactElement } from 'react';
 import {
   Button,
+  Gradual,
   Notice,
   Panel,
   RowCard,
@@ -57,39 +58,41 @@ function Summary({
         <Notice tone="warning" title={currentAt} detail={t('stale')} />
       )}
       <CareFacts member={member} detail={isStale ? undefined : currentAt} />
-      {sections.map(({ title, note, rows }) => (
-        <Panel key={title} title={title} detail={note}>
-          {rows.map((row, index) => (
-            <RowCard key={index} title={row.title}>
-              {row.details.map(
-                (detail, line) =>
-                  detail !== '' && (
-                    <Text key={line} variant={line ? 'secondary' : 'body'}>
-                      {detail}
-                    </Text>
-                  ),
-              )}
-            </RowCard>
-          ))}
-        </Panel>
-      ))}
-      {summary.readings.length === 0 && (
-        <Panel title={t('readings')} detail={t('noReadings')} />
-      )}
-      {summary.readings.map(({ latest, trend }) => (
-        <Panel
-          key={trend.type}
-          title={words.type(trend.type)}
-          detail={`${words.period(trend)} · ${words.count(trend)}`}
-        >
-          {trend.readings.length > 0 ? (
-            <TrendCard trend={trend} member={member} />
-          ) : (
-            <ReadingHeadline reading={latest} member={member} />
-          )}
-        </Panel>
-      ))}
-      <Text variant="secondary">{`${period}. ${t('source')}`}</Text>
+      <Gradual first={1}>
+        {sections.map(({ title, note, rows }) => (
+          <Panel key={title} title={title} detail={note}>
+            {rows.map((row, index) => (
+              <RowCard key={index} title={row.title}>
+                {row.details.map(
+                  (detail, line) =>
+                    detail !== '' && (
+                      <Text key={line} variant={line ? 'secondary' : 'body'}>
+                        {detail}
+                      </Text>
+                    ),
+                )}
+              </RowCard>
+            ))}
+          </Panel>
+        ))}
+        {summary.readings.length === 0 && (
+          <Panel title={t('readings')} detail={t('noReadings')} />
+        )}
+        {summary.readings.map(({ latest, trend }) => (
+          <Panel
+            key={trend.type}
+            title={words.type(trend.type)}
+            detail={`${words.period(trend)} · ${words.count(trend)}`}
+          >
+            {trend.readings.length > 0 ? (
+              <TrendCard trend={trend} member={member} />
+            ) : (
+              <ReadingHeadline reading={latest} member={member} />
+            )}
+          </Panel>
+        ))}
+        <Text variant="secondary">{`${period}. ${t('source')}`}</Text>
+      </Gradual>
     </Screen>
   );
 }

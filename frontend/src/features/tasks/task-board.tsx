@@ -11,10 +11,18 @@ import {
   type DayTask,
   type Member,
 } from '@family-care/domain';
-import { useState, type ReactElement } from 'react';
-import { CheckRow, Column, EmptyState, Notice, Panel } from '../../components';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  CheckRow,
+  Column,
+  EmptyState,
+  Gradual,
+  Notice,
+  Panel,
+} from '../../components';
 import { useStrings } from '../../i18n';
 import { useNow, type CircleView } from '../../store';
+import { rowView } from '../shared/row-view';
 import { Stepper } from '../shared/stepper';
 import { useDayName } from '../shared/use-day-name';
 import { useNames } from '../shared/use-names';
@@ -59,7 +67,11 @@ export function TaskBoard({ view, relatives }: Props): ReactElement {
       .concat([...byDoer.keys()]),
   );
   const today = localDate(relatives[0] ?? me, now);
-  const row = { view, saysForWhom: relatives.length > 1 };
+  const row = (task: DayTask): ComponentProps<typeof TaskRow> => ({
+    task,
+    view: rowView(view, [task.completion?.id ?? '']),
+    saysForWhom: relatives.length > 1,
+  });
 
   return (
     <>
@@ -101,22 +113,24 @@ export function TaskBoard({ view, relatives }: Props): ReactElement {
           )
         );
       })}
-      {[...doers]
-        .filter((id) => byDoer.has(id))
-        .map((id) => (
-          <Panel key={id} name={names.ofMember(id)}>
-            {byDoer.get(id)?.map((task) => (
-              <TaskRow key={task.id} task={task} {...row} />
-            ))}
-          </Panel>
-        ))}
+      <Gradual first={1}>
+        {[...doers]
+          .filter((id) => byDoer.has(id))
+          .map((id) => (
+            <Panel key={id} name={names.ofMember(id)}>
+              {byDoer.get(id)?.map((task) => (
+                <TaskRow key={task.id} {...row(task)} />
+              ))}
+            </Panel>
+          ))}
+      </Gradual>
       {!tasks.length && (
         <EmptyState title={t(onlyMine ? 'empty.mine' : 'empty.day')} />
       )}
       {upcoming.length > 0 && (
         <Panel title={t('upcoming')}>
           {upcoming.map((task) => (
-            <UpcomingTaskRow key={task.id} task={task} {...row} />
+            <UpcomingTaskRow key={task.id} {...row(task)} />
           ))}
         </Panel>
       )}

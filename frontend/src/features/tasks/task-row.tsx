@@ -1,6 +1,7 @@
 import { localDate, zoneOn, type DayTask } from '@family-care/domain';
+import { dequal } from 'dequal';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   CheckRow,
   IconButton,
@@ -10,7 +11,8 @@ import {
 } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useNow, type CircleView } from '../../store';
+import { useFromNow } from '../../store';
+import type { RowView } from '../shared/row-view';
 import { UnsentMark } from '../shared/unsent-mark';
 import { useDayName } from '../shared/use-day-name';
 import { useNames } from '../shared/use-names';
@@ -19,7 +21,7 @@ import { tasksStrings } from './strings';
 import { useRepeats } from './use-repeats';
 import { useTick } from './use-tick';
 
-type Props = { task: DayTask; view: CircleView; saysForWhom: boolean };
+type Props = { task: DayTask; view: RowView; saysForWhom: boolean };
 
 function useTaskFacts({ task, view, saysForWhom }: Props): {
   detail: string;
@@ -32,9 +34,9 @@ function useTaskFacts({ task, view, saysForWhom }: Props): {
   const theirTime = useTheirTime();
   const repeats = useRepeats();
   const names = useNames(view.records);
-  const now = useNow();
   const { completion, dueAt, date, taskId } = task;
   const relative = view.records.members[task.memberId] ?? view.me;
+  const today = useFromNow((now) => localDate(relative, now));
   const zone = zoneOn(relative, date);
   const tick = completion?.done && completion;
   const isSameDay =
@@ -47,7 +49,7 @@ function useTaskFacts({ task, view, saysForWhom }: Props): {
     ]
       .filter(Boolean)
       .join(' · '),
-    today: localDate(relative, now),
+    today,
     doneBy: tick
       ? t('doneBy', {
           name: names.ofUser(tick.doneBy),
@@ -80,7 +82,7 @@ function Lateness({
   return <StatusLabel tone="warning" label={label} />;
 }
 
-export function TaskRow(props: Props): ReactElement {
+export const TaskRow = memo(function TaskRow(props: Props): ReactElement {
   const { task, view } = props;
   const t = useStrings(tasksStrings);
   const names = useNames(view.records);
@@ -130,7 +132,7 @@ export function TaskRow(props: Props): ReactElement {
       onChange={(done) => tick(task, done)}
     />
   );
-}
+}, dequal);
 
 export function UpcomingTaskRow(props: Props): ReactElement {
   const { task, view } = props;
