@@ -167,6 +167,21 @@ test('Retry-After is honoured, whatever else the user does', async () => {
   expect(texts(server.records)).toEqual(['One', 'Two']);
 });
 
+test('putting a fast clock right does not prolong a Retry-After', async () => {
+  const { ana, api, circleId, server, clock } = family;
+  const recover = api.route(NOTE, () => {
+    const failure = { code: 'busy', message: '', retryAfterMs: 2000 };
+    throw new ApiError({ ...failure, status: 429 });
+  });
+  ana.clockError = DAY;
+  await ana.client.write(circleId, note('One'));
+  await settled();
+  recover();
+  ana.clockError = 0;
+  await clock.advance(35_000);
+  expect(texts(server.records)).toEqual(['One']);
+});
+
 test('a 200 that is not the record acknowledges nothing', async () => {
   const { ana, api, circleId } = family;
   const saved = await family.put('notes', { text: 'Saved' });

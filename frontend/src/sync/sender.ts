@@ -12,7 +12,7 @@ const REPORT_EVERY = 1000;
 /** Sends the outbox in order, stopping at the first entry that must be tried again. */
 export class Sender {
   isSending = false;
-  private held: { until: number; error: ApiError } | null = null;
+  private held: { since: number; ms: number; error: ApiError } | null = null;
 
   constructor(
     private readonly scope: Scope,
@@ -20,8 +20,11 @@ export class Sender {
   ) {}
 
   readonly drain = coalesced(async () => {
-    const { link } = this.scope;
-    if (this.held && link.now() < this.held.until) throw this.held.error;
+    const { link, clock } = this.scope;
+    // By distance on the phone's own clock, so that no correction prolongs the wait.
+    if (this.held && Math.abs(clock.now() - this.held.since) < this.held.ms) {
+      throw this.held.error;
+    }
     if (!this.outbox.wasScanned) await this.outbox.scan();
     const queue = this.outbox.pending().filter((e) => e.state === 'waiting');
     const answered: OutboxEntry[] = [];
@@ -36,7 +39,7 @@ export class Sender {
       }
     } catch (error) {
       if (error instanceof ApiError && error.retryAfterMs) {
-        this.held = { until: link.now() + error.retryAfterMs, error };
+        this.held = { since: clock.now(), ms: error.retryAfterMs, error };
       }
       throw error;
     } finally {
