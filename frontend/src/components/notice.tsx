@@ -54,16 +54,21 @@ export function Notice({
     <Row style={styles.top}>
       <Icon icon={icon} color={ink} size={large ? 30 : 22} />
       <Column gap={2} style={styles.words}>
-        <Text variant={large ? 'large' : 'strong'} style={{ color: ink }}>
-          {title}
-        </Text>
+        <Row style={styles.top}>
+          <Text
+            variant={large ? 'large' : 'strong'}
+            style={[styles.words, { color: ink }]}
+          >
+            {title}
+          </Text>
+          {link && <Icon icon={ChevronRight} color={ink} />}
+        </Row>
         {detail ? (
           <Text variant={large ? 'large' : 'secondary'} style={{ color: ink }}>
             {detail}
           </Text>
         ) : null}
       </Column>
-      {link && <Icon icon={ChevronRight} color={ink} />}
     </Row>
   );
 

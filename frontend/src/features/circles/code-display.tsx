@@ -19,6 +19,7 @@ export function CodeDisplay({
         testID="code"
         variant="display"
         color="accent"
+        maxFontSizeMultiplier={1.5}
         style={styles.code}
       >
         {code}

@@ -15,6 +15,9 @@ type TileProps = {
   applies: boolean;
 };
 
+// The two prices stay side by side, so their text stops growing before a word breaks.
+const mostScale = { words: 1.7, amount: 1.4 };
+
 function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
   const t = useStrings(servicesStrings);
   const colors = useColors();
@@ -32,25 +35,39 @@ function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
         { backgroundColor: applies ? colors.accentTint : colors.panel },
       ]}
     >
-      <Text variant="secondary" color={ink}>
+      <Text
+        maxFontSizeMultiplier={mostScale.words}
+        variant="secondary"
+        color={ink}
+      >
         {label}
       </Text>
       <Row wrap gap={0} style={styles.line}>
         <Text
+          maxFontSizeMultiplier={mostScale.amount}
           variant="panelTitle"
           color={ink}
           style={[styles.amount, applies && styles.bold]}
         >
           {amount}
         </Text>
-        <Text variant="secondary" color={ink}>
+        <Text
+          maxFontSizeMultiplier={mostScale.words}
+          variant="secondary"
+          color={ink}
+        >
           {unit}
         </Text>
       </Row>
       {applies && (
         <Row gap={space.tight}>
           <Icon icon={CircleCheck} color={colors[ink]} size={16} />
-          <Text variant="secondary" color={ink} style={styles.bold}>
+          <Text
+            maxFontSizeMultiplier={mostScale.words}
+            variant="secondary"
+            color={ink}
+            style={styles.bold}
+          >
             {t('price.yours')}
           </Text>
         </Row>
