@@ -59,7 +59,7 @@ test("offline and from another zone, a reading is timed on the relative's clock"
   ).toBeVisible();
   await field(phone, 'Time').fill('06:30');
   await button(phone, 'Save').tap();
-  await measurementsRow(phone).tap();
+  await phone.getByRole('tab', { name: 'Measurements' }).tap();
   await expect(button(phone, /^71.5 kg/)).toContainText(
     /06:30 in Madrid.*23:30 for you.*Not sent yet/,
   );

@@ -27,7 +27,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
         ]}
       >
         <Row style={styles.top}>
-          <Text variant="panelTitle" heading={2} style={styles.title}>
+          <Text
+            variant="panelTitle"
+            heading={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon={X} label={t('close')} onPress={onClose} />

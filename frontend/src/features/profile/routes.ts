@@ -32,7 +32,6 @@ export const profileRoutes: Routes<
   Password: {
     screen: PasswordScreen,
     path: 'profile/password',
-    parent: 'Profile',
     title: (params) =>
       translate(profileStrings)(
         params?.afterLink ? 'password.set' : 'password.change',

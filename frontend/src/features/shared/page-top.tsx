@@ -24,12 +24,14 @@ export function PageTop({
       <Row wrap gap={0} style={styles.shortcuts}>
         <Button
           variant="text"
+          style={styles.shortcut}
           icon={BellRing}
           label={t('remind')}
           onPress={() => goTo('SendReminder', { circleId, memberId })}
         />
         <Button
           variant="text"
+          style={styles.shortcut}
           icon={FileText}
           label={t('summary')}
           onPress={() => goTo('CareSummary', { circleId, memberId })}
@@ -43,4 +45,5 @@ export function PageTop({
 const styles = StyleSheet.create({
   top: { marginTop: -space.edge },
   shortcuts: { justifyContent: 'space-evenly' },
+  shortcut: { paddingHorizontal: space.tight },
 });
