@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { pairedFamily } from './testing/family';
 import {
   expect,
@@ -7,6 +6,7 @@ import {
   test,
   type JourneyServer,
 } from './testing/fixtures';
+import { doubleText, layoutFaults } from './tour/layout';
 
 /** At 14:05, with this morning's round unrecorded and the 14:00 one due. */
 async function fullDay(server: JourneyServer) {
@@ -42,41 +42,6 @@ async function fullDay(server: JourneyServer) {
   await put('reminders', { toMemberId: memberId, text: 'Bebe agua' });
   await server.runJobs();
   return family;
-}
-
-/** As a phone's largest text setting does: text grows and nothing else. */
-function doubleText(phone: Page) {
-  return phone.evaluate(() => {
-    const sized = [...document.querySelectorAll<HTMLElement>('[dir]')].map(
-      (element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontSize, lineHeight };
-      },
-    );
-    for (const { element, fontSize, lineHeight } of sized) {
-      if (element.dir !== 'auto') continue;
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      element.style.lineHeight = `calc(2 * ${lineHeight})`;
-    }
-  });
-}
-
-/** The text that reaches past the screen's edge, or past any box around it. */
-function cutOffText(phone: Page) {
-  return phone.evaluate(() =>
-    [...document.querySelectorAll<HTMLElement>('[role=main] [dir=auto]')]
-      .filter((element) => {
-        const text = element.getBoundingClientRect();
-        const box = element.parentElement!.getBoundingClientRect();
-        return (
-          element.scrollWidth > element.clientWidth + 1 ||
-          text.left < Math.max(0, box.left) - 1 ||
-          text.right > Math.min(innerWidth, box.right) + 1 ||
-          text.bottom > box.bottom + 1
-        );
-      })
-      .map(({ textContent }) => textContent),
-  );
 }
 
 test('she records a round, undoes it and says she is fine, a tap each', async ({
@@ -137,7 +102,7 @@ for (const [locale, colorScheme] of [
     await doubleText(phone);
     await expect(phone.getByText('Bebe agua')).toHaveCSS('font-size', '48px');
     await screenshot(phone, `my-day-200-${locale}`);
-    expect(await cutOffText(phone)).toEqual([]);
+    expect(await layoutFaults(phone)).toEqual([]);
     await expectAccessible(phone);
   });
 }

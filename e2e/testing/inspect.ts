@@ -3,7 +3,7 @@ import axe from 'axe-core';
 import { join } from 'node:path';
 
 /** Waits until nothing is sliding or fading, since that skews colours and sizes. */
-async function stillness(page: Page) {
+export async function stillness(page: Page) {
   let last = '';
   for (let tries = 0; tries < 15; tries++) {
     const markup = await page.evaluate(async () => {

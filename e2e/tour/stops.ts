@@ -1,0 +1,170 @@
+import type { JourneyServer, Person } from '../testing/fixtures';
+
+export type Stop = {
+  route: string;
+  params?: Record<string, string>;
+  /** A guest, if left out. */
+  as?: Person;
+  /** Buttons to press on arrival, in either language: for sheets and errors. */
+  press?: RegExp[];
+  /** The connection is lost on arrival. */
+  offline?: boolean;
+};
+
+const SAVE = /^(Save|Guardar)$/;
+const LONG_NAME = 'María de las Mercedes Fernández-Villaverde';
+
+function stopsOf(
+  as: Person | undefined,
+  params: Stop['params'],
+  routes: string[],
+) {
+  return routes.map((route): Stop => ({ route, params, as }));
+}
+
+/** What a circle with one relative can open, whatever has been entered. */
+function circleStops(as: Person, circleId: string, memberId: string) {
+  return [
+    ...stopsOf(as, {}, ['Home', 'Calendar', 'Profile', 'Inbox', 'MyRequests']),
+    ...stopsOf(as, { circleId }, ['Circle', 'Tasks', 'Notes']),
+    ...stopsOf(as, { circleId, memberId }, [
+      'Relative',
+      'ReviewMedicines',
+      'MemberForm',
+      'SendReminder',
+      'CareSummary',
+      'CareDetails',
+    ]),
+  ];
+}
+
+export async function sampleFamilyStops(
+  server: JourneyServer,
+  { longNames = false } = {},
+): Promise<Stop[]> {
+  const { people, members, circleId } = await server.seedSampleFamily();
+  const { ana, carmen, coordinator } = people;
+  const circle = `/circles/${circleId}`;
+  const memberId = members.carmen.id;
+  const relative = { circleId, memberId };
+  if (longNames) {
+    const name = 'Familia Ortega y Fernández-Villaverde';
+    await ana.call('PATCH', circle, { name });
+    await ana.call('PATCH', '/me', { name: 'Anastasia Ortega Etxeberria' });
+    await carmen.call('PATCH', '/me', { name: LONG_NAME });
+  }
+  const first = async (person: Person, path: string): Promise<string> =>
+    (await person.call('GET', path))[0].id;
+  const medicationId = await first(
+    ana,
+    `${circle}/medications?memberId=${memberId}`,
+  );
+  const taskId = await first(ana, `${circle}/tasks`);
+  const eventId = await first(ana, `${circle}/events`);
+  const requestId = await first(ana, '/requests');
+  const queued = await first(coordinator, '/requests/queue');
+
+  return [
+    ...circleStops(ana, circleId, memberId),
+    ...stopsOf(ana, { ...relative, medicationId }, [
+      'Medication',
+      'MedicationForm',
+    ]),
+    ...stopsOf(ana, { circleId, eventId }, ['EventDetail', 'EventForm']),
+    ...stopsOf(ana, { serviceId: 'podiatry' }, ['Service', 'RequestService']),
+    ...stopsOf(ana, {}, [
+      'Services',
+      'Password',
+      'DeleteAccount',
+      'CircleSetup',
+    ]),
+    { as: ana, route: 'TaskForm', params: { circleId, taskId } },
+    { as: ana, route: 'NoteForm', params: relative },
+    {
+      as: ana,
+      route: 'MeasurementForm',
+      params: { ...relative, type: 'bloodPressure' },
+    },
+    { as: ana, route: 'Request', params: { requestId } },
+    { as: ana, route: 'Relative', params: relative, press: [/^(More|Más)/] },
+    {
+      as: ana,
+      route: 'Relative',
+      params: relative,
+      press: [/^(Skip|Omitir) /],
+    },
+    {
+      as: ana,
+      route: 'Relative',
+      params: relative,
+      press: [/^(More|Más)/, /^(In|En el) hospital/],
+    },
+    { as: ana, route: 'Home', offline: true },
+    {
+      as: ana,
+      route: 'Service',
+      params: { serviceId: 'podiatry' },
+      offline: true,
+    },
+    {
+      as: ana,
+      route: 'TaskForm',
+      params: { circleId, taskId },
+      offline: true,
+      press: [SAVE],
+    },
+    { as: carmen, route: 'MyDay' },
+    { as: coordinator, route: 'Coordinator' },
+    { as: coordinator, route: 'QueuedRequest', params: { requestId: queued } },
+    {
+      as: coordinator,
+      route: 'QueuedRequest',
+      params: { requestId: queued },
+      press: [/^Propo/],
+    },
+    ...stopsOf(undefined, {}, [
+      'Welcome',
+      'SignUp',
+      'SignIn',
+      'MagicLink',
+      'Pair',
+      'YourData',
+    ]),
+  ];
+}
+
+export async function emptyCircleStops(server: JourneyServer): Promise<Stop[]> {
+  const [ana, alone, newcomer] = await Promise.all(
+    ['Ana', 'Ben', 'Clara'].map((name) => server.signUp(name)),
+  );
+  await alone.call('POST', '/circles', { name: 'Ruiz' });
+  const { id: circleId } = await ana.call('POST', '/circles', {
+    name: 'Ortega',
+  });
+  const memberId = crypto.randomUUID();
+  await ana.call('PUT', `/circles/${circleId}/members/${memberId}`, {
+    displayName: LONG_NAME,
+    isCaredFor: true,
+  });
+  const refused = (stop: Stop) => ({ ...stop, press: [SAVE] });
+
+  return [
+    ...circleStops(ana, circleId, memberId),
+    ...stopsOf(ana, { circleId }, ['MemberForm', 'TaskForm', 'EventForm']).map(
+      refused,
+    ),
+    refused({
+      as: ana,
+      route: 'MedicationForm',
+      params: { circleId, memberId },
+    }),
+    { as: ana, route: 'MeasurementForm', params: { circleId, memberId } },
+    { as: ana, route: 'RequestService', params: { serviceId: 'hourly-care' } },
+    { as: ana, route: 'NotSaved' },
+    { as: alone, route: 'Home' },
+    { as: newcomer, route: 'CircleSetup' },
+    { as: await server.signUpCoordinator(), route: 'Coordinator' },
+    { route: 'Services' },
+    { route: 'Service', params: { serviceId: 'hourly-care' } },
+  ];
+}
