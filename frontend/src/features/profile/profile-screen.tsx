@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
-import { Panel, RowCard, Screen } from '../../components';
+import { Gradual, Panel, RowCard, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo, returnTo } from '../../navigation';
 import { useCircles, useClient, useUser } from '../../store';
@@ -59,28 +59,31 @@ export function ProfileScreen(): ReactElement | null {
       </Panel>
       <CirclesPanel canJoin={Boolean(user.email)} />
       <PolicyPanel />
-      <AlarmSettings />
-      <LanguagePanel />
-      <Panel title={t('account')}>
-        {user.email ? (
+      <Gradual>
+        {' '}
+        <AlarmSettings />
+        <LanguagePanel />
+        <Panel title={t('account')}>
+          {user.email ? (
+            <RowCard
+              icon={KeyRound}
+              title={t('password.change')}
+              onPress={() => goTo('Password')}
+            />
+          ) : null}
           <RowCard
-            icon={KeyRound}
-            title={t('password.change')}
-            onPress={() => goTo('Password')}
+            icon={ShieldCheck}
+            title={t('data.title')}
+            onPress={() => goTo('YourData')}
           />
-        ) : null}
-        <RowCard
-          icon={ShieldCheck}
-          title={t('data.title')}
-          onPress={() => goTo('YourData')}
-        />
-        <RowCard
-          icon={UserX}
-          title={t('deletion.action')}
-          onPress={() => goTo('DeleteAccount')}
-        />
-      </Panel>
-      <SignOutButton />
+          <RowCard
+            icon={UserX}
+            title={t('deletion.action')}
+            onPress={() => goTo('DeleteAccount')}
+          />
+        </Panel>
+        <SignOutButton />
+      </Gradual>
       {isEditing && (
         <DetailsSheet user={user} onClose={() => setIsEditing(false)} />
       )}
