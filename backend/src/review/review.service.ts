@@ -1,6 +1,6 @@
 import { MINUTE, toIso, type Reminder } from '@family-care/domain';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { Database } from '../db/database';
 import { updateCircle } from '../db/queries/circles';
 import { parseRows } from '../db/queries/records';
@@ -41,9 +41,12 @@ export class ReviewService implements OnModuleDestroy {
   }
 
   async reviewDue(dueBy: number): Promise<void> {
-    while ((await this.reviewSome(dueBy)) === BATCH && !this.isStopping) {
-      // The embedded database never yields to waiting requests by itself.
-      await setImmediate();
+    while (!this.isStopping) {
+      const began = performance.now();
+      if ((await this.reviewSome(dueBy)) < BATCH) return;
+      // Nothing else runs while the embedded database does, so requests get a share.
+      if (!this.database.pool)
+        await setTimeout((performance.now() - began) / 2);
     }
   }
 
