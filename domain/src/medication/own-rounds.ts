@@ -6,7 +6,7 @@ import { MISSED_AFTER } from './schedule';
 export type OwnRounds = {
   /** The round of the moment: the one that is due, or else the next if it is near. */
   present: Round[];
-  /** Earlier ones that nobody recorded, or that were recorded a moment ago. */
+  /** Earlier ones that nobody recorded, that two people did, or that were recorded a moment ago. */
   late: Round[];
   others: Round[];
 };
@@ -23,7 +23,8 @@ export function ownRounds(rounds: Round[], now: number): OwnRounds {
     .filter(isOver)
     .filter(
       ({ open, doses }) =>
-        open.length > 0 || doses.some((dose) => isJustRecorded(dose, now)),
+        open.length > 0 ||
+        doses.some((dose) => dose.conflict || isJustRecorded(dose, now)),
     )
     .reverse();
   const others = rounds.filter(

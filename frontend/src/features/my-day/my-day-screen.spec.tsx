@@ -92,3 +92,30 @@ it('remembers a "Got it" said offline, across a restart, and sends it later', as
   expect(screen.getByText(text)).toBeTruthy();
   expect(screen.queryByText('Got it')).toBeNull();
 });
+
+it('puts a dose that is already recorded above the words about the missed one', async () => {
+  const [, aspirin] = Object.values(family.server.records.medications);
+  const dose = { date: '2027-01-12', time: '09:00', status: 'taken' };
+  await family.put('doses', { ...dose, medicationId: aspirin.id });
+  await openAt('2027-01-12T10:00:00Z');
+  const lines = screen.getAllByText(
+    /^(Aspirin|Taken|Nobody recorded|Enalapril)/,
+  );
+  expect(lines.map(({ props }) => props.children.split(' ')[0])).toEqual([
+    'Aspirin',
+    'Taken',
+    'Nobody',
+    'Enalapril',
+  ]);
+});
+
+it('keeps warning for the rest of the day of a dose that two people recorded', async () => {
+  const { put, ben, server } = family;
+  const dose = { date: '2027-01-12', time: '09:00', status: 'taken' };
+  for (const medicationId of Object.keys(server.records.medications)) {
+    await put('doses', { ...dose, medicationId });
+    await put('doses', { ...dose, medicationId }, { by: ben });
+  }
+  await openAt('2027-01-12T15:00:00Z');
+  expect(screen.getByText(/Two people recorded this/)).toBeTruthy();
+});

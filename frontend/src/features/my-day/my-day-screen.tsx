@@ -9,7 +9,13 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, Notice, Screen } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useCircles, useClient, useNow, type CircleView } from '../../store';
+import {
+  useCircles,
+  useClient,
+  useInbox,
+  useNow,
+  type CircleView,
+} from '../../store';
 import { PermissionBanner } from '../alarms/permission-banner';
 import { SyncLine } from '../shared/sync-line';
 import { CallFamily } from './call-family';
@@ -63,13 +69,30 @@ function Day({ view }: { view: CircleView }): ReactElement {
   );
 }
 
+/** Changes when there is something new at the top: a round, a message or a day. */
+function useNews(views: CircleView[]): string {
+  const now = useNow();
+  const message = useInbox().find(({ kind }) => kind === 'reminder');
+  const days = views.flatMap(({ records, me }) => {
+    const rounds = currentRounds({ records, member: me, now });
+    const { present } = ownRounds(rounds, now);
+    return [
+      localDate(me, now),
+      ...present.map(({ id, at }) => id + (at <= now)),
+    ];
+  });
+  return [message?.id, ...days].join();
+}
+
 /** The relative's own screen: today only, and nothing that changes a medicine. */
 export function MyDayScreen(): ReactElement {
   const t = useStrings(myDayStrings);
   const { refresh } = useClient();
   const views = useCircles().filter(({ me }) => me.isCaredFor);
+  const news = useNews(views);
   return (
-    <Screen onRefresh={refresh}>
+    // A new key starts at the top: left scrolled down, the page would hide a due round.
+    <Screen key={news} onRefresh={refresh}>
       {views.map((view) => (
         <Day key={view.circle.id} view={view} />
       ))}

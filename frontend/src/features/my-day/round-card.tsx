@@ -57,21 +57,20 @@ export function RoundCard({ view, round }: Props): ReactElement {
       }
     >
       <Block>
-        {isMissed && <Text variant="large">{t('missed')}</Text>}
-        {doses.map(({ id, name, dose, instructions, status, entryId }) => (
-          <Lines
-            key={id}
-            title={name}
-            details={[dose, entryId ? null : instructions]}
-          >
-            {entryId && (
+        {doses
+          .filter(({ entryId }) => entryId)
+          .map(({ id, name, dose, status }) => (
+            <Lines key={id} title={name} details={[dose]}>
               <StatusLabel
                 large
                 {...statusLooks[status]}
                 label={words.status(status)}
               />
-            )}
-          </Lines>
+            </Lines>
+          ))}
+        {isMissed && <Text variant="large">{t('missed')}</Text>}
+        {open.map(({ id, name, dose, instructions }) => (
+          <Lines key={id} title={name} details={[dose, instructions]} />
         ))}
         {warning && <StatusLabel large tone="warning" label={warning} />}
         {hers.some(({ id }) => view.unsent.has(id)) && <UnsentMark large />}
