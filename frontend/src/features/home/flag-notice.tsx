@@ -1,4 +1,4 @@
-import { sortedSet, type Concern } from '@family-care/domain';
+import { localDate, sortedSet, type Concern } from '@family-care/domain';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
@@ -26,8 +26,12 @@ function useFlagWords(
 
   switch (flag.kind) {
     case 'missedDose': {
+      // "Yesterday 21:00 and 09:00" would put both on yesterday.
+      const today = localDate(member, now);
+      const isToday = flag.rounds.every(({ date }) => date === today);
+      const moment = isToday ? words.briefMoment : words.moment;
       const times = format.list(
-        flag.rounds.map(({ at }) => words.briefMoment(member, at, now)),
+        flag.rounds.map(({ at }) => moment(member, at, now)),
       );
       const isOne = flag.rounds.flatMap(({ open }) => open).length === 1;
       const title = t(isOne ? 'flags.missedOne' : 'flags.missed', { times });
@@ -82,6 +86,7 @@ export function FlagNotice({
       goTo('Relative', {
         ...place,
         tab: isReading ? 'measurements' : 'medication',
+        date: 'doses' in flag ? flag.doses.at(-1)?.date : undefined,
       }),
   };
   return (

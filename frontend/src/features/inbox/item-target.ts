@@ -39,7 +39,9 @@ export function itemTarget(
         : undefined;
     case 'flaggedReading':
       return relative && ['Relative', { ...relative, tab: 'measurements' }];
-    default:
-      return relative && ['Relative', { ...relative, tab: 'medication' }];
+    default: {
+      const date = view.records.alerts[subjectId ?? '']?.date ?? undefined;
+      return relative && ['Relative', { ...relative, tab: 'medication', date }];
+    }
   }
 }

@@ -93,7 +93,7 @@ const DoseCard = memo(function DoseCard({
         <StatusLabel tone="warning" label={t('dose.mismatch')} />
       )}
       {(conflict ? dose.conflicting : deciding).map((entry) => (
-        <EntryLine key={entry.id} {...subject} entry={entry} />
+        <EntryLine key={entry.id} {...subject} dose={dose} entry={entry} />
       ))}
     </RowCard>
   );

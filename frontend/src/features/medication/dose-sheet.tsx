@@ -77,7 +77,7 @@ export function DoseSheet({
                   {t(isUndone ? 'dose.undone' : 'dose.corrected')}
                 </Text>
               )}
-              <EntryLine {...subject} entry={entry} />
+              <EntryLine {...subject} dose={dose} entry={entry} />
             </RowCard>
           );
         })}

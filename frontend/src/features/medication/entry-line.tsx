@@ -1,4 +1,9 @@
-import type { DoseEntry, Member } from '@family-care/domain';
+import {
+  revisionAt,
+  type Dose,
+  type DoseEntry,
+  type Member,
+} from '@family-care/domain';
 import type { ReactElement } from 'react';
 import { Row, Text } from '../../components';
 import { useStrings } from '../../i18n';
@@ -14,10 +19,12 @@ import { useMedicineWords } from './wording';
 export function EntryLine({
   view,
   member,
+  dose,
   entry,
 }: {
   view: RowView;
   member: Member;
+  dose: Dose;
   entry: DoseEntry;
 }): ReactElement {
   const t = useStrings(medicationStrings);
@@ -26,6 +33,14 @@ export function EntryLine({
   const now = useNow();
   const name = nameOf(entry.recordedBy);
   const when = words.briefMoment(member, Date.parse(entry.recordedAt), now);
+  const medication = view.records.medications[dose.medicationId];
+  const planned =
+    medication && revisionAt(medication, Date.parse(dose.scheduledAt)).dose;
+  const amountsDiffer = dose.conflicting.some((e) => e.dose !== entry.dose);
+  const amount =
+    entry.mismatch && planned && planned !== entry.dose
+      ? t('dose.otherAmount', { recorded: entry.dose, planned })
+      : amountsDiffer && t('dose.amount', { recorded: entry.dose });
   return (
     <>
       <Row wrap gap={6}>
@@ -33,6 +48,7 @@ export function EntryLine({
         <Text variant="secondary">{t('dose.by', { name, when })}</Text>
         {view.unsent.has(entry.id) && <UnsentMark />}
       </Row>
+      {amount && <Text variant="strong">{amount}</Text>}
       {entry.reason ? <Text variant="secondary">{entry.reason}</Text> : null}
     </>
   );

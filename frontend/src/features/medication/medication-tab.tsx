@@ -1,4 +1,5 @@
 import {
+  datesFrom,
   DAY,
   LATEST_RECORDING,
   localDate,
@@ -20,13 +21,19 @@ import { DayDoses } from './day-doses';
 import { MedicineList } from './medicine-list';
 import { medicationStrings } from './strings';
 
-export function MedicationTab(subject: Subject): ReactElement {
+export function MedicationTab({
+  opensOn,
+  ...subject
+}: Subject & { opensOn?: string }): ReactElement {
   const { view, member } = subject;
   const t = useStrings(medicationStrings);
   const dayName = useDayName();
   const { refresh } = useClient();
   const today = localDate(member, useNow());
-  const [earlier, setEarlier] = useState<string>();
+  const earliest = shiftDate(today, -LATEST_RECORDING / DAY);
+  const [earlier, setEarlier] = useState(() =>
+    datesFrom(earliest, shiftDate(today, -1)).find((day) => day === opensOn),
+  );
   const date = earlier ?? today;
   const add = {
     label: t('titles.add'),
@@ -52,7 +59,7 @@ export function MedicationTab(subject: Subject): ReactElement {
             title={dayName(date, today)}
             previous={{
               label: t('day.earlier'),
-              disabled: date <= shiftDate(today, -LATEST_RECORDING / DAY),
+              disabled: date <= earliest,
               onPress: () => step(-1),
             }}
             next={{

@@ -52,6 +52,9 @@ export const medicationStrings = defineStrings('medication', {
       conflictDetail:
         'Two people recorded it separately. Talk to each other, and undo an entry if it is wrong.',
       mismatch: 'Recorded against an old schedule',
+      amount: 'Recorded as {{recorded}}',
+      otherAmount:
+        'Recorded as {{recorded}}, but it had changed to {{planned}}',
     },
     early: {
       title: 'Record this early?',
@@ -156,6 +159,9 @@ export const medicationStrings = defineStrings('medication', {
       conflictDetail:
         'Dos personas la anotaron por separado. Habladlo y deshaced la anotación que sea errónea.',
       mismatch: 'Anotada con una pauta antigua',
+      amount: 'Anotada como {{recorded}}',
+      otherAmount:
+        'Anotada como {{recorded}}, pero había cambiado a {{planned}}',
     },
     early: {
       title: '¿Anotarla antes de tiempo?',

@@ -41,10 +41,19 @@ function Relative({
           label={common('sections')}
           options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={tab}
-          onChange={(chosen) => navigation.setParams({ tab: chosen } as never)}
+          onChange={(chosen) =>
+            navigation.setParams({ tab: chosen, date: undefined } as never)
+          }
         />
       </View>
-      {tab === 'medication' && <MedicationTab view={view} member={member} />}
+      {tab === 'medication' && (
+        <MedicationTab
+          key={params.date}
+          view={view}
+          member={member}
+          opensOn={params.date}
+        />
+      )}
       {tab === 'measurements' && <MeasurementsTab {...place} />}
       {tab === 'tasks' && <TasksTab {...place} />}
       {tab === 'notes' && <NotesTab {...place} />}

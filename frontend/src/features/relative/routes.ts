@@ -7,7 +7,13 @@ import { relativeStrings } from './strings';
 
 declare module '../../navigation/route' {
   interface RouteParams {
-    Relative: { circleId: string; memberId: string; tab?: RelativeTab };
+    Relative: {
+      circleId: string;
+      memberId: string;
+      tab?: RelativeTab;
+      /** The day of doses to open on, in place of today. */
+      date?: string;
+    };
     ReviewMedicines: { circleId: string; memberId: string };
   }
 }

@@ -19,6 +19,7 @@ import { withRelative, type Subject } from '../../shared/with-relative';
 import { useMedicineWords } from '../wording';
 import { ReadBack } from './read-back';
 import { medicineFormStrings } from './strings';
+import { SilentPhoneNotice } from './silent-phone-notice';
 import { TimesField } from './times-field';
 import { useMedicineForm } from './use-medicine-form';
 import { patterns } from './values';
@@ -85,6 +86,7 @@ function MedicineForm({
         <TimesField form={form} hint={zoneHint(member.timeZone)} />
       )}
       {preview && <ReadBack member={member} preview={preview} />}
+      {medication && <SilentPhoneNotice {...subject} />}
       {preview?.passed.map(({ time }) => (
         <FieldFrame key={time} label={t('passed', { time })}>
           <ChoiceChips

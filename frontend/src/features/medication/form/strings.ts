@@ -28,6 +28,9 @@ export const medicineFormStrings = defineStrings('medicineForm', {
       '{{dose}} · {{schedule}}. To change it, edit that one instead.',
     fromTomorrow:
       "The new schedule starts tomorrow. Today's times stay as they were.",
+    tellThem: 'Tell {{name}} about any change',
+    tellThemDetail:
+      'Their phone last connected {{age}}. It shows the old details until it connects again.',
     last: 'Last dose: {{when}}',
     next: 'Next dose: {{when}}',
     gapHours: 'Gap between them: {{count}} h',
@@ -60,6 +63,9 @@ export const medicineFormStrings = defineStrings('medicineForm', {
     namesake: '{{name}} ya está en la lista',
     namesakeDetail: '{{dose}} · {{schedule}}. Para cambiarlo, edita ese.',
     fromTomorrow: 'La nueva pauta empieza mañana. Las horas de hoy no cambian.',
+    tellThem: 'Avisa a {{name}} de cualquier cambio',
+    tellThemDetail:
+      'Su teléfono se conectó por última vez {{age}}. Mostrará los datos antiguos hasta que vuelva a conectarse.',
     last: 'Última toma: {{when}}',
     next: 'Próxima toma: {{when}}',
     gapHours: 'Tiempo entre ambas: {{count}} h',
