@@ -1,7 +1,9 @@
+import { compareText } from '../lists';
 import type { Member } from '../members/member';
 import { isPaused, pausesOf } from '../members/member-time';
 import type { CircleRecords } from '../records/kinds';
 import { DAY } from '../time/instants';
+import type { CheckIn } from '../members/check-in';
 
 export const SILENCE_LIMIT = DAY;
 
@@ -40,4 +42,16 @@ export function quietSpell({ records, member, now }: Watch): Silence | null {
 export function silenceOf(watch: Watch): Silence | null {
   const spell = quietSpell(watch);
   return spell && spell.days > 0 ? spell : null;
+}
+
+/** The latest "I'm fine" or "I spoke to them" of the last 24 hours. */
+export function recentCheckIn({
+  records,
+  member,
+  now,
+}: Watch): CheckIn | undefined {
+  return Object.values(records.checkIns)
+    .filter(({ memberId }) => memberId === member.id)
+    .filter(({ recordedAt }) => now - Date.parse(recordedAt) <= SILENCE_LIMIT)
+    .sort((a, b) => compareText(b.recordedAt, a.recordedAt))[0];
 }

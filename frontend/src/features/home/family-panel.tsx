@@ -1,4 +1,5 @@
 import { currentMembers, relativesOf } from '@family-care/domain';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -13,8 +14,11 @@ import { homeStrings } from './strings';
 /** What belongs to the whole circle rather than to one relative. */
 export function FamilyPanel({
   view: { circle, records },
+  offersRelative,
 }: {
   view: CircleView;
+  /** For a circle with nobody to care for, when Home doesn't already offer it. */
+  offersRelative: boolean;
 }): ReactElement {
   const t = useStrings(homeStrings);
   const format = useFormat();
@@ -24,6 +28,13 @@ export function FamilyPanel({
 
   return (
     <Panel title={t('family.title')} name={circle.name}>
+      {offersRelative && (
+        <RowCard
+          icon={HeartHandshake}
+          title={t('empty.action')}
+          onPress={() => goTo('MemberForm', { circleId })}
+        />
+      )}
       <RowCard
         icon={isAlone ? UserPlus : Users}
         title={t(isAlone ? 'family.invite' : 'family.members')}

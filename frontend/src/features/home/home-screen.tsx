@@ -56,6 +56,7 @@ export function HomeScreen(): ReactElement {
     )
     .sort((a, b) => worstFirst(a.status, b.status));
   const own = circles.find(({ isAdmin }) => isAdmin) ?? circles[0];
+  const emptyCircle = relatives.length === 0 ? own : undefined;
 
   return (
     <Screen onRefresh={refresh}>
@@ -77,7 +78,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => goTo('MyDay')}
         />
       )}
-      {relatives.length === 0 && own && <NobodyYet view={own} />}
+      {emptyCircle && <NobodyYet view={emptyCircle} />}
       <Gradual first={1}>
         {relatives.map((relative) => (
           <RelativeCard
@@ -87,7 +88,15 @@ export function HomeScreen(): ReactElement {
           />
         ))}
         {circles.map((view) => (
-          <FamilyPanel key={view.circle.id} view={view} />
+          <FamilyPanel
+            key={view.circle.id}
+            view={view}
+            offersRelative={
+              view.isAdmin &&
+              view !== emptyCircle &&
+              relativesOf(view.records).length === 0
+            }
+          />
         ))}
       </Gradual>
     </Screen>

@@ -26,6 +26,7 @@ import { useFreshness, useNow } from '../../store';
 import { AbsenceNotice } from '../absence/absence-notice';
 import { LatestReadings } from '../measurements/latest-readings';
 import type { Subject } from '../shared/with-relative';
+import { CheckInLine } from './check-in-line';
 import { DoseSummary } from './dose-summary';
 import { FlagNotice } from './flag-notice';
 import { homeStrings } from './strings';
@@ -76,6 +77,7 @@ export function RelativeCard({
           label={t('stale', { age: format.age(view.syncedAt, now) })}
         />
       )}
+      <CheckInLine {...subject} />
       <AbsenceNotice {...subject} />
       {status.flags.map((flag) => (
         <FlagNotice key={flag.kind} {...subject} flag={flag} />

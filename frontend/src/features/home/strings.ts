@@ -14,6 +14,10 @@ export const homeStrings = defineStrings('home', {
     active: 'Active {{age}}',
     noActivityYet: 'No activity yet',
     localTime: '{{time}} in {{zone}}',
+    checkIn: {
+      fine: '{{name}} said “I’m fine” {{age}}',
+      spokeTo: '{{name}} spoke to them {{age}}',
+    },
     calm: 'Nothing needs attention',
     glance: {
       flagged: '{{name}} needs attention',
@@ -27,7 +31,7 @@ export const homeStrings = defineStrings('home', {
       missed: '{{times}} doses not recorded',
       missedOne: '{{times}} dose not recorded',
       noActivity: 'No activity for 24 h',
-      noActivityDetail: 'Last sign: {{when}}.',
+      noActivityDetail: 'Nothing since {{when}}.',
       reading: 'Reading out of range',
       seeDoses: 'See doses',
       seeReadings: 'See readings',
@@ -71,6 +75,10 @@ export const homeStrings = defineStrings('home', {
     active: 'Última actividad {{age}}',
     noActivityYet: 'Aún sin actividad',
     localTime: '{{time}} en {{zone}}',
+    checkIn: {
+      fine: '{{name}} dijo «Estoy bien» {{age}}',
+      spokeTo: '{{name}} habló con esta persona {{age}}',
+    },
     calm: 'Nada requiere atención',
     glance: {
       flagged: '{{name}} necesita atención',
@@ -84,7 +92,7 @@ export const homeStrings = defineStrings('home', {
       missed: 'Tomas sin anotar: {{times}}',
       missedOne: 'Toma sin anotar: {{times}}',
       noActivity: 'Sin actividad en 24 h',
-      noActivityDetail: 'Última señal: {{when}}.',
+      noActivityDetail: 'Sin noticias desde {{when}}.',
       reading: 'Medición fuera de rango',
       seeDoses: 'Ver tomas',
       seeReadings: 'Ver mediciones',

@@ -1,0 +1,32 @@
+import { recentCheckIn } from '@family-care/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { StatusLabel } from '../../components';
+import { useFormat, useStrings } from '../../i18n';
+import { useNow } from '../../store';
+import { useNames } from '../shared/use-names';
+import type { Subject } from '../shared/with-relative';
+import { homeStrings } from './strings';
+
+/** Tells the family why a silent relative is not flagged, or that she said she is fine. */
+export function CheckInLine({
+  view: { records },
+  member,
+}: Subject): ReactElement | null {
+  const t = useStrings(homeStrings);
+  const format = useFormat();
+  const names = useNames(records);
+  const now = useNow();
+  const checkIn = recentCheckIn({ records, member, now });
+  if (!checkIn) return null;
+  return (
+    <StatusLabel
+      tone="neutral"
+      icon={MessageCircle}
+      label={t(`checkIn.${checkIn.kind}`, {
+        name: names.ofUser(checkIn.recordedBy),
+        age: format.age(checkIn.recordedAt, now),
+      })}
+    />
+  );
+}
