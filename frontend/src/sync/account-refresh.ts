@@ -1,4 +1,5 @@
 import {
+  MINUTE,
   toIso,
   type Circle,
   type InboxItem,
@@ -6,12 +7,17 @@ import {
 } from '@family-care/domain';
 import { isRefusal } from '../api/api';
 import { accountChanged } from '../store/account-slice';
+import { selectCircles } from '../store/selectors';
 import type { Puller } from './puller';
 import type { Scope } from './scope';
 import { allOf, coalesced } from './turns';
 
+const PRESENCE_EVERY = 30 * MINUTE;
+
 /** Keeps the user, their list of circles and their inbox current. */
 export class AccountRefresh {
+  private presentAt: number | undefined;
+
   constructor(
     private readonly scope: Scope,
     private readonly puller: Puller,
@@ -81,6 +87,17 @@ export class AccountRefresh {
     await request('PUT', '/me/activity', body).catch(ignoreRefusal);
     if (state().account.openedAt !== openedAt) return;
     dispatch(accountChanged({ openedAt: null }));
+  });
+
+  /** The family sees when a relative's phone last connected, also if it is left open. */
+  readonly presence = coalesced(async () => {
+    const { request, state, link } = this.scope;
+    const now = link.now();
+    this.presentAt ??= now;
+    if (now - this.presentAt < PRESENCE_EVERY) return;
+    if (!selectCircles(state()).some(({ me }) => me.isCaredFor)) return;
+    await request('PUT', '/me/activity', { foreground: false });
+    this.presentAt = now;
   });
 }
 

@@ -157,6 +157,7 @@ export class SessionSync {
       this.cancelCheck = null;
       this.checkLater();
       this.cache.flush().catch(ignore);
+      this.account.presence().catch(ignore);
       const { isLive } = this.scope.state().status;
       if (!isLive) this.live?.revive();
       const isQuiet = isLive && !this.outbox.pending().length;
