@@ -11,6 +11,8 @@ type AccountState = {
   user: User | null;
   /** Null until the server has listed them. */
   circleIds: string[] | null;
+  /** A circle has gone from this phone, and none has been heard from since. */
+  hasLostCircle: boolean;
   inbox: InboxItem[];
   /** Ids of the inbox items seen here, until the server has been told. */
   unsentSeen: string[];
@@ -25,6 +27,7 @@ type AccountState = {
 const initialState: AccountState = {
   user: null,
   circleIds: null,
+  hasLostCircle: false,
   inbox: [],
   unsentSeen: [],
   openedAt: null,
@@ -55,11 +58,13 @@ export const accountSlice = createSlice({
       .addCase(circleUpdated, (state, { payload }) => {
         const { circle, epoch, syncedAt: at } = payload.cached;
         state.confirmed[circle.id] = { epoch, version: circle.version, at };
+        state.hasLostCircle = false;
       })
       .addCase(circleLost, (state, { payload: lost }) => {
         state.circleIds &&= state.circleIds.filter((id) => id !== lost);
         state.inbox = state.inbox.filter(({ circleId }) => circleId !== lost);
         delete state.confirmed[lost];
+        state.hasLostCircle = true;
       }),
 });
 

@@ -98,3 +98,7 @@ export function usePreference<Value>(
     ),
   ];
 }
+
+export function useHasLostCircle(): boolean {
+  return useAppState(({ account }) => account.hasLostCircle);
+}

@@ -24,3 +24,8 @@ export const languagePreference = definePreference<Locale | null>(
   'language',
   null,
 );
+
+/** What kind of session the server ended, until somebody signs in again. */
+export const lostSessionPreference = definePreference<
+  'account' | 'paired' | null
+>('lostSession', null);

@@ -2,6 +2,8 @@ import { sessionSchema, type Session } from '@family-care/domain';
 import { hasStatus, ownFailure, type Method } from '../api/api';
 import { accountChanged } from '../store/account-slice';
 import { sessionEnded, sessionOpened } from '../store/actions';
+import { preferenceSet } from '../store/device-slice';
+import { lostSessionPreference } from '../store/preferences';
 import type { AppStore } from '../store/store';
 import { eraseCaches } from './circle-cache';
 import type { Link } from './link';
@@ -64,15 +66,20 @@ export class Sessions {
       else await this.close();
       sync?.stop();
       await this.open(session);
+      this.noteLost(null);
       store.dispatch(accountChanged({ user: session.user }));
     });
   }
 
   /** The outbox stays on disk, under its user. */
-  end(token: string): Promise<void> {
+  end(token: string, { byServer = false } = {}): Promise<void> {
     const { tokens } = this.parts.surroundings;
     return this.inTurn(async () => {
+      // A deletion's own 401 can arrive before its reply.
+      if (!byServer) this.noteLost(null);
       if (this.current?.token !== token) return;
+      const { user } = this.parts.store.getState().account;
+      if (byServer) this.noteLost(user?.email ? 'account' : 'paired');
       try {
         // Another tab may have signed in since.
         if ((await this.stored())?.token === token) {
@@ -82,6 +89,11 @@ export class Sessions {
         await this.close();
       }
     });
+  }
+
+  private noteLost(value: typeof lostSessionPreference.initial): void {
+    const { name } = lostSessionPreference;
+    this.parts.store.dispatch(preferenceSet({ name, value }));
   }
 
   private async stored(): Promise<Session | null> {
@@ -134,7 +146,7 @@ export class Sessions {
           async (error: unknown) => {
             const isOver =
               hasStatus(error, 401) && error.code !== 'wrongCredentials';
-            if (isOver) await this.end(token).catch(ignore);
+            if (isOver) await this.end(token, { byServer: true }).catch(ignore);
             throw error;
           },
         );

@@ -11,6 +11,12 @@ export const authStrings = defineStrings('auth', {
     free: 'Free and open to everyone.',
     invited:
       'You have been invited to a family circle. Create an account or sign in to join it.',
+    lost: {
+      title: 'This phone was signed out, and its alarms have stopped',
+      account: 'Sign in again. Anything not yet sent is kept, and goes then.',
+      paired:
+        'Ask your family for a new pairing code. Anything not yet sent is kept.',
+    },
     createAccount: 'Create account',
     signIn: 'Sign in',
     pair: 'Pair this phone with a code',
@@ -54,6 +60,13 @@ export const authStrings = defineStrings('auth', {
     free: 'Gratis y abierta a todo el mundo.',
     invited:
       'Te han invitado a un círculo familiar. Crea una cuenta o inicia sesión para unirte.',
+    lost: {
+      title: 'Se ha cerrado la sesión en este móvil y sus alarmas ya no suenan',
+      account:
+        'Inicia sesión de nuevo. Lo que faltaba por enviar se conserva y se enviará entonces.',
+      paired:
+        'Pide a tu familia otro código de vinculación. Lo que faltaba por enviar se conserva.',
+    },
     createAccount: 'Crear cuenta',
     signIn: 'Iniciar sesión',
     pair: 'Vincular este móvil con un código',

@@ -16,6 +16,7 @@ import {
 import { Logo } from '../../components/logo';
 import { commonStrings, useStrings } from '../../i18n';
 import { goTo, isWaitingFor } from '../../navigation';
+import { lostSessionPreference, usePreference } from '../../store';
 import { space, useColors } from '../../theme';
 import { authStrings } from './strings';
 
@@ -29,6 +30,7 @@ export function WelcomeScreen(): ReactElement {
   const t = useStrings(authStrings);
   const common = useStrings(commonStrings);
   const colors = useColors();
+  const [lostSession] = usePreference(lostSessionPreference);
   const { top } = useSafeAreaInsets();
   return (
     <Column style={{ flex: 1, paddingTop: top }}>
@@ -41,13 +43,21 @@ export function WelcomeScreen(): ReactElement {
           <Text variant="panelTitle" style={styles.line}>
             {t('pitch')}
           </Text>
-          {points.map(([point, icon]) => (
-            <Row key={point} gap={space.inset}>
-              <Icon icon={icon} color={colors.accent} />
-              <Text color="secondary">{t(`points.${point}`)}</Text>
-            </Row>
-          ))}
+          {!lostSession &&
+            points.map(([point, icon]) => (
+              <Row key={point} gap={space.inset}>
+                <Icon icon={icon} color={colors.accent} />
+                <Text color="secondary">{t(`points.${point}`)}</Text>
+              </Row>
+            ))}
         </Column>
+        {lostSession && (
+          <Notice
+            tone="warning"
+            title={t('lost.title')}
+            detail={t(`lost.${lostSession}`)}
+          />
+        )}
         {isWaitingFor('CircleSetup') && (
           <Notice tone="info" title={t('invited')} />
         )}

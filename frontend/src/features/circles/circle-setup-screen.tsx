@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo, type ScreenProps } from '../../navigation';
-import { useCircles, useClient, useUser } from '../../store';
+import { useCircles, useClient, useHasLostCircle, useUser } from '../../store';
 import { NotSavedNotice } from '../shared/sync-line';
 import { circlesStrings } from './strings';
 
@@ -27,6 +27,7 @@ export function CircleSetupScreen({
   const user = useUser();
   const code = route.params?.code;
   const hasCircle = useCircles().length > 0;
+  const hasLostCircle = useHasLostCircle();
 
   // A first circle changes the app's stage, which moves on by itself.
   const onEntered = (): void => (hasCircle ? goTo('Home') : undefined);
@@ -41,6 +42,9 @@ export function CircleSetupScreen({
 
   return (
     <Screen>
+      {!hasCircle && hasLostCircle && (
+        <Notice tone="info" title={t('setup.lost')} />
+      )}
       {!hasCircle && <NotSavedNotice />}
       {!hasCircle && user?.role === 'coordinator' && (
         <RowCard

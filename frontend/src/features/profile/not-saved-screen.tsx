@@ -78,7 +78,10 @@ function EntryPanel({ entry }: { entry: NotSavedEntry }): ReactElement {
       detail={[circleName, entered].filter(Boolean).join(' · ')}
     >
       {content ? <Text selectable>{content}</Text> : null}
-      <Notice tone="danger" title={reason.message} />
+      <Notice
+        tone="danger"
+        title={view || !write ? reason.message : t('notMember')}
+      />
       <Row wrap>
         {write && (
           <Button

@@ -20,6 +20,8 @@ export const notSavedStrings = defineStrings('notSaved', {
     },
     deletion: 'Deleting: {{what}}',
     entered: 'Entered {{when}}',
+    notMember:
+      'You are no longer in this circle. If you join it again, try again here.',
     discard: 'Discard',
     discardTitle: 'Discard this entry?',
     discardMessage: 'It is only on this phone, and will be gone for good.',
@@ -43,6 +45,8 @@ export const notSavedStrings = defineStrings('notSaved', {
     },
     deletion: 'Eliminar: {{what}}',
     entered: 'Anotado el {{when}}',
+    notMember:
+      'Ya no estás en este círculo. Si vuelves a unirte, reinténtalo aquí.',
     discard: 'Descartar',
     discardTitle: '¿Descartar este registro?',
     discardMessage: 'Solo está en este móvil y se perderá para siempre.',
