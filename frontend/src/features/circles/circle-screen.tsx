@@ -4,26 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  Column,
-  Panel,
-  RowCard,
-  Screen,
-  Text,
-  useAction,
-  useConfirm,
-} from '../../components';
+import { Button, Column, Panel, RowCard, Screen, Text } from '../../components';
 import { useStrings } from '../../i18n';
-import {
-  goBack,
-  goTo,
-  useScreenTitle,
-  type ScreenProps,
-} from '../../navigation';
-import { useCircle, useCircles, useClient, type CircleView } from '../../store';
+import { goTo, useScreenTitle, type ScreenProps } from '../../navigation';
+import { useCircle, useClient, type CircleView } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
 import { InvitePanel } from './invite-panel';
+import { LeaveButton } from './leave-button';
 import { RenameSheet } from './rename-sheet';
 import { circlesStrings } from './strings';
 
@@ -35,12 +22,16 @@ export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
   useScreenTitle(view?.circle.name);
   if (!view) return <CircleGone />;
+  const members = currentMembers(view.records);
+  const isOnlyUser = members.every(
+    ({ id, access }) => id === view.me.id || access === 'none',
+  );
 
   return (
     <Screen onRefresh={refresh}>
       <InvitePanel view={view} />
       <Panel title={t('members')}>
-        {currentMembers(view.records).map((member) => (
+        {members.map((member) => (
           <MemberRow key={member.id} view={view} member={member} />
         ))}
         {view.isAdmin && (
@@ -60,10 +51,14 @@ export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
             label={t('rename')}
             onPress={() => setIsRenaming(true)}
           />
-          <Text variant="secondary">{t('leave.handOverFirst')}</Text>
+          {isOnlyUser ? (
+            <LeaveButton view={view} way="erase" />
+          ) : (
+            <Text variant="secondary">{t('leave.handOverFirst')}</Text>
+          )}
         </Column>
       ) : (
-        <LeaveButton view={view} />
+        <LeaveButton view={view} way="leave" />
       )}
       {isRenaming && (
         <RenameSheet
@@ -98,44 +93,6 @@ function MemberRow({
       onPress={() =>
         goTo('MemberForm', { circleId: circle.id, memberId: member.id })
       }
-    />
-  );
-}
-
-function LeaveButton({
-  view: { circle, me },
-}: {
-  view: CircleView;
-}): ReactElement {
-  const t = useStrings(circlesStrings);
-  const { write } = useClient();
-  const confirm = useConfirm();
-  const { run, busy } = useAction();
-  const hasOthers = useCircles().length > 1;
-
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('leave.title', { name: circle.name }),
-      message: t('leave.message'),
-    };
-    if (
-      !(await confirm({
-        ...question,
-        confirmLabel: t('leave.action'),
-        destructive: true,
-      }))
-    )
-      return;
-    await write(circle.id, { method: 'DELETE', kind: 'members', id: me.id });
-    if (hasOthers) goBack();
-  }
-
-  return (
-    <Button
-      variant="danger"
-      label={t('leave.action')}
-      busy={busy}
-      onPress={() => run(leave)}
     />
   );
 }

@@ -74,6 +74,7 @@ function AdminActions({
   const confirm = useConfirm();
   const { run } = useAction();
   const name = member.displayName;
+  const hasAccount = member.access === 'account';
 
   async function handOver(): Promise<void> {
     const question = {
@@ -89,7 +90,7 @@ function AdminActions({
   async function remove(): Promise<void> {
     const effects = [
       member.isCaredFor && t('member.removeRelative'),
-      member.access !== 'none' && t('member.removeMessage'),
+      t('member.removeMessage'),
     ];
     const question = {
       title: t('member.removeTitle', { name }),
@@ -111,9 +112,22 @@ function AdminActions({
     goBack();
   }
 
+  // Without an account of their own, nobody could reach their records again.
+  async function erase(): Promise<void> {
+    const isMeant = await confirm({
+      title: t('member.removeTitle', { name }),
+      message: t('member.eraseMessage'),
+      confirmLabel: t('member.erase'),
+      destructive: true,
+    });
+    if (!isMeant) return;
+    await request('DELETE', `/members/${member.id}/records`);
+    goBack();
+  }
+
   return (
     <Column>
-      {member.access === 'account' && (
+      {hasAccount && (
         <Button
           variant="outlined"
           label={t('member.handOver')}
@@ -123,7 +137,7 @@ function AdminActions({
       <Button
         variant="danger"
         label={t('member.remove')}
-        onPress={() => run(remove)}
+        onPress={() => run(hasAccount ? remove : erase)}
       />
     </Column>
   );

@@ -15,6 +15,7 @@ export const circlesStrings = defineStrings('circles', {
         '6 letters and digits. A pairing code made for you works here too.',
       submitCode: 'Join circle',
       joined: 'You joined {{name}}',
+      lost: 'You are no longer in your circle, so its records and alarms have left this phone.',
       paired:
         'This phone is not in a circle. Sign out, and ask your family for a new pairing code.',
       seeServices: 'See services and prices',
@@ -50,6 +51,13 @@ export const circlesStrings = defineStrings('circles', {
       renewTitle: 'Make a new code?',
       renewMessage: 'The present code and its link will stop working.',
     },
+    erase: {
+      action: 'Delete circle',
+      title: 'Delete {{name}} for good?',
+      message:
+        "Its relatives and all their medicines, readings, tasks, notes and events are erased. This can't be undone.",
+      confirm: 'Delete for good',
+    },
     leave: {
       action: 'Leave circle',
       title: 'Leave {{name}}?',
@@ -82,6 +90,9 @@ export const circlesStrings = defineStrings('circles', {
       removeTitle: 'Remove {{name}}?',
       removeMessage:
         'They lose access at once, and the invite code changes. What they wrote stays.',
+      erase: 'Remove and erase',
+      eraseMessage:
+        'Their medicines, doses, readings, tasks and notes are erased for good. To keep them, turn off “Cared for” instead.',
       removeRelative:
         'Their doses, tasks and alerts stop, and the circle will no longer see their records.',
     },
@@ -114,6 +125,7 @@ export const circlesStrings = defineStrings('circles', {
         '6 letras y números. También sirve un código de vinculación hecho para ti.',
       submitCode: 'Unirme al círculo',
       joined: 'Te has unido a {{name}}',
+      lost: 'Ya no estás en tu círculo, así que sus registros y alarmas se han quitado de este móvil.',
       paired:
         'Este móvil no está en ningún círculo. Cierra la sesión y pide a tu familia otro código de vinculación.',
       seeServices: 'Ver servicios y precios',
@@ -148,6 +160,13 @@ export const circlesStrings = defineStrings('circles', {
       renew: 'Nuevo código',
       renewTitle: '¿Crear un código nuevo?',
       renewMessage: 'El código actual y su enlace dejarán de funcionar.',
+    },
+    erase: {
+      action: 'Eliminar el círculo',
+      title: '¿Eliminar {{name}} para siempre?',
+      message:
+        'Se borran sus familiares y todos sus medicamentos, mediciones, tareas, notas y eventos. No se puede deshacer.',
+      confirm: 'Eliminar para siempre',
     },
     leave: {
       action: 'Salir del círculo',
@@ -184,6 +203,9 @@ export const circlesStrings = defineStrings('circles', {
       removeTitle: '¿Quitar a {{name}}?',
       removeMessage:
         'Pierde el acceso al momento y el código de invitación cambia. Lo que escribió se conserva.',
+      erase: 'Quitar y borrar',
+      eraseMessage:
+        'Sus medicamentos, tomas, mediciones, tareas y notas se borran para siempre. Para conservarlos, desactiva «Recibe cuidados».',
       removeRelative:
         'Se detienen sus tomas, tareas y alertas, y el círculo dejará de ver sus registros.',
     },
