@@ -11,6 +11,7 @@ import { useFormat, useStrings } from '../../i18n';
 import { phoneTimeZone } from '../../platform/phone-settings';
 import { useNow } from '../../store';
 import { useReadingWords } from '../measurements/use-reading-words';
+import { useServiceName } from '../requests/my-requests';
 import { useTheirTime } from '../shared/use-their-time';
 import { inboxStrings } from './strings';
 
@@ -34,6 +35,7 @@ export function useItemDetail(
   const now = useNow();
   const { kind, facts, text } = item;
   const id = item.subjectId ?? '';
+  const service = useServiceName(kind === 'request' ? id : null);
   const member = records?.members[item.memberId ?? ''];
 
   function moment(start: string, zone = phoneTimeZone()): string {
@@ -61,7 +63,9 @@ export function useItemDetail(
     const { cause, start, timeZone } = facts;
     const isExplained = cause === 'timePassed' || cause === 'memberLeft';
     const why = isExplained ? t(`request.${cause}`) : text;
-    return [start && moment(start, timeZone), why].filter(Boolean).join('\n');
+    return [service, start && moment(start, timeZone), why]
+      .filter(Boolean)
+      .join('\n');
   }
   const event = records?.events[id];
   if (event) {

@@ -1,13 +1,16 @@
 import { requestAt, visitStart, type NamedRequest } from '@family-care/domain';
 import { useMemo } from 'react';
+import { useLocale } from '../../i18n';
 import {
   defineResource,
   selectResource,
+  useAppState,
   useNow,
   useResource,
   type Client,
   type Resource,
 } from '../../store';
+import { catalogue } from '../services/catalogue';
 
 export const myRequests = defineResource({
   name: 'myRequests',
@@ -42,4 +45,18 @@ export function keepRequest(
     saved,
     ...kept.filter(({ id }) => id !== saved.id),
   ]);
+}
+
+/** The service that a request is for, from what this phone already holds. */
+export function useServiceName(requestId: string | null): string | undefined {
+  const locale = useLocale();
+  return useAppState((state) => {
+    const request = selectResource(state, myRequests)?.find(
+      ({ id }) => id === requestId,
+    );
+    const services = selectResource(state, catalogue);
+    return services?.find(({ id }) => id === request?.serviceId)?.wording.name[
+      locale
+    ];
+  });
 }
