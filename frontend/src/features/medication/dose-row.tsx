@@ -8,7 +8,7 @@ import { rowView, type RowView } from '../shared/row-view';
 import { UnsentMark } from '../shared/unsent-mark';
 import type { Subject } from '../shared/with-relative';
 import { DoseStatus } from './dose-status';
-import { EntryLine } from './entry-line';
+import { EntryLine, plannedAmount } from './entry-line';
 import { medicationStrings } from './strings';
 import { decidingEntries, useDoseActions } from './use-dose-actions';
 
@@ -24,9 +24,10 @@ type Props = { view: RowView; member: Member; dose: Dose; onOpen: OpenDose };
 /** A tap records an open dose. On a recorded one it only shows more, so a double tap is harmless. */
 const DoseCard = memo(function DoseCard({
   dose,
+  planned,
   onOpen,
   ...subject
-}: Props): ReactElement {
+}: Props & { planned: string | undefined }): ReactElement {
   const t = useStrings(medicationStrings);
   const common = useStrings(commonStrings);
   const mayRecord = useFromNow((now) => isRecordable(dose, now));
@@ -93,7 +94,13 @@ const DoseCard = memo(function DoseCard({
         <StatusLabel tone="warning" label={t('dose.mismatch')} />
       )}
       {(conflict ? dose.conflicting : deciding).map((entry) => (
-        <EntryLine key={entry.id} {...subject} dose={dose} entry={entry} />
+        <EntryLine
+          key={entry.id}
+          {...subject}
+          dose={dose}
+          planned={planned}
+          entry={entry}
+        />
       ))}
     </RowCard>
   );
@@ -101,5 +108,6 @@ const DoseCard = memo(function DoseCard({
 
 export function DoseRow({ view, ...props }: Props & Subject): ReactElement {
   const ids = props.dose.entries.map(({ id }) => id);
-  return <DoseCard {...props} view={rowView(view, ids)} />;
+  const planned = plannedAmount(view.records, props.dose);
+  return <DoseCard {...props} planned={planned} view={rowView(view, ids)} />;
 }

@@ -7,7 +7,7 @@ import { useNow } from '../../store';
 import { useNames } from '../shared/use-names';
 import type { Subject } from '../shared/with-relative';
 import { isRecordable } from './dose-row';
-import { EntryLine } from './entry-line';
+import { EntryLine, plannedAmount } from './entry-line';
 import { medicationStrings } from './strings';
 import { useDoseActions } from './use-dose-actions';
 
@@ -77,7 +77,12 @@ export function DoseSheet({
                   {t(isUndone ? 'dose.undone' : 'dose.corrected')}
                 </Text>
               )}
-              <EntryLine {...subject} dose={dose} entry={entry} />
+              <EntryLine
+                {...subject}
+                dose={dose}
+                planned={plannedAmount(view.records, dose)}
+                entry={entry}
+              />
             </RowCard>
           );
         })}

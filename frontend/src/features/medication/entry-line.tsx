@@ -1,5 +1,6 @@
 import {
   revisionAt,
+  type CircleRecords,
   type Dose,
   type DoseEntry,
   type Member,
@@ -15,16 +16,28 @@ import { DoseStatus } from './dose-status';
 import { medicationStrings } from './strings';
 import { useMedicineWords } from './wording';
 
+/** The amount that was in force for a dose recorded against an old schedule. */
+export function plannedAmount(
+  { medications }: CircleRecords,
+  dose: Dose,
+): string | undefined {
+  const medication = medications[dose.medicationId];
+  if (!dose.mismatch || !medication) return undefined;
+  return revisionAt(medication, Date.parse(dose.scheduledAt)).dose;
+}
+
 /** What one person recorded, and when. */
 export function EntryLine({
   view,
   member,
   dose,
+  planned,
   entry,
 }: {
   view: RowView;
   member: Member;
   dose: Dose;
+  planned: string | undefined;
   entry: DoseEntry;
 }): ReactElement {
   const t = useStrings(medicationStrings);
@@ -33,9 +46,6 @@ export function EntryLine({
   const now = useNow();
   const name = nameOf(entry.recordedBy);
   const when = words.briefMoment(member, Date.parse(entry.recordedAt), now);
-  const medication = view.records.medications[dose.medicationId];
-  const planned =
-    medication && revisionAt(medication, Date.parse(dose.scheduledAt)).dose;
   const amountsDiffer = dose.conflicting.some((e) => e.dose !== entry.dose);
   const amount =
     entry.mismatch && planned && planned !== entry.dose

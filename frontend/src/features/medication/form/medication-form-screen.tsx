@@ -62,6 +62,7 @@ function MedicineForm({
         hint={t('doseHint')}
         autoCapitalize="none"
       />
+      {medication && <SilentPhoneNotice {...subject} />}
       <ChoiceField
         form={form}
         name="pattern"
@@ -86,7 +87,6 @@ function MedicineForm({
         <TimesField form={form} hint={zoneHint(member.timeZone)} />
       )}
       {preview && <ReadBack member={member} preview={preview} />}
-      {medication && <SilentPhoneNotice {...subject} />}
       {preview?.passed.map(({ time }) => (
         <FieldFrame key={time} label={t('passed', { time })}>
           <ChoiceChips
