@@ -42,7 +42,7 @@ test("a family's first fortnight, from four seats", async ({
   });
 
   await test.step("Elena joins, and Carmen's phone is paired", async () => {
-    await tap(ana, 'Back', /^Invite your family/);
+    await tap(ana, 'Back', /^Invite the family/);
     await elena.goto(`/app/join/${await inviteCodeOn(ana)}`);
     await signUp(elena, 'Elena');
     await tap(elena, 'Join circle');
@@ -162,7 +162,7 @@ test("a family's first fortnight, from four seats", async ({
     await tap(
       ana,
       'Save',
-      /^Invite your family/,
+      /^Invite the family/,
       /^Paco/,
       'Remove from circle',
     );

@@ -1,13 +1,15 @@
 import { MINUTE } from '@family-care/domain';
-import { familyWithRosa } from '../testing/cared-for-family';
+import { testFamily } from './testing/test-family';
 
-test("only a relative's phone that is left open reports twice an hour that it is connected", async () => {
-  const { api, clock, rosa } = await familyWithRosa();
+test("only a relative's phone, left open, reports twice an hour that it is connected", async () => {
+  const { api, ben, circleId, clock, put } = await testFamily();
+  const { id } = ben.circle(circleId).me;
+  await put('members', { displayName: 'Ben', isCaredFor: true }, { id });
   const reports = [];
   api.route('PUT /me/activity', ({ user, body }) => {
     reports.push({ userId: user.id, ...body });
   });
   for (let minute = 0; minute < 65; minute++) await clock.advance(MINUTE);
-  const report = { userId: rosa.user.id, foreground: false };
+  const report = { userId: ben.user.id, foreground: false };
   expect(reports).toEqual([report, report]);
 });
