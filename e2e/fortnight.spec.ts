@@ -159,13 +159,7 @@ test("a family's first fortnight, from four seats", async ({
     await fill(ana, { 'Circle name': 'In-laws' });
     await tap(ana, 'Create circle', 'Add a relative');
     await fill(ana, { Name: 'Paco' });
-    await tap(
-      ana,
-      'Save',
-      /^Invite the family/,
-      /^Paco/,
-      'Remove from circle',
-    );
+    await tap(ana, 'Save', /^Invite the family/, /^Paco/, 'Remove from circle');
     await sees(ana, /erased for good/);
     await answer(ana, 'Remove and erase');
     await sees(ana, 'You · Admin');

@@ -38,10 +38,10 @@ export class AccountRefresh {
     const shown = state().account.inbox;
     // Nothing becomes unseen, though the server may not have the receipt yet.
     const seenHere = new Map(shown.map(({ id, seenAt }) => [id, seenAt]));
-    const inbox = fetched.map((item) => ({
-      ...item,
-      seenAt: item.seenAt ?? seenHere.get(item.id) ?? null,
-    }));
+    const inbox = fetched.map((item) => {
+      const seenAt = item.seenAt ?? seenHere.get(item.id);
+      return seenAt ? { ...item, seenAt } : item;
+    });
     if (differs(shown, inbox)) dispatch(accountChanged({ inbox }));
   });
 
