@@ -31,6 +31,8 @@ type NoticeProps = Toned & {
   link?: { label: string; onPress: () => void };
   /** Has screen readers say it as it appears: for the result of an action. */
   announce?: boolean;
+  /** For a notice in a fixed bar, which must leave room for the page. */
+  maxFontSizeMultiplier?: number;
 };
 
 export function Notice({
@@ -42,6 +44,7 @@ export function Notice({
   actions,
   link,
   announce,
+  maxFontSizeMultiplier,
 }: NoticeProps): ReactElement {
   const { ink, tint } = toneColors(useColors(), tone);
 
@@ -56,6 +59,7 @@ export function Notice({
       <Column gap={2} style={styles.words}>
         <Row style={styles.top}>
           <Text
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             variant={large ? 'large' : 'strong'}
             style={[styles.words, { color: ink }]}
           >
@@ -64,7 +68,11 @@ export function Notice({
           {link && <Icon icon={ChevronRight} color={ink} />}
         </Row>
         {detail ? (
-          <Text variant={large ? 'large' : 'secondary'} style={{ color: ink }}>
+          <Text
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            variant={large ? 'large' : 'secondary'}
+            style={{ color: ink }}
+          >
             {detail}
           </Text>
         ) : null}

@@ -23,6 +23,7 @@ export function SubmitButton<Values extends FieldValues>({
       {failure && (
         <Notice
           announce
+          maxFontSizeMultiplier={1.3}
           tone={failure.offline ? 'warning' : 'danger'}
           icon={failure.offline ? WifiOff : undefined}
           title={failure.message}
