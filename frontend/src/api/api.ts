@@ -41,7 +41,7 @@ const ownFailures = {
   offline: { en: "You're offline", es: 'No tienes conexión' },
   storage: {
     en: "This couldn't be saved on your phone. Free some space and try again.",
-    es: 'No se ha podido guardar en tu teléfono. Libera espacio y vuelve a intentarlo.',
+    es: 'No se ha podido guardar en tu móvil. Libera espacio y vuelve a intentarlo.',
   },
   signedOut: {
     en: 'Please sign in again.',
@@ -49,7 +49,7 @@ const ownFailures = {
   },
   unreadable: {
     en: "This version of the app can't read this entry. It stays on your phone.",
-    es: 'Esta versión de la app no puede leer esta anotación. Se queda en tu teléfono.',
+    es: 'Esta versión de la app no puede leer este registro. Se queda en tu móvil.',
   },
 };
 

@@ -62,6 +62,7 @@ export class Client {
   /** For a background task: one full sync, saved to disk, that isn't the user's activity. */
   syncOnce = async (): Promise<boolean> => {
     await this.open();
+    await this.engine.sessions.finishSignOuts();
     if (!this.engine.sync) return false;
     const isSynced = await this.refresh();
     const connected = { foreground: false };
@@ -120,13 +121,11 @@ export class Client {
     await this.engine.sessions.adopt(session);
   };
 
-  /** Works offline too. Unsent entries wait for this user's next sign-in. */
+  /** Works offline too: the server is told at next contact. Unsent entries wait for this user's next sign-in. */
   signOut = async (): Promise<void> => {
     const { sessions } = this.engine;
     const token = sessions.current?.token;
-    if (!token) return;
-    this.link.as(token)('POST', '/auth/logout').catch(ignore);
-    await sessions.end(token);
+    if (token) await sessions.end(token, 'signedOut');
   };
 
   /** Unlike a sign-out, this erases the user's unsent entries too. */
@@ -134,7 +133,7 @@ export class Client {
     const { outbox } = this.engine.requireSync();
     const { token } = this.engine.sessions.current!;
     await this.link.as(token)('DELETE', '/me', { successors });
-    await allOf([this.engine.sessions.end(token), outbox.dropAll()]);
+    await allOf([this.engine.sessions.end(token, 'deleted'), outbox.dropAll()]);
   };
 
   updateMe = async (changes: z.input<typeof profileInput>): Promise<void> => {

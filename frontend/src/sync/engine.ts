@@ -1,5 +1,6 @@
 import { MINUTE } from '@family-care/domain';
 import { ownFailure } from '../api/api';
+import type { Stop } from '../platform/capabilities';
 import { accountChanged, resourceSet } from '../store/account-slice';
 import {
   definedResources,
@@ -12,7 +13,7 @@ import { differs } from './account-refresh';
 import { Link, type Request } from './link';
 import type { SessionSync } from './session-sync';
 import { Sessions } from './sessions';
-import type { Stop } from '../platform/capabilities';
+
 import type { Surroundings } from './surroundings';
 import { allOf, coalesced, ignore } from './turns';
 
@@ -101,6 +102,7 @@ export class Engine {
   }
 
   async refresh(): Promise<void> {
+    void this.sessions.finishSignOuts();
     const work = this.sync?.everything() ?? this.refreshResources();
     this.sync?.inBackground(work);
     await work;
@@ -170,6 +172,7 @@ export class Engine {
   }
 
   private wake(): void {
+    void this.sessions.finishSignOuts();
     if (this.sync) this.sync.wake();
     else this.refreshResources().catch(ignore);
   }
@@ -182,9 +185,10 @@ export class Engine {
   private tickEachMinute(): void {
     this.cancelTick();
     const wait = MINUTE - (this.link.now() % MINUTE);
-    this.cancelTick = this.surroundings.clock.after(wait, () =>
-      this.tickEachMinute(),
-    );
+    this.cancelTick = this.surroundings.clock.after(wait, () => {
+      void this.sessions.finishSignOuts();
+      this.tickEachMinute();
+    });
     this.link.tick();
   }
 

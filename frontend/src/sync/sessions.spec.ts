@@ -72,8 +72,10 @@ describe('a session', () => {
     const { token } = JSON.parse(ana.keychain.secret);
     ana.client.setPreference(unit, 'lb');
     await ana.client.signOut();
-    await ana.relaunch();
+    await settled();
     expect(api.tokens.has(token)).toBe(false);
+    expect(ana.keychain.secret).toBeNull();
+    await ana.relaunch();
     expect(ana.storage.keys('cache/')).toEqual([]);
     expect(selectPreference(ana.state, unit)).toBe('lb');
   });
@@ -110,6 +112,61 @@ describe('a session', () => {
     ana.storage.fails = () => false;
     await ana.relaunch();
     expect(selectPreference(ana.state, unit)).toBe('lb');
+  });
+});
+
+describe('a sign-out without a connection', () => {
+  let token: string;
+  beforeEach(async () => {
+    token = JSON.parse(family.ana.keychain.secret).token;
+    family.api.offline = true;
+    await family.ana.client.signOut();
+    await settled();
+  });
+
+  test('holds through a relaunch, and leaves only the token, in the keychain', async () => {
+    const { ana } = family;
+    await ana.relaunch();
+    expect(selectSession(ana.state).status).toBe('signedOut');
+    expect(JSON.parse(ana.keychain.secret)).toEqual({ toEnd: [token] });
+    expect(onDisk(ana)).not.toContain(token);
+  });
+
+  test.each([
+    ['the next launch', ({ ana }) => ana.relaunch()],
+    ['the next minute', ({ clock }) => clock.advance(MINUTE)],
+    ['a new network', ({ ana }) => [false, true].map((o) => ana.setOnline(o))],
+    ['a background sync', ({ ana }) => (ana.kill(), ana.client.syncOnce())],
+  ])('reaches the server at %s', async (_, contact) => {
+    const { ana, api } = family;
+    api.offline = false;
+    expect(api.tokens.has(token)).toBe(true);
+    await contact(family);
+    await settled();
+    expect(api.tokens.has(token)).toBe(false);
+    expect(ana.keychain.secret).toBeNull();
+  });
+
+  test('outlasts a failing server and the next sign-in, which it leaves alone', async () => {
+    const { ana, api, clock } = family;
+    api.offline = false;
+    const recover = api.refuse('POST /auth/logout', { status: 500 });
+    await ana.client.signIn(signUpBody('Ben'));
+    await settled();
+    recover();
+    await clock.advance(MINUTE);
+    expect(api.tokens.has(token)).toBe(false);
+    await ana.relaunch();
+    expect(await ana.client.refresh()).toBe(true);
+    expect(ana.state.account.user.name).toBe('Ben');
+  });
+
+  test('forgets a token that the server had already ended', async () => {
+    const { ana, api, clock } = family;
+    api.offline = false;
+    api.refuse('POST /auth/logout', { status: 401 });
+    await clock.advance(MINUTE);
+    expect(ana.keychain.secret).toBeNull();
   });
 });
 

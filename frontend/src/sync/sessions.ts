@@ -1,4 +1,4 @@
-import { sessionSchema, type Session } from '@family-care/domain';
+import type { Session } from '@family-care/domain';
 import { hasStatus, ownFailure, type Method } from '../api/api';
 import { accountChanged } from '../store/account-slice';
 import { sessionEnded, sessionOpened } from '../store/actions';
@@ -6,11 +6,12 @@ import { preferenceSet } from '../store/device-slice';
 import { lostSessionPreference } from '../store/preferences';
 import type { AppStore } from '../store/store';
 import { eraseCaches } from './circle-cache';
+import { Keychain } from './keychain';
 import type { Link } from './link';
 import type { Scope } from './scope';
 import { SessionSync } from './session-sync';
 import type { Surroundings } from './surroundings';
-import { ignore, insisting, takingTurns } from './turns';
+import { coalesced, ignore, takingTurns } from './turns';
 
 type Parts = {
   store: AppStore;
@@ -21,33 +22,28 @@ type Parts = {
   onChange(): Promise<unknown>;
 };
 
-export type Current = { token: string; sync: SessionSync };
+type Current = { token: string; sync: SessionSync };
 
-// Loose, so that a later version's new user field signs nobody out.
-const keptSession = sessionSchema.extend({
-  user: sessionSchema.shape.user.pick({ id: true }).loose(),
-});
-
-function readSession(secret: string | null): Session | null {
-  try {
-    return keptSession.parse(JSON.parse(secret ?? '')) as Session;
-  } catch {
-    return null;
-  }
-}
+/** `lost`: the server ended it unasked. */
+type Ending = 'signedOut' | 'deleted' | 'lost';
 
 /** Opens and ends sessions, one change at a time. */
 export class Sessions {
   current: Current | null = null;
   private readonly inTurn = takingTurns();
 
-  constructor(private readonly parts: Parts) {}
+  private readonly keychain: Keychain;
+  private mayHaveTokensToEnd = true;
+
+  constructor(private readonly parts: Parts) {
+    this.keychain = new Keychain(parts.surroundings.tokens);
+  }
 
   /** Throws, and erases nothing, while the keychain can't be read. */
   resume(): Promise<void> {
     const { store, surroundings } = this.parts;
     return this.inTurn(async () => {
-      const session = await this.stored();
+      const { session } = await this.keychain.read();
       if (session) return this.open(session);
       if (store.getState().account.user) store.dispatch(sessionEnded());
       await eraseCaches(surroundings.storage).catch(ignore);
@@ -55,11 +51,13 @@ export class Sessions {
   }
 
   adopt(session: Session): Promise<void> {
-    const { surroundings, link, store } = this.parts;
+    const { link, store } = this.parts;
     return this.inTurn(async () => {
-      await surroundings.tokens.save(JSON.stringify(session)).catch(() => {
-        throw ownFailure('storage', link.locale());
-      });
+      await this.keychain
+        .update(() => ({ session }))
+        .catch(() => {
+          throw ownFailure('storage', link.locale());
+        });
       const sync = this.current?.sync;
       // The same user's cache may hold entries that only a restore has lost.
       if (sync?.scope.userId === session.user.id) await sync.cache.flush();
@@ -72,33 +70,51 @@ export class Sessions {
   }
 
   /** The outbox stays on disk, under its user. */
-  end(token: string, { byServer = false } = {}): Promise<void> {
-    const { tokens } = this.parts.surroundings;
+  end(token: string, ending: Ending): Promise<void> {
     return this.inTurn(async () => {
       // A deletion's own 401 can arrive before its reply.
-      if (!byServer) this.noteLost(null);
+      if (ending !== 'lost') this.noteLost(null);
       if (this.current?.token !== token) return;
       const { user } = this.parts.store.getState().account;
-      if (byServer) this.noteLost(user?.email ? 'account' : 'paired');
+      if (ending === 'lost') this.noteLost(user?.email ? 'account' : 'paired');
       try {
-        // Another tab may have signed in since.
-        if ((await this.stored())?.token === token) {
-          await insisting(() => tokens.clear());
-        }
+        await this.keychain.update(({ session, toEnd }) => ({
+          // Another tab may have signed in since.
+          session: session?.token === token ? null : session,
+          toEnd: ending === 'signedOut' ? [...toEnd, token] : toEnd,
+        }));
+        this.mayHaveTokensToEnd = true;
       } finally {
         await this.close();
       }
     });
   }
 
+  /** Ends on the server the sessions that were signed out here. It never throws. */
+  readonly finishSignOuts = coalesced(async () => {
+    if (!this.mayHaveTokensToEnd) return;
+    this.mayHaveTokensToEnd = false;
+    try {
+      const { toEnd } = await this.keychain.read();
+      for (const token of toEnd) await this.endOnServer(token);
+    } catch {
+      this.mayHaveTokensToEnd = true;
+    }
+  });
+
+  private async endOnServer(token: string): Promise<void> {
+    const request = this.parts.link.as(token);
+    await request('POST', '/auth/logout').catch((error: unknown) => {
+      if (!hasStatus(error, 401)) throw error;
+    });
+    await this.keychain.update(({ toEnd }) => ({
+      toEnd: toEnd.filter((other) => other !== token),
+    }));
+  }
+
   private noteLost(value: typeof lostSessionPreference.initial): void {
     const { name } = lostSessionPreference;
     this.parts.store.dispatch(preferenceSet({ name, value }));
-  }
-
-  private async stored(): Promise<Session | null> {
-    const { tokens } = this.parts.surroundings;
-    return readSession(await insisting(() => tokens.read()));
   }
 
   private async open({ token, user }: Session): Promise<void> {
@@ -146,7 +162,7 @@ export class Sessions {
           async (error: unknown) => {
             const isOver =
               hasStatus(error, 401) && error.code !== 'wrongCredentials';
-            if (isOver) await this.end(token, { byServer: true }).catch(ignore);
+            if (isOver) await this.end(token, 'lost').catch(ignore);
             throw error;
           },
         );
