@@ -1,9 +1,10 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
-import { once } from 'node:events';
-import { setImmediate } from 'node:timers/promises';
-import { Pool, type PoolClient } from 'pg';
-import type { Server } from 'socket.io';
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { Client } from 'pg';
+import type { Db } from '../db/database';
 import type { Log } from '../platform/log';
+
+const CHANNEL = 'hints';
 
 /** A notification commits alone and in turn, so hints share one. */
 const GATHER_MS = 20;
@@ -11,79 +12,85 @@ const GATHER_MS = 20;
 /** Keeps a notification under PostgreSQL's 8,000 bytes. */
 const MOST_PER_NOTIFICATION = 60;
 
-/** No message is large enough to need the adapter's table, or its clean-up. */
-const NEVER = 2 ** 31 - 1;
+const RECONNECT_MS = 1000;
+
+type Options<Message> = {
+  url: string;
+  db: Db;
+  log: Log;
+  receive: (message: Message) => void;
+  /** Called on listening again: what was sent in between is lost. */
+  afterGap: () => void;
+};
 
 /** Carries messages to the other processes on one PostgreSQL. */
 export class Relay<Message> {
-  private readonly pool: Pool;
+  private readonly self = randomUUID();
   private readonly waiting: Message[] = [];
-  private timer?: NodeJS.Timeout;
+  private sending: Promise<unknown> = Promise.resolve();
+  private listener?: Client;
+  private gathering?: NodeJS.Timeout;
+  private reconnecting?: NodeJS.Timeout;
 
-  constructor(
-    private readonly io: Server,
-    private readonly options: { url: string; log: Log },
-  ) {
-    this.pool = ownPool(options.url);
-  }
+  constructor(private readonly options: Options<Message>) {}
 
   /** Resolves once other processes can be heard. */
-  async listen(receive: (message: Message) => void): Promise<void> {
-    const acquired = once(this.pool, 'acquire');
-    this.io.adapter(
-      createAdapter(this.pool, {
-        cleanupInterval: NEVER,
-        errorHandler: (err) =>
-          this.options.log.warn({ err }, 'A hint was lost'),
-      }),
-    );
-    this.io.on('relayed', (messages: Message[]) => messages.forEach(receive));
-    const [listener] = (await acquired) as [PoolClient];
-    // By the next turn the adapter's LISTEN is ahead of this query.
-    await setImmediate();
-    await listener.query('select');
+  async listen(): Promise<void> {
+    const listener = new Client({
+      connectionString: this.options.url,
+      application_name: 'family-care hints',
+      keepAlive: true,
+      connectionTimeoutMillis: 10_000,
+    });
+    this.listener = listener;
+    listener.on('notification', ({ payload }) => this.hear(payload!));
+    // An error also ends the connection; unheard, it would end the process.
+    listener.on('error', () => {});
+    listener.on('end', () => {
+      if (this.listener === listener) this.listenLater();
+    });
+    await listener.connect();
+    await listener.query(`listen ${CHANNEL}`);
   }
 
   send(message: Message): void {
     this.waiting.push(message);
-    this.timer ??= setTimeout(() => this.flush(), GATHER_MS);
+    this.gathering ??= setTimeout(() => this.flush(), GATHER_MS);
   }
 
   async close(): Promise<void> {
-    clearTimeout(this.timer);
+    const { listener } = this;
+    this.listener = undefined;
+    clearTimeout(this.reconnecting);
     this.flush();
-    await this.io.sockets.adapter.close();
-    // An ending pool drops what waits in its queue, and this is last in it.
-    await this.pool.query('select').catch(() => {});
-    await this.pool.end();
+    await Promise.all([this.sending, listener?.end()]);
+  }
+
+  private listenLater(): void {
+    // Ending a connection that failed to listen brings the next try.
+    this.reconnecting = setTimeout(
+      () =>
+        this.listen().then(this.options.afterGap, () => this.listener?.end()),
+      RECONNECT_MS,
+    );
+  }
+
+  private hear(payload: string): void {
+    const [sender, messages] = JSON.parse(payload) as [string, Message[]];
+    if (sender !== this.self) messages.forEach(this.options.receive);
   }
 
   private flush(): void {
-    this.timer = undefined;
-    while (this.waiting.length > 0 && !this.pool.ending) {
-      const batch = this.waiting.splice(0, MOST_PER_NOTIFICATION);
-      this.io.serverSideEmit('relayed', batch);
+    const { db, log } = this.options;
+    clearTimeout(this.gathering);
+    this.gathering = undefined;
+    while (this.waiting.length > 0) {
+      const messages = this.waiting.splice(0, MOST_PER_NOTIFICATION);
+      const payload = JSON.stringify([this.self, messages]);
+      // In turn, so that a member's joining is heard before what follows it.
+      this.sending = this.sending
+        .then(() => db.execute(sql`select pg_notify(${CHANNEL}, ${payload})`))
+        .catch((err: unknown) => log.warn({ err }, 'A hint was lost'));
     }
   }
-}
-
-/** Apart from the API's connections, so that no write waits for a hint. */
-function ownPool(connectionString: string): Pool {
-  const pool = new Pool({
-    connectionString,
-    application_name: 'family-care hints',
-    max: 2,
-    keepAlive: true,
-    connectionTimeoutMillis: 10_000,
-  });
-  const held = new Set<PoolClient>();
-  pool.on('acquire', (client) => held.add(client));
-  pool.on('release', (_error, client) => held.delete(client));
-  pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.on('error', () => {});
-    // The adapter replaces a listener that has dropped, but never releases it.
-    client.on('end', () => held.has(client) && client.release(true));
-  });
-  return pool;
 }

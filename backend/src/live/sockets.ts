@@ -1,6 +1,7 @@
 import type { LiveHints as Hints } from '@family-care/domain';
 import {
   Injectable,
+  type OnApplicationShutdown,
   type OnModuleDestroy,
   type OnModuleInit,
 } from '@nestjs/common';
@@ -24,7 +25,9 @@ type Signal =
 
 /** A room for each circle and each user, named by its id. */
 @Injectable()
-export class Sockets implements OnModuleInit, OnModuleDestroy {
+export class Sockets
+  implements OnModuleInit, OnModuleDestroy, OnApplicationShutdown
+{
   private readonly io = new Server<DefaultEventsMap, Hints>({
     transports: ['websocket'],
     serveClient: false,
@@ -64,14 +67,25 @@ export class Sockets implements OnModuleInit, OnModuleDestroy {
 
     const url = this.settings.DATABASE_URL;
     if (!url) return;
-    this.relay = new Relay(io, { url, log });
-    await this.relay.listen((signal) => this.act(signal));
+    this.relay = new Relay({
+      url,
+      db: this.database.db,
+      log,
+      receive: (signal) => this.act(signal),
+      // A phone that reconnects is seated afresh, and pulls what it missed.
+      afterGap: () => io.sockets.sockets.forEach(({ conn }) => conn.close()),
+    });
+    await this.relay.listen();
   }
 
   /** Not `io.close()`, which would close the HTTP server under Nest. */
-  async onModuleDestroy(): Promise<void> {
+  onModuleDestroy(): void {
     this.io.engine?.on('connection', (connection) => connection.close());
     this.io.engine?.close();
+  }
+
+  /** After the last request, whose hints still go out. */
+  async onApplicationShutdown(): Promise<void> {
     await this.relay?.close();
   }
 

@@ -6,8 +6,24 @@ import { readSettings } from '../settings';
 import { apiClient, type SignedIn } from '../testing/api-client';
 import { describeOnPostgres } from '../testing/test-database';
 import { createFamily, type TestFamily } from '../testing/test-family';
-import { TestServer } from '../testing/test-server';
+import { TestServer, useTestServer } from '../testing/test-server';
 import { until, useSockets } from '../testing/test-socket';
+
+const listeners = sql`pg_stat_activity where datname = current_database() and application_name = 'family-care hints'`;
+
+async function dropListeners(db) {
+  const { rows } = await db.execute(
+    sql`select pg_terminate_backend(pid, 5000) from ${listeners}`,
+  );
+  return rows.length;
+}
+
+function untilNoListener(db) {
+  return until(
+    async () =>
+      (await db.execute(sql`select from ${listeners}`)).rowCount === 0,
+  );
+}
 
 describeOnPostgres('two servers on one PostgreSQL', () => {
   const connect = useSockets();
@@ -96,17 +112,31 @@ describeOnPostgres('two servers on one PostgreSQL', () => {
     }
   });
 
-  it('hears the other again after losing its listening connection', async () => {
+  it('has its phones reconnect after losing its listening connection', async () => {
     const ben = await connect(second.url, home.ben.token);
-    const listeners = sql`pg_stat_activity where datname = current_database() and application_name = 'family-care hints'`;
-    const { rows } = await first.db.execute(
-      sql`select pg_terminate_backend(pid, 5000) from ${listeners}`,
-    );
-    expect(rows.length).toBeGreaterThanOrEqual(2);
-    const { version } = await home.get('');
-    await until(async () => {
-      await home.ana.put('/me/activity').expect(204);
-      return ben.circles.some((hint) => hint.version > version);
-    });
+    expect(await dropListeners(first.db)).toBe(2);
+    await until(() => ben.connections === 2);
+    const { version } = await home.addMedicine();
+    await until(() => ben.circles.at(-1)?.version === version);
+  });
+});
+
+describeOnPostgres('a server that stops', () => {
+  const server = useTestServer();
+
+  it('is listening from the moment it starts, and not once stopped', async () => {
+    for (let restarts = 0; restarts < 20; restarts++) {
+      const { rows } = await server.db.execute(
+        sql`select query from ${listeners}`,
+      );
+      expect(rows).toEqual([{ query: 'listen hints' }]);
+      await server.restart(() => untilNoListener(server.db));
+    }
+  });
+
+  it('does not wait for a listening connection that it has lost', async () => {
+    expect(await dropListeners(server.db)).toBe(1);
+    await server.restart(() => untilNoListener(server.db));
+    await server.guest.get('/health').expect(200);
   });
 });
