@@ -5,9 +5,9 @@ import { useStrings } from '../../i18n';
 import { notifier } from '../../platform/notifications';
 import { useCircles, useClient, usePreference, useUser } from '../../store';
 import { alarmChoices } from './alarm-choices';
-import { PermissionBanner } from './permission-banner';
+import { PermissionBanner } from '../permission/permission-banner';
 import { alarmsStrings } from './strings';
-import { askPermission, usePermission } from './use-permission';
+import { askPermission, usePermission } from '../permission/use-permission';
 
 export function AlarmSettings(): ReactElement | null {
   const t = useStrings(alarmsStrings);

@@ -12,14 +12,6 @@ export const alarmsStrings = defineStrings('alarms', {
     limits:
       'With the app closed, reminders and alerts can be hours late. Family Care is not an emergency service.',
     openToRead: 'Open Family Care to see more.',
-    off: 'Notifications are off',
-    askable: 'Turn them on to hear alarms, reminders and alerts.',
-    blocked:
-      'Messages still arrive in the inbox. To hear them, open Settings, then Notifications, and allow Family Care.',
-    blockedInBrowser:
-      "Messages still arrive in the inbox. To hear them, allow notifications for this site in your browser's settings.",
-    turnOn: 'Turn on notifications',
-    openSettings: 'Open Settings',
   },
   es: {
     title: 'Alarmas y alertas',
@@ -33,13 +25,5 @@ export const alarmsStrings = defineStrings('alarms', {
     limits:
       'Con la app cerrada, los recordatorios y las alertas pueden tardar horas. Family Care no es un servicio de emergencias.',
     openToRead: 'Abre Family Care para ver más.',
-    off: 'Las notificaciones están desactivadas',
-    askable: 'Actívalas para oír alarmas, recordatorios y alertas.',
-    blocked:
-      'Los mensajes siguen llegando a Avisos. Para oírlos, abre Ajustes, entra en Notificaciones y permite Family Care.',
-    blockedInBrowser:
-      'Los mensajes siguen llegando a Avisos. Para oírlos, permite las notificaciones de este sitio en los ajustes del navegador.',
-    turnOn: 'Activar notificaciones',
-    openSettings: 'Abrir Ajustes',
   },
 });

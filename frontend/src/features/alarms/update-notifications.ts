@@ -26,7 +26,7 @@ import {
 } from './announce-inbox';
 import { localPushChannel, type PushChannel } from './push-channel';
 import { dismissAllBut, scheduleAlarms } from './schedule-alarms';
-import { checkPermission } from './use-permission';
+import { checkPermission } from '../permission/use-permission';
 
 const RUNG_KEY = 'rung';
 

@@ -28,7 +28,7 @@ import {
   askPermission,
   usePermission,
   watchPermission,
-} from './use-permission';
+} from '../permission/use-permission';
 
 /** Long enough for a tap's own result to be drawn first. */
 const UPDATE_DELAY = 200;

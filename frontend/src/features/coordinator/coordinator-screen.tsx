@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState, Screen, SegmentedSwitch } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
 import { useClient, useResource, useUser } from '../../store';
-import { OfflineNote } from '../services/offline-note';
+import { OfflineNote } from '../shared/offline-note';
 import { queue, useDeskPolling, waitingPolicies } from './desk';
 import { PolicyList } from './policy-list';
 import { PriceList } from './price-list';

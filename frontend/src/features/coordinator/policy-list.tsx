@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { useStrings } from '../../i18n';
 import { useClient, useResource } from '../../store';
-import { NotLoaded } from '../services/not-loaded';
+import { NotLoaded } from '../shared/not-loaded';
 import { waitingPolicies } from './desk';
 import { PolicyRow } from './policy-row';
 import { coordinatorStrings } from './strings';

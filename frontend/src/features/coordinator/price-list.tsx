@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { Panel, RowCard, StatusLabel } from '../../components';
 import { useLocale, useStrings } from '../../i18n';
 import { useResource } from '../../store';
-import { catalogue } from '../services/catalogue';
-import { NotLoaded } from '../services/not-loaded';
-import { servicesStrings } from '../services/strings';
+import { catalogue } from '../pricing/catalogue';
+import { NotLoaded } from '../shared/not-loaded';
+import { pricingStrings } from '../pricing/strings';
 import { PriceSheet, usePairWords } from './price-sheet';
 
 export function PriceList(): ReactElement {
-  const t = useStrings(servicesStrings);
+  const t = useStrings(pricingStrings);
   const locale = useLocale();
   const pair = usePairWords();
   const [editing, setEditing] = useState<Service>();

@@ -6,7 +6,7 @@ import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useResource } from '../../store';
 import { RequestRow } from '../requests/request-row';
-import { NotLoaded } from '../services/not-loaded';
+import { NotLoaded } from '../shared/not-loaded';
 import { queue } from './desk';
 import { coordinatorStrings } from './strings';
 

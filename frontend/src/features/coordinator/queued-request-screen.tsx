@@ -21,7 +21,7 @@ import { RequestFacts } from '../requests/request-facts';
 import { statusLooks } from '../requests/request-row';
 import { requestsStrings } from '../requests/strings';
 import { useCancelRequest } from '../requests/use-cancel-request';
-import { NotLoaded } from '../services/not-loaded';
+import { NotLoaded } from '../shared/not-loaded';
 import { DeclineSheet, VisitTimeSheet } from './decision-sheets';
 import { queue, useDeskPolling } from './desk';
 import { coordinatorStrings } from './strings';

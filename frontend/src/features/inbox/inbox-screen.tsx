@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, Panel, Screen, Text } from '../../components';
 import { useStrings } from '../../i18n';
 import { useCircles, useClient, useInbox, useNow } from '../../store';
-import { PermissionBanner } from '../alarms/permission-banner';
+import { PermissionBanner } from '../permission/permission-banner';
 import { SyncLine } from '../shared/sync-line';
 import { ItemRow } from './item-row';
 import { inboxStrings } from './strings';

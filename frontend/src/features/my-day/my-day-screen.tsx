@@ -16,7 +16,7 @@ import {
   useNow,
   type CircleView,
 } from '../../store';
-import { PermissionBanner } from '../alarms/permission-banner';
+import { PermissionBanner } from '../permission/permission-banner';
 import { SyncLine } from '../shared/sync-line';
 import { CallFamily } from './call-family';
 import { ImFine } from './im-fine';

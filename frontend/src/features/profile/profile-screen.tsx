@@ -11,7 +11,7 @@ import { useStrings } from '../../i18n';
 import { goTo, returnTo } from '../../navigation';
 import { useCircles, useClient, useUser } from '../../store';
 import { AlarmSettings } from '../alarms/alarm-settings';
-import { PolicyPanel } from '../services/policy-panel';
+import { PolicyPanel } from '../pricing/policy-panel';
 import { NotSavedNotice } from '../shared/sync-line';
 import { CirclesPanel } from './circles-panel';
 import { DetailsSheet } from './details-sheet';

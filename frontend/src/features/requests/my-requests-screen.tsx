@@ -5,16 +5,16 @@ import { EmptyState, Panel, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useClient } from '../../store';
-import { NotLoaded } from '../services/not-loaded';
-import { OfflineNote } from '../services/offline-note';
-import { servicesStrings } from '../services/strings';
+import { NotLoaded } from '../shared/not-loaded';
+import { OfflineNote } from '../shared/offline-note';
+import { pricingStrings } from '../pricing/strings';
 import { useMyRequests } from './my-requests';
 import { RequestRow } from './request-row';
 import { requestsStrings } from './strings';
 
 export function MyRequestsScreen(): ReactElement {
   const t = useStrings(requestsStrings);
-  const services = useStrings(servicesStrings);
+  const pricing = useStrings(pricingStrings);
   const { refresh } = useClient();
   const { value: requests, ...progress } = useMyRequests();
   if (!requests) {
@@ -40,7 +40,7 @@ export function MyRequestsScreen(): ReactElement {
           title={t('none')}
           detail={t('noneHelp')}
           action={{
-            label: services('seeAll'),
+            label: pricing('seeAll'),
             onPress: () => goTo('Services'),
           }}
         />

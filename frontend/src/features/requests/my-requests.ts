@@ -10,7 +10,7 @@ import {
   type Client,
   type Resource,
 } from '../../store';
-import { catalogue } from '../services/catalogue';
+import { catalogue } from '../pricing/catalogue';
 
 export const myRequests = defineResource({
   name: 'myRequests',

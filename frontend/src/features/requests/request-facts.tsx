@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Panel, Text } from '../../components';
 import { useLocale, useStrings } from '../../i18n';
 import { space } from '../../theme';
-import { servicesStrings } from '../services/strings';
+import { pricingStrings } from '../pricing/strings';
 import { requestsStrings } from './strings';
 import { useRequestWords } from './use-request-words';
 
@@ -15,14 +15,14 @@ export function RequestFacts({
   request: NamedRequest;
 }): ReactElement {
   const t = useStrings(requestsStrings);
-  const services = useStrings(servicesStrings);
+  const pricing = useStrings(pricingStrings);
   const locale = useLocale();
   const words = useRequestWords();
   const { hours, hospitalRoom, priceQuoted } = request;
   const price = priceOf({ prices: request, customerStatus: 'none', hours });
   const tier =
     price &&
-    services(price.total === priceQuoted ? 'price.standard' : 'price.customer');
+    pricing(price.total === priceQuoted ? 'price.standard' : 'price.customer');
 
   const facts: [label: string, value: string | null | false][] = [
     [t('facts.when'), words.when(request)],

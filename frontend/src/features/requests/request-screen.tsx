@@ -19,9 +19,9 @@ import {
 import { useLocale, useStrings } from '../../i18n';
 import { replaceWith, type ScreenProps } from '../../navigation';
 import { useClient, useNow, useResource, useUser } from '../../store';
-import { operatorContact } from '../services/catalogue';
-import { NotLoaded } from '../services/not-loaded';
-import { OfflineNote } from '../services/offline-note';
+import { operatorContact } from '../pricing/catalogue';
+import { NotLoaded } from '../shared/not-loaded';
+import { OfflineNote } from '../shared/offline-note';
 import { BookAgainButton } from './book-again-button';
 import { CallButton } from './call-button';
 import { myRequests, useMyRequests } from './my-requests';

@@ -23,7 +23,7 @@ import {
 import { useFormat, useStrings } from '../../i18n';
 import { useNow, useResource } from '../../store';
 import { space } from '../../theme';
-import { operatorContact } from '../services/catalogue';
+import { operatorContact } from '../pricing/catalogue';
 import { useZoneHint } from '../shared/use-zone-hint';
 import { CallButton } from './call-button';
 import { requestFormStrings } from './form-strings';

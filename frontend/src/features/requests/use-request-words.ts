@@ -6,7 +6,7 @@ import {
   type VisitSlot,
 } from '@family-care/domain';
 import { useFormat, useStrings } from '../../i18n';
-import { servicesStrings } from '../services/strings';
+import { pricingStrings } from '../pricing/strings';
 import { sharedStrings } from '../shared/strings';
 import { useTheirTime } from '../shared/use-their-time';
 import { requestsStrings } from './strings';
@@ -23,7 +23,7 @@ type Words = {
 
 export function useRequestWords(): Words {
   const t = useStrings(requestsStrings);
-  const services = useStrings(servicesStrings);
+  const pricing = useStrings(pricingStrings);
   const shared = useStrings(sharedStrings);
   const theirTime = useTheirTime();
   const format = useFormat();
@@ -53,6 +53,6 @@ export function useRequestWords(): Words {
         ? request.beneficiaryName
         : request.requesterName) ?? shared('formerMember'),
     total: (cents) =>
-      cents === null ? services('price.onRequest') : format.money(cents),
+      cents === null ? pricing('price.onRequest') : format.money(cents),
   };
 }

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Gradual, Notice, Panel, RowCard } from '../../components';
 import { useLocale, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
+import { pricingStrings } from '../pricing/strings';
 import { ServiceCard } from './service-card';
 import { iconOf } from './service-icons';
 import { servicesStrings } from './strings';
@@ -32,7 +33,7 @@ function ServicesPanel({
 }
 
 export function ByCategory({ services }: Props): ReactElement {
-  const t = useStrings(servicesStrings);
+  const t = useStrings(pricingStrings);
   const shown = serviceCategories.filter((name) =>
     services.some(({ category }) => category === name),
   );

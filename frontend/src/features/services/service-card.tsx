@@ -7,7 +7,7 @@ import { useLocale } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCircles } from '../../store';
 import { space, useColors } from '../../theme';
-import { PriceTiles } from './price-tiles';
+import { PriceTiles } from '../pricing/price-tiles';
 import { iconOf } from './service-icons';
 
 /** The prices run the card's whole width, which a row card's side icons would not leave. */

@@ -18,12 +18,12 @@ import { space, useColors } from '../../theme';
 import { BookAgainButton } from '../requests/book-again-button';
 import { useMyRequests } from '../requests/my-requests';
 import { RequestRow } from '../requests/request-row';
-import { PriceReason } from './price-reason';
-import { PriceTiles } from './price-tiles';
+import { PriceReason } from '../pricing/price-reason';
+import { PriceTiles } from '../pricing/price-tiles';
 import { Guide } from './service-guide';
 import { iconOf } from './service-icons';
 import { servicesStrings } from './strings';
-import { WithService } from './with-service';
+import { WithService } from '../pricing/with-service';
 
 const EARLIER_SHOWN_AT_FIRST = 2;
 

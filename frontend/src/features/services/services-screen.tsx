@@ -17,11 +17,11 @@ import { goTo } from '../../navigation';
 import { useClient, useUser } from '../../store';
 import { space } from '../../theme';
 import { useMyRequests } from '../requests/my-requests';
-import { useCatalogue } from './catalogue';
+import { useCatalogue } from '../pricing/catalogue';
 import { ByCategory, ByNeed, SearchResults } from './catalogue-lists';
-import { NotLoaded } from './not-loaded';
-import { OfflineNote } from './offline-note';
-import { PriceReason } from './price-reason';
+import { NotLoaded } from '../shared/not-loaded';
+import { OfflineNote } from '../shared/offline-note';
+import { PriceReason } from '../pricing/price-reason';
 import { servicesStrings } from './strings';
 
 const views = ['all', 'health', 'needs'] as const;

@@ -4,8 +4,8 @@ import { EmptyState, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useCatalogue } from './catalogue';
-import { NotLoaded } from './not-loaded';
-import { servicesStrings } from './strings';
+import { NotLoaded } from '../shared/not-loaded';
+import { pricingStrings } from './strings';
 
 type Props = {
   serviceId: string;
@@ -14,7 +14,7 @@ type Props = {
 
 /** Draws a screen about one service, or says why it can't. */
 export function WithService({ serviceId, children }: Props): ReactElement {
-  const t = useStrings(servicesStrings);
+  const t = useStrings(pricingStrings);
   const { value, ...progress } = useCatalogue();
   const service = value?.find(({ id }) => id === serviceId);
   if (service) return children(service);

@@ -4,12 +4,12 @@ import { Linking } from 'react-native';
 import { Button, Notice } from '../../components';
 import { useStrings } from '../../i18n';
 import { notifier } from '../../platform/notifications';
-import { alarmsStrings } from './strings';
+import { permissionStrings } from './strings';
 import { askPermission, usePermission } from './use-permission';
 
 /** Says how to turn notifications on, while they are off. */
 export function PermissionBanner(): ReactElement | null {
-  const t = useStrings(alarmsStrings);
+  const t = useStrings(permissionStrings);
   const permission = usePermission();
   if (!permission || permission === 'granted') return null;
 

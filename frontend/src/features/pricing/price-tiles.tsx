@@ -6,7 +6,7 @@ import { Column, Icon, Row, Text } from '../../components';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import { useUser } from '../../store';
 import { radius, space, useColors } from '../../theme';
-import { servicesStrings } from './strings';
+import { pricingStrings } from './strings';
 
 type TileProps = {
   label: string;
@@ -19,7 +19,7 @@ type TileProps = {
 const mostScale = { words: 1.7, amount: 1.4 };
 
 function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
-  const t = useStrings(servicesStrings);
+  const t = useStrings(pricingStrings);
   const colors = useColors();
   const amount = useFormat().money(cents);
   const ink = applies ? 'onAccentTint' : 'secondary';
@@ -78,7 +78,7 @@ function Tile({ label, cents, unit, applies }: TileProps): ReactElement {
 
 /** Both prices, the one that applies marked. It follows the user's status, not the cached `price`. */
 export function PriceTiles({ service }: { service: Service }): ReactElement {
-  const t = useStrings(servicesStrings);
+  const t = useStrings(pricingStrings);
   const format = useFormat();
   const unit = service.wording.unit[useLocale()];
   const customerStatus = useUser()?.customerStatus;
