@@ -47,7 +47,7 @@ export function describeEntry(
     case 'notes':
       return { kind: 'kinds.note', content: change.record.text };
     case 'checkIns':
-      return { kind: 'kinds.checkIn' };
+      return { kind: `kinds.${change.record.kind}` };
     default:
       return { kind: 'kinds.other' };
   }

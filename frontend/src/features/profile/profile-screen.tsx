@@ -60,7 +60,6 @@ export function ProfileScreen(): ReactElement | null {
       <CirclesPanel canJoin={Boolean(user.email)} />
       <PolicyPanel />
       <Gradual>
-        {' '}
         <AlarmSettings />
         <LanguagePanel />
         <Panel title={t('account')}>

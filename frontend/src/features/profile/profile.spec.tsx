@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { testFamily } from '../../sync/testing/test-family';
+import { press, renderApp } from '../../testing/render-app';
+
+test('"Try again" keeps an entry that is refused again, and sends one that no longer is', async () => {
+  const { ana, api, put, server } = await testFamily();
+  const route = 'PUT /circles/:c/notes/:id';
+  const mend = api.refuse(route, { message: 'Not now.' });
+  await put('notes', { text: 'She slept well' });
+  await renderApp(ana, 'NotSaved');
+  expect(screen.getByText('Not now.')).toBeTruthy();
+
+  const mendAgain = api.refuse(route, { message: 'Still not.' });
+  await press('Try again');
+  expect(screen.getByText('Still not.')).toBeTruthy();
+  expect(screen.getByText('She slept well')).toBeTruthy();
+  expect(server.records.notes).toEqual({});
+
+  mend();
+  mendAgain();
+  await press('Try again');
+  expect(screen.getByText('Nothing is waiting here')).toBeTruthy();
+  expect(Object.values(server.records.notes)).toMatchObject([
+    { text: 'She slept well', authorId: ana.user.id },
+  ]);
+});
+
+test('a refused "I\'m fine" is listed as that, not as a call', async () => {
+  const { ana, api, put, circleId } = await testFamily();
+  const { id } = ana.circle(circleId).me;
+  await put('members', { displayName: 'Ana', isCaredFor: true }, { id });
+  api.refuse('PUT /circles/:c/check-ins/:id');
+  await put('checkIns', { memberId: id });
+  await renderApp(ana, 'NotSaved');
+  expect(screen.getByText(/^“I’m fine”/)).toBeTruthy();
+});
+
+test('Profile has no text outside a Text, which a phone refuses to draw', async () => {
+  const { ana } = await testFamily();
+  await renderApp(ana, 'Profile');
+  const looseText = ({ type, children }) =>
+    (children ?? []).flatMap((child) => {
+      if (typeof child !== 'string') return looseText(child);
+      return type === 'View' ? [child] : [];
+    });
+  expect(screen.getByText('Sign out')).toBeTruthy();
+  expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
+});
