@@ -18,7 +18,7 @@ export async function openNotification(
     view && memberId && view.records.members[memberId]?.isCaredFor;
   const alarmTarget = isDoses ? dosesTarget(view, memberId) : undefined;
   const target: Target | undefined = item
-    ? itemTarget(item, view)
+    ? itemTarget(item, { view, now: client.now() })
     : alarmTarget;
   if (id !== PLAN_ENDS) goTo(...(target ?? (['Inbox'] as Target)));
   if (item) client.markSeen([item.id]);

@@ -1,4 +1,4 @@
-import { inboxKinds, locales } from '@family-care/domain';
+import { DAY, inboxKinds, locales } from '@family-care/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import {
@@ -6,6 +6,7 @@ import {
   meanwhile,
   renderOn,
 } from '../../testing/cared-for-family';
+import { renderApp } from '../../testing/render-app';
 import { InboxBell } from './inbox-bell';
 import { InboxScreen } from './inbox-screen';
 import { itemTitle } from './item-title';
@@ -80,6 +81,40 @@ it('names the medicines of a missed round, and stops asking once it is settled',
   expect(screen.getByText('Settled')).toBeTruthy();
   expect(screen.queryByText('Needs attention')).toBeNull();
 });
+
+it.each([
+  [7, 'Earlier day'],
+  [8, /can no longer be changed/],
+  [40, /keeps only the last 30 days/],
+])(
+  'an alert of %i days ago opens its own day, never today',
+  async (days, landmark) => {
+    const { ana, rosaId, clock, put } = family;
+    const { id } = await family.addMedicine({
+      memberId: rosaId,
+      times: ['09:00', '21:00'],
+    });
+    const round = { date: '2027-01-12', time: '21:00' };
+    await put('doses', {
+      ...round,
+      time: '09:00',
+      medicationId: id,
+      status: 'taken',
+    });
+    family.raiseAlert('missedDose', round, round);
+    for (const phone of [ana, family.ben, family.rosa]) phone.kill();
+    await clock.advance(days * DAY);
+    await renderApp(ana, 'Inbox');
+    await press(/nobody has recorded the 21:00/);
+    expect(
+      screen.queryByText(landmark) ?? screen.getByLabelText(landmark),
+    ).toBeTruthy();
+    const isKept = days < 30;
+    expect(screen.queryAllByText(/Tue 12 Jan/).length > 0).toBe(isKept);
+    expect(screen.queryAllByText('Taken')).toHaveLength(Number(isKept));
+    expect(screen.queryAllByText('Missed')).toHaveLength(Number(isKept));
+  },
+);
 
 const variants = {
   request: [

@@ -49,7 +49,7 @@ export function ItemRow({
   const records = view?.records;
   const detail = useItemDetail(item, records);
   const alert = records?.alerts[item.subjectId ?? ''];
-  const target = itemTarget(item, view);
+  const target = itemTarget(item, { view, now });
   const canAct =
     alert && isPressing(alert, now) && alert.memberId !== view?.me.id;
 

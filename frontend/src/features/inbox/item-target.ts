@@ -1,4 +1,10 @@
-import type { InboxItem } from '@family-care/domain';
+import {
+  DAY,
+  daysBetween,
+  LATEST_RECORDING,
+  localDate,
+  type InboxItem,
+} from '@family-care/domain';
 import type { Target } from '../../navigation';
 import type { CircleView } from '../../store';
 
@@ -13,8 +19,8 @@ export function dosesTarget(
 
 /** The screen that an item is about, if there still is one. */
 export function itemTarget(
-  { kind, subjectId, memberId }: InboxItem,
-  view: CircleView | undefined,
+  { kind, subjectId, memberId, facts }: InboxItem,
+  { view, now }: { view: CircleView | undefined; now: number },
 ): Target | undefined {
   if (kind === 'policy') return ['Services'];
   if (kind === 'request' && subjectId) {
@@ -22,8 +28,10 @@ export function itemTarget(
   }
   if (!view) return undefined;
   const circleId = view.circle.id;
-  const isRelative = memberId && view.records.members[memberId]?.isCaredFor;
-  const relative = isRelative ? { circleId, memberId } : undefined;
+  const member = view.records.members[memberId ?? ''];
+  const relative = member?.isCaredFor
+    ? { circleId, memberId: member.id }
+    : undefined;
 
   switch (kind) {
     case 'reminder':
@@ -40,8 +48,12 @@ export function itemTarget(
     case 'flaggedReading':
       return relative && ['Relative', { ...relative, tab: 'measurements' }];
     default: {
-      const date = view.records.alerts[subjectId ?? '']?.date ?? undefined;
-      return relative && ['Relative', { ...relative, tab: 'medication', date }];
+      if (!relative || !member) return undefined;
+      const date = view.records.alerts[subjectId ?? '']?.date ?? facts.date;
+      const age = date ? daysBetween(date, localDate(member, now)) * DAY : 0;
+      return date && age > LATEST_RECORDING
+        ? ['PastDoses', { ...relative, date }]
+        : ['Relative', { ...relative, tab: 'medication', date }];
     }
   }
 }

@@ -2,7 +2,12 @@ import { defineStrings } from '../../i18n/translate';
 
 export const inboxStrings = defineStrings('inbox', {
   en: {
-    titles: { inbox: 'Inbox' },
+    titles: { inbox: 'Inbox', pastDoses: 'Earlier doses' },
+    pastDoses: {
+      closed: 'Doses from more than 7 days ago can no longer be changed.',
+      notKept: 'This phone keeps only the last 30 days of doses',
+      recordedBy: 'Recorded by {{names}}',
+    },
     bell_one: 'Inbox, {{count}} unread',
     bell_other: 'Inbox, {{count}} unread',
     needsAttention: 'Needs attention',
@@ -50,7 +55,12 @@ export const inboxStrings = defineStrings('inbox', {
     },
   },
   es: {
-    titles: { inbox: 'Avisos' },
+    titles: { inbox: 'Avisos', pastDoses: 'Tomas anteriores' },
+    pastDoses: {
+      closed: 'Las tomas de hace más de 7 días ya no se pueden cambiar.',
+      notKept: 'Este móvil solo guarda las tomas de los últimos 30 días',
+      recordedBy: 'Anotada por {{names}}',
+    },
     bell_one: 'Avisos, {{count}} sin leer',
     bell_other: 'Avisos, {{count}} sin leer',
     needsAttention: 'Requiere atención',
