@@ -34,7 +34,9 @@ function circleStops(as: Person, circleId: string, memberId: string) {
       'SendReminder',
       'CareSummary',
       'CareDetails',
+      'ServicesFor',
     ]),
+    ...stopsOf(as, { circleId, memberId, date: '2027-01-02' }, ['PastDoses']),
   ];
 }
 

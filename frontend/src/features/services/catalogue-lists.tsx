@@ -12,6 +12,7 @@ import { pricingStrings } from '../pricing/strings';
 import { ServiceCard } from './service-card';
 import { iconOf } from './service-icons';
 import { servicesStrings } from './strings';
+import { useBookingFor } from './use-booking-for';
 
 type Props = { services: Service[] };
 
@@ -53,6 +54,7 @@ export function ByCategory({ services }: Props): ReactElement {
 export function ByNeed({ services }: Props): ReactElement {
   const t = useStrings(servicesStrings);
   const locale = useLocale();
+  const bookingFor = useBookingFor();
   // Health needs come first, and free advice is the way out at the end.
   const rank = ({ category, pricing }: Service): number =>
     Number(pricing === 'free') - Number(category === 'health');
@@ -67,7 +69,9 @@ export function ByNeed({ services }: Props): ReactElement {
               icon={iconOf(service)}
               title={need[locale]}
               detail={service.wording.name[locale]}
-              onPress={() => goTo('Service', { serviceId: service.id })}
+              onPress={() =>
+                goTo('Service', { serviceId: service.id, ...bookingFor })
+              }
             />
           )),
         )}

@@ -2,23 +2,32 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { translate } from '../../i18n';
 import type { Routes } from '../../navigation';
 import { ServiceScreen } from './service-screen';
-import { ServicesScreen } from './services-screen';
+import { ServicesForScreen, ServicesScreen } from './services-screen';
 import { servicesStrings } from './strings';
+import type { BookingFor } from './use-booking-for';
 
 declare module '../../navigation/route' {
   interface RouteParams {
     Services: undefined;
-    Service: { serviceId: string };
+    ServicesFor: { circleId: string; memberId: string };
+    Service: { serviceId: string } & BookingFor;
   }
 }
 
-export const servicesRoutes: Routes<'Services' | 'Service'> = {
+export const servicesRoutes: Routes<'Services' | 'ServicesFor' | 'Service'> = {
   Services: {
     screen: ServicesScreen,
     path: 'services',
     title: () => translate(servicesStrings)('titles.services'),
     access: 'anyone',
     tabIcon: HeartHandshake,
+  },
+  // Not the tab, which would keep the relative for the next visit too.
+  ServicesFor: {
+    screen: ServicesForScreen,
+    path: 'circles/:circleId/relatives/:memberId/services',
+    parent: 'Relative',
+    title: () => translate(servicesStrings)('titles.services'),
   },
   Service: {
     screen: ServiceScreen,

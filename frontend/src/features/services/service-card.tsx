@@ -9,6 +9,7 @@ import { useCircles } from '../../store';
 import { space, useColors } from '../../theme';
 import { PriceTiles } from '../pricing/price-tiles';
 import { iconOf } from './service-icons';
+import { useBookingFor } from './use-booking-for';
 
 /** The prices run the card's whole width, which a row card's side icons would not leave. */
 export const ServiceCard = memo(function ServiceCard({
@@ -18,6 +19,7 @@ export const ServiceCard = memo(function ServiceCard({
 }): ReactElement {
   const locale = useLocale();
   const colors = useColors();
+  const bookingFor = useBookingFor();
   const canRequest = useCircles().length > 0;
   const { name, description } = service.wording;
   // The card already says all there is about a service with no guide.
@@ -25,7 +27,7 @@ export const ServiceCard = memo(function ServiceCard({
   return (
     <Card>
       <Tappable
-        onPress={() => goTo(next, { serviceId: service.id })}
+        onPress={() => goTo(next, { serviceId: service.id, ...bookingFor })}
         style={styles.card}
       >
         <Row>

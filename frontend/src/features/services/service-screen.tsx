@@ -23,6 +23,7 @@ import { PriceTiles } from '../pricing/price-tiles';
 import { Guide } from './service-guide';
 import { iconOf } from './service-icons';
 import { servicesStrings } from './strings';
+import { useBookingFor } from './use-booking-for';
 import { WithService } from '../pricing/with-service';
 
 const EARLIER_SHOWN_AT_FIRST = 2;
@@ -65,13 +66,14 @@ function ServicePage({ service }: { service: Service }): ReactElement {
   const colors = useColors();
   const user = useUser();
   const { id: serviceId, wording, guide } = service;
+  const wanted = { serviceId, ...useBookingFor() };
   return (
     <Screen
       footer={
         <>
           <Button
             label={t('request')}
-            onPress={() => goTo('RequestService', { serviceId })}
+            onPress={() => goTo('RequestService', wanted)}
           />
           {!user && (
             <Text variant="secondary" style={styles.centred}>
@@ -97,7 +99,7 @@ function ServicePage({ service }: { service: Service }): ReactElement {
           variant="tonal"
           label={t('requestInHospital')}
           onPress={() =>
-            goTo('RequestService', { serviceId, inHospital: true })
+            goTo('RequestService', { ...wanted, inHospital: true })
           }
         />
       )}

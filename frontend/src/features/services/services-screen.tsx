@@ -13,11 +13,12 @@ import {
   TextBox,
 } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
-import { goTo } from '../../navigation';
+import { goTo, useScreenTitle } from '../../navigation';
 import { useClient, useUser } from '../../store';
 import { space } from '../../theme';
 import { useMyRequests } from '../requests/my-requests';
 import { useCatalogue } from '../pricing/catalogue';
+import { withRelative, type Subject } from '../shared/with-relative';
 import { ByCategory, ByNeed, SearchResults } from './catalogue-lists';
 import { NotLoaded } from '../shared/not-loaded';
 import { OfflineNote } from '../shared/offline-note';
@@ -121,5 +122,13 @@ export function ServicesScreen(): ReactElement {
     </Screen>
   );
 }
+
+function ServicesFor({ member }: Subject): ReactElement {
+  const t = useStrings(servicesStrings);
+  useScreenTitle(t('titles.servicesFor', { name: member.displayName }));
+  return <ServicesScreen />;
+}
+
+export const ServicesForScreen = withRelative<'ServicesFor'>(ServicesFor);
 
 const styles = StyleSheet.create({ searchMark: { padding: space.inset } });

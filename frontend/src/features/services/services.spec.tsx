@@ -79,3 +79,25 @@ test('a link to a service that is gone leads back to the catalogue', async () =>
   await press('See all services');
   expect(screen.getByText('Podiatry')).toBeTruthy();
 });
+
+test.each([
+  ['a card', [[/^Hourly care/]]],
+  ["a service's page", [[/^Podiatry/], ['Request this service']]],
+  [
+    'a need',
+    [['Help me choose', 'tab'], [/^Toenails/], ['Request this service']],
+  ],
+])(
+  'opened for a relative, %s leads to a form that has her chosen',
+  async (_, taps) => {
+    const { ana, put, circleId } = await bookingFamily();
+    const { id } = await put('members', {
+      displayName: 'Rosa',
+      isCaredFor: true,
+    });
+    await renderApp(ana, 'ServicesFor', { circleId, memberId: id });
+    expect(screen.getByText('Services for Rosa')).toBeTruthy();
+    for (const tap of taps) await press(...tap);
+    expect(screen.getByRole('radio', { name: 'Rosa' })).toBeChecked();
+  },
+);

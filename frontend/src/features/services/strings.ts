@@ -2,7 +2,11 @@ import { defineStrings } from '../../i18n/translate';
 
 export const servicesStrings = defineStrings('services', {
   en: {
-    titles: { services: 'Services', service: 'Service' },
+    titles: {
+      services: 'Services',
+      servicesFor: 'Services for {{name}}',
+      service: 'Service',
+    },
     search: 'Search services',
     searchExample: 'Search: swallowing, toenails…',
     views: { all: 'All', health: 'Health', needs: 'Help me choose' },
@@ -32,7 +36,11 @@ export const servicesStrings = defineStrings('services', {
     },
   },
   es: {
-    titles: { services: 'Servicios', service: 'Servicio' },
+    titles: {
+      services: 'Servicios',
+      servicesFor: 'Servicios para {{name}}',
+      service: 'Servicio',
+    },
     search: 'Buscar servicios',
     searchExample: 'Busca: uñas, dentadura, duelo…',
     views: { all: 'Todos', health: 'Salud', needs: 'Ayúdame a elegir' },
