@@ -16,7 +16,7 @@ test("a reminder is scheduled on the relative's clock, and arrives then", async 
     },
   });
   await sender.getByRole('radio', { name: 'Bebe agua' }).click();
-  await sender.getByRole('radio', { name: 'A una hora' }).click();
+  await sender.getByRole('radio', { name: 'Más tarde' }).click();
   const time = sender.getByLabel('Hora', { exact: true });
   await time.fill('07:00');
   await sender.getByRole('button', { name: 'Programar' }).click();

@@ -173,7 +173,7 @@ test('"Book again" fills in the form, in Spanish on a small dark phone', async (
 
   await expect(field(phone, 'Dirección')).toHaveValue('Calle Mayor 1, Madrid');
   await expect(field(phone, 'Comentarios (opcional)')).toHaveValue('Timbre 3B');
-  for (const name of ['Grandma', 'Tarde', 'En la cama']) {
+  for (const name of ['Grandma', 'Por la tarde', 'En la cama']) {
     await expect(phone.getByRole('radio', { name })).toBeChecked();
   }
   await screenshot(phone, 'small-form');

@@ -5,7 +5,7 @@ export const absenceStrings = defineStrings('absence', {
     start: {
       title: 'In hospital or away',
       explanation:
-        "Pauses all of {{name}}'s doses, tasks, alarms and alerts until you end it.",
+        "Pauses all of {{name}}'s doses, tasks, alarms and alerts until they are back home.",
       reason: 'Where',
       date: 'Since',
       time: 'At',
@@ -34,7 +34,7 @@ export const absenceStrings = defineStrings('absence', {
     start: {
       title: 'En el hospital o fuera',
       explanation:
-        'Pone en pausa las tomas, tareas, alarmas y alertas de {{name}} hasta que lo termines.',
+        'Pone en pausa las tomas, tareas, alarmas y alertas de {{name}} hasta que vuelva a casa.',
       reason: 'Dónde',
       date: 'Desde',
       time: 'A las',
@@ -52,9 +52,9 @@ export const absenceStrings = defineStrings('absence', {
       title: 'Revisar la medicación',
       intro:
         'La medicación suele cambiar durante un ingreso. Compara cada medicamento con la última lista del médico.',
-      keep: 'Continuar',
+      keep: 'Mantener',
       change: 'Cambiar',
-      kept: 'Continúa',
+      kept: 'Se mantiene',
       changed: 'Cambiado',
       finish: 'Hecho',
     },

@@ -5,7 +5,7 @@ export const alarmsStrings = defineStrings('alarms', {
     title: 'Alarms and alerts',
     alarmsFor: 'Dose alarms for {{name}}',
     ownAlarms: 'Alarms for my medicines',
-    onThisPhone: 'Rings on this phone at each round.',
+    onThisPhone: 'Rings on this phone whenever a dose is due.',
     inThisTab: 'Rings only while this page is open.',
     email: 'Email me alerts',
     emailHint: 'The only way an alert reaches you at once with the app closed.',
@@ -16,7 +16,7 @@ export const alarmsStrings = defineStrings('alarms', {
   es: {
     title: 'Alarmas y alertas',
     alarmsFor: 'Alarmas de las tomas de {{name}}',
-    ownAlarms: 'Alarmas de mis medicamentos',
+    ownAlarms: 'Alarmas de mi medicación',
     onThisPhone: 'Suena en este móvil en cada toma.',
     inThisTab: 'Solo suena mientras esta página está abierta.',
     email: 'Enviarme las alertas por correo',

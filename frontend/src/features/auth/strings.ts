@@ -13,7 +13,8 @@ export const authStrings = defineStrings('auth', {
       'You have been invited to a family circle. Create an account or sign in to join it.',
     lost: {
       title: 'This phone was signed out, and its alarms have stopped',
-      account: 'Sign in again. Anything not yet sent is kept, and goes then.',
+      account:
+        'Sign in again. Anything not yet sent is kept, and will be sent then.',
       paired:
         'Ask your family for a new pairing code. Anything not yet sent is kept.',
     },
@@ -82,13 +83,13 @@ export const authStrings = defineStrings('auth', {
       'Los clientes de la aseguradora pagan menos por los servicios. Puedes añadirlo más tarde.',
     link: {
       title: 'Enlace de acceso',
-      offer: '¿Olvidaste la contraseña? Entra por correo',
+      offer: '¿Has olvidado la contraseña? Entra con un enlace',
       help: 'Te enviaremos un enlace para entrar. Después podrás poner una contraseña nueva.',
       send: 'Enviarme un enlace',
       sent: 'Revisa tu correo',
       sentDetail:
         'Si {{email}} tiene cuenta, el enlace está en camino. Sirve una vez, durante 10 minutos.',
-      ready: 'Este enlace inicia tu sesión en este dispositivo.',
+      ready: 'Con este enlace inicias sesión en este dispositivo.',
       switches:
         'Has iniciado sesión como {{name}}. El enlace puede abrir otra cuenta en su lugar.',
       askAgain: 'Pedir otro enlace',

@@ -78,7 +78,7 @@ export const calendarStrings = defineStrings('calendar', {
     added: 'Added to the calendar',
     remove: {
       title: 'Delete “{{title}}”?',
-      message: "It goes from everyone's calendar.",
+      message: "It is removed from everyone's calendar.",
       done: 'Event deleted',
     },
   },
@@ -121,7 +121,7 @@ export const calendarStrings = defineStrings('calendar', {
       month: 'Nada previsto en {{month}}.',
       title: 'No hay nada previsto',
       detail:
-        'Añade una cita o un evento familiar. Las visitas que reserves aparecen aquí solas.',
+        'Añade una cita o un evento familiar. Las visitas que reserves aparecen aquí automáticamente.',
     },
     companion: {
       goes: 'Acompaña {{name}}',
@@ -140,7 +140,7 @@ export const calendarStrings = defineStrings('calendar', {
       circleId: 'Círculo',
       kind: 'Tipo',
       title: 'Título',
-      memberId: '¿Sobre quién es?',
+      memberId: '¿A quién se refiere?',
       everyone: 'Todo el círculo',
       date: 'Día',
       time: 'Hora',

@@ -15,7 +15,7 @@ export const circlesStrings = defineStrings('circles', {
         '6 letters and digits. A pairing code made for you works here too.',
       submitCode: 'Join circle',
       joined: 'You joined {{name}}',
-      lost: 'You are no longer in your circle, so its records and alarms have left this phone.',
+      lost: 'You are no longer in your circle, so its records and alarms were removed from this phone.',
       paired:
         'This phone is not in a circle. Sign out, and ask your family for a new pairing code.',
       seeServices: 'See services and prices',
@@ -44,12 +44,12 @@ export const circlesStrings = defineStrings('circles', {
       copyLink: 'Copy link',
       copied: 'Copied',
       expired:
-        'The last code has run out. A new one appears here when you are online.',
+        'The last code has expired. A new one appears here when you are online.',
       message:
         'Join “{{name}}” on Family Care: {{link}}\nOr enter the code {{code}} in the app.',
       renew: 'New code',
       renewTitle: 'Make a new code?',
-      renewMessage: 'The present code and its link will stop working.',
+      renewMessage: 'The current code and its link will stop working.',
     },
     erase: {
       action: 'Delete circle',
@@ -63,14 +63,15 @@ export const circlesStrings = defineStrings('circles', {
       title: 'Leave {{name}}?',
       message: 'You will no longer see this circle. What you wrote stays.',
       handOverFirst:
-        'To leave, first open another member and make them the admin.',
+        'To leave, first choose another member and make them the admin.',
     },
     member: {
       title: 'Member',
       name: 'Name',
       phone: 'Phone (optional)',
       caredFor: 'Cared for',
-      caredForHint: 'The circle follows their medicines, readings and tasks.',
+      caredForHint:
+        'The circle keeps track of their medicines, readings and tasks.',
       stopCaring: 'Doses, tasks and alerts will stop. The history is kept.',
       livesAlone: 'Lives alone',
       livesAloneHint: 'The circle is warned after 24 hours with no activity.',
@@ -115,7 +116,7 @@ export const circlesStrings = defineStrings('circles', {
     setup: {
       title: 'Tu círculo',
       help: 'Un círculo es la familia que cuida de alguien. Solo sus miembros ven lo que contiene.',
-      create: 'Empieza un círculo',
+      create: 'Crea un círculo',
       name: 'Nombre del círculo',
       nameHint: 'Como «Casa» o «Los García».',
       submit: 'Crear círculo',
@@ -138,9 +139,9 @@ export const circlesStrings = defineStrings('circles', {
     addRelative: 'Añadir un familiar',
     roles: {
       you: 'Tú',
-      admin: 'Administra',
+      admin: 'Administra el círculo',
       caredFor: 'Recibe cuidados',
-      livesAlone: 'Vive sin compañía',
+      livesAlone: 'Vive solo/a',
       none: 'Sin cuenta',
       paired: 'Móvil vinculado',
     },
@@ -173,7 +174,7 @@ export const circlesStrings = defineStrings('circles', {
       title: '¿Salir de {{name}}?',
       message: 'Dejarás de ver este círculo. Lo que escribiste se conserva.',
       handOverFirst:
-        'Para salir, abre antes a otro miembro y cédele la administración.',
+        'Para salir, elige antes a otro miembro y cédele la administración.',
     },
     member: {
       title: 'Miembro',
@@ -181,10 +182,10 @@ export const circlesStrings = defineStrings('circles', {
       phone: 'Teléfono (opcional)',
       caredFor: 'Recibe cuidados',
       caredForHint:
-        'El círculo sigue su medicación, sus mediciones y sus tareas.',
+        'El círculo está al tanto de su medicación, sus mediciones y sus tareas.',
       stopCaring:
         'Se detendrán las tomas, las tareas y las alertas. El historial se conserva.',
-      livesAlone: 'Vive sin compañía',
+      livesAlone: 'Vive solo/a',
       livesAloneHint: 'Se avisa al círculo tras 24 horas sin actividad.',
       timeZone: 'Zona horaria',
       timeZoneHint: 'Las tomas y las tareas siguen esta hora.',

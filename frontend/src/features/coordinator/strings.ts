@@ -42,7 +42,7 @@ export const coordinatorStrings = defineStrings('coordinator', {
     timeZone: 'In {{zone}} time.',
     professional: "Professional's name",
     reason: 'Reason',
-    reasonHint: 'The person reads this.',
+    reasonHint: 'The person will see this.',
     policies: {
       waiting: 'Waiting for a check',
       none: 'No policy is waiting',
@@ -74,7 +74,7 @@ export const coordinatorStrings = defineStrings('coordinator', {
   },
   es: {
     titles: { coordinator: 'Coordinación', request: 'Solicitud' },
-    onlyCoordinators: 'Solo coordinación puede abrir esto',
+    onlyCoordinators: 'Esta pantalla es solo para coordinación',
     views: {
       pending: 'Solicitudes',
       visits: 'Visitas',
@@ -85,7 +85,7 @@ export const coordinatorStrings = defineStrings('coordinator', {
       pending: 'No hay solicitudes en espera',
       visits: 'No hay visitas confirmadas ni propuestas',
     },
-    calledOff: 'Anuladas',
+    calledOff: 'Canceladas',
     calledOffHelp: 'Asegúrate de que el profesional lo sabe.',
     gone: 'Esta solicitud ya no está en la cola',
     toQueue: 'Volver a la cola',
@@ -113,7 +113,7 @@ export const coordinatorStrings = defineStrings('coordinator', {
     timeZone: 'En hora de {{zone}}.',
     professional: 'Nombre del profesional',
     reason: 'Motivo',
-    reasonHint: 'La persona leerá esto.',
+    reasonHint: 'Se lo mostraremos a la persona.',
     policies: {
       waiting: 'Pendientes de comprobar',
       none: 'No hay pólizas en espera',

@@ -71,7 +71,7 @@ export const homeStrings = defineStrings('home', {
       waiting: '{{name}} administra este círculo y puede añadirlo.',
       action: 'Añadir un familiar',
     },
-    livesAlone: 'Vive sin compañía',
+    livesAlone: 'Vive solo/a',
     active: 'Última actividad {{age}}',
     noActivityYet: 'Aún sin actividad',
     localTime: '{{time}} en {{zone}}',

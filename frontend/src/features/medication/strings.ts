@@ -173,7 +173,7 @@ export const medicationStrings = defineStrings('medication', {
       message: 'La toma dejará de mostrar lo que anotó {{name}}.',
     },
     asNeeded: {
-      title: 'Si lo necesita',
+      title: 'Si lo necesita (a demanda)',
       last: 'Última toma: {{when}} ({{age}})',
       never: 'Sin tomas en los últimos 30 días',
       count_one: '{{count}} toma en las últimas 24 h',

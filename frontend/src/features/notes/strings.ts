@@ -25,7 +25,7 @@ export const notesStrings = defineStrings('notes', {
     remove: {
       button: 'Delete the note of {{when}}',
       title: 'Delete this note?',
-      message: "It goes for everyone, and can't be brought back.",
+      message: "It is deleted for everyone, and can't be brought back.",
       done: 'Note deleted',
     },
   },
@@ -47,8 +47,8 @@ export const notesStrings = defineStrings('notes', {
       text: 'Nota',
       example: '¿Qué debe saber la familia?',
       hint: 'Todo el círculo puede leerla.',
-      memberId: '¿Sobre quién es?',
-      deleted: 'Esta nota se ha eliminado. Al guardar se escribirá como nueva.',
+      memberId: '¿A quién se refiere?',
+      deleted: 'Esta nota se ha eliminado. Al guardar se creará una nueva.',
     },
     remove: {
       button: 'Eliminar la nota de {{when}}',

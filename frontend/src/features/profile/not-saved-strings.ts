@@ -34,7 +34,7 @@ export const notSavedStrings = defineStrings('notSaved', {
     emptyDetail:
       'Si el servidor rechaza un registro, se queda aquí con el motivo.',
     kinds: {
-      taken: 'Toma anotada',
+      taken: 'Toma realizada',
       skipped: 'Toma omitida',
       undone: 'Toma deshecha',
       ticked: 'Tarea hecha',

@@ -94,20 +94,20 @@ export const profileStrings = defineStrings('profile', {
       next: 'Contraseña nueva',
       hint: 'Al menos 8 caracteres. Se cerrará la sesión en tus otros dispositivos.',
       offer:
-        'Has iniciado sesión. Si olvidaste la contraseña, pon una nueva ahora.',
+        'Has iniciado sesión. Si has olvidado la contraseña, pon una nueva ahora.',
       needed:
         'Has iniciado sesión. Esta cuenta ya no tiene contraseña: pon una, o usa un enlace cada vez.',
       skip: 'Ahora no',
-      forgot: '¿Olvidaste la contraseña?',
+      forgot: '¿Has olvidado la contraseña?',
       changed: 'Contraseña cambiada',
     },
     signOut: {
       action: 'Cerrar sesión',
       title: '¿Cerrar la sesión?',
       unsent_one:
-        '1 registro no ha llegado a tu familia. Se queda en este móvil y solo se enviará cuando vuelvas a entrar aquí.',
+        '1 registro no ha llegado a tu familia. Se queda en este móvil y solo se enviará cuando vuelvas a iniciar sesión en él.',
       unsent_other:
-        '{{count}} registros no han llegado a tu familia. Se quedan en este móvil y solo se enviarán cuando vuelvas a entrar aquí.',
+        '{{count}} registros no han llegado a tu familia. Se quedan en este móvil y solo se enviarán cuando vuelvas a iniciar sesión en él.',
       paired:
         'Las alarmas se detienen y necesitarás otro código de vinculación para volver.',
     },
@@ -115,7 +115,7 @@ export const profileStrings = defineStrings('profile', {
       action: 'Eliminar la cuenta',
       erased:
         'Se borran tus datos personales, tu pertenencia a los círculos y los registros de salud sobre ti.',
-      kept: 'Lo que escribiste sobre otros se conserva, firmado «Antiguo miembro». Se avisa a tus círculos.',
+      kept: 'Lo que escribiste sobre otras personas se conserva, firmado «Antiguo miembro». Se avisa a tus círculos.',
       successor: '¿Quién administrará {{name}}?',
       circleErased:
         '{{name}} no tiene más usuarios, así que se borrará con todos sus registros.',

@@ -42,7 +42,7 @@ it("schedules by the relative's clock, and cancels", async () => {
   await open(abuelo.id);
   expect(screen.getByText('Abuelo has no phone paired')).toBeTruthy();
   type('Pills');
-  await press('radio', 'At a time');
+  await press('radio', 'Later');
   expect(screen.getByText('02:00')).toBeTruthy();
   await press('button', 'Schedule');
   expect(stored()).toMatchObject([{ sendAt: '2027-01-12T08:00:00.000Z' }]);

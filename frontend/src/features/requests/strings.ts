@@ -69,7 +69,11 @@ export const requestsStrings = defineStrings('requests', {
       myRequests: 'Mis solicitudes',
       request: 'Solicitud',
     },
-    slot: { morning: 'Mañana', afternoon: 'Tarde', evening: 'Noche' },
+    slot: {
+      morning: 'Por la mañana',
+      afternoon: 'Por la tarde',
+      evening: 'Por la noche',
+    },
     status: {
       pending: 'Pendiente',
       proposed: 'Nueva hora propuesta',
@@ -84,7 +88,7 @@ export const requestsStrings = defineStrings('requests', {
       proposed: 'La visita no queda reservada hasta que aceptes esta hora.',
       confirmed: 'La visita está en el calendario familiar.',
       completed: 'La hora de esta visita ya ha pasado.',
-      requester: 'Cancelaste esta solicitud.',
+      requester: 'Has cancelado esta solicitud.',
       coordinator: 'Coordinación ha cancelado esta solicitud.',
       timePassed: 'Su hora pasó antes de que se confirmara.',
       memberLeft: 'La persona para quien era ya no está en el círculo.',

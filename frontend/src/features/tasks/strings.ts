@@ -50,7 +50,7 @@ export const tasksStrings = defineStrings('tasks', {
     remove: {
       button: 'Delete task',
       title: 'Delete “{{title}}”?',
-      message: 'It goes for everyone, past days included.',
+      message: 'It is deleted for everyone, past days included.',
       done: 'Task deleted',
     },
   },
@@ -69,7 +69,7 @@ export const tasksStrings = defineStrings('tasks', {
     nextTurn: 'Siguiente turno: {{name}}',
     doneBy: 'Hecha por {{name}}, {{time}}',
     overdue: 'Atrasada',
-    overdueSince: 'Era el {{day}}',
+    overdueSince: 'Tocaba el {{day}}',
     notDone: 'Sin hacer',
     paused: {
       hospital: 'No hay tareas mientras {{name}} esté en el hospital.',

@@ -49,7 +49,7 @@ export const medicineFormStrings = defineStrings('medicineForm', {
       daily: 'Cada día',
       weekdays: 'Ciertos días',
       interval: 'Cada varios días',
-      asNeeded: 'Si lo necesita',
+      asNeeded: 'Si lo necesita (a demanda)',
     },
     weekdays: 'Días',
     everyDays: 'Cada cuántos días',
@@ -65,7 +65,7 @@ export const medicineFormStrings = defineStrings('medicineForm', {
     fromTomorrow: 'La nueva pauta empieza mañana. Las horas de hoy no cambian.',
     tellThem: 'Avisa a {{name}} de cualquier cambio',
     tellThemDetail:
-      'Su teléfono se conectó por última vez {{age}}. Mostrará los datos antiguos hasta que vuelva a conectarse.',
+      'Su móvil se conectó por última vez {{age}}. Mostrará los datos antiguos hasta que vuelva a conectarse.',
     last: 'Última toma: {{when}}',
     next: 'Próxima toma: {{when}}',
     gapHours: 'Tiempo entre ambas: {{count}} h',
