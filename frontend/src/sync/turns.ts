@@ -1,6 +1,6 @@
 export function ignore(): void {}
 
-export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs pieces of work one after another, in the order in which they came. */
 export function takingTurns(): InTurn {

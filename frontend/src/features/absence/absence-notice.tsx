@@ -39,15 +39,12 @@ export function AbsenceNotice({ view, member }: Subject): ReactElement | null {
   if (!absence) return null;
 
   async function end(): Promise<void> {
-    const title = t('endTitle', { name: member.displayName });
-    if (
-      !(await confirm({
-        title,
-        message: t('endMessage'),
-        confirmLabel: t('end'),
-      }))
-    )
-      return;
+    const isMeant = await confirm({
+      title: t('endTitle', { name: member.displayName }),
+      message: t('endMessage'),
+      confirmLabel: t('end'),
+    });
+    if (!isMeant) return;
     const to = toIso(client.now());
     await client.write(
       place.circleId,

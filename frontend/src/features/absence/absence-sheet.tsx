@@ -21,7 +21,7 @@ import {
   useSnackbar,
 } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
-import { newId, useClient } from '../../store';
+import { newId, useClient, useNow } from '../../store';
 import type { Subject } from '../shared/with-relative';
 import { absenceStrings } from './strings';
 
@@ -36,11 +36,12 @@ export function AbsenceSheet({
 }: Subject & { onClose: () => void }): ReactElement {
   const t = useStrings(absenceStrings);
   const common = useStrings(commonStrings);
-  const { write, now } = useClient();
+  const client = useClient();
+  const now = useNow();
   const snackbar = useSnackbar();
   const { run } = useAction();
   const [id] = useState(newId);
-  const today = localDate(member, now());
+  const today = localDate(member, now);
   const target = { kind: 'absences', id } as const;
 
   const form = useAppForm({
@@ -49,11 +50,11 @@ export function AbsenceSheet({
     defaultValues: {
       reason: 'hospital',
       date: today,
-      time: localTime(member, now()),
+      time: localTime(member, now),
     },
     async onSubmit({ reason, ...since }) {
-      const from = toIso(Math.min(localInstant(member, since), now()));
-      await write(view.circle.id, {
+      const from = toIso(Math.min(localInstant(member, since), client.now()));
+      await client.write(view.circle.id, {
         ...target,
         method: 'PUT',
         body: { memberId: member.id, reason, from },
@@ -61,7 +62,9 @@ export function AbsenceSheet({
       snackbar(t('start.done'), {
         label: common('undo'),
         onPress: () =>
-          run(() => write(view.circle.id, { ...target, method: 'DELETE' })),
+          run(() =>
+            client.write(view.circle.id, { ...target, method: 'DELETE' }),
+          ),
       });
       onClose();
     },

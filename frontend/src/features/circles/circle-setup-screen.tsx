@@ -56,7 +56,7 @@ export function CircleSetupScreen({
       {user?.email ? (
         <>
           <Text color="secondary">{t('setup.help')}</Text>
-          {code ? panels.reverse() : panels}
+          {code ? [...panels].reverse() : panels}
         </>
       ) : (
         <Notice tone="info" title={t('setup.paired')} />

@@ -85,12 +85,12 @@ function Invitation({
   }
 
   async function renew(): Promise<void> {
-    const question = {
+    const isMeant = await confirm({
       title: t('invite.renewTitle'),
       message: t('invite.renewMessage'),
-    };
-    if (await confirm({ ...question, confirmLabel: t('invite.renew') }))
-      await request('POST', '/invite-code');
+      confirmLabel: t('invite.renew'),
+    });
+    if (isMeant) await request('POST', '/invite-code');
   }
 
   return (

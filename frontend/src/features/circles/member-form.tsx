@@ -1,5 +1,6 @@
 import { memberInput, type Member } from '@family-care/domain';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   Notice,
   Screen,
@@ -68,7 +69,10 @@ export function MemberForm({
       goBack();
     },
   });
-  const [isCaredFor, timeZone] = form.watch(['isCaredFor', 'timeZone']);
+  const [isCaredFor, timeZone] = useWatch({
+    control: form.control,
+    name: ['isCaredFor', 'timeZone'],
+  });
   const isMoving = member?.isCaredFor && timeZone !== member.timeZone;
 
   return (

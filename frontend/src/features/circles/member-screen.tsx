@@ -1,24 +1,15 @@
-import type { Member } from '@family-care/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Column,
-  RowCard,
-  Screen,
-  Text,
-  useAction,
-  useConfirm,
-} from '../../components';
+import { RowCard, Screen, Text } from '../../components';
 import { useStrings } from '../../i18n';
-import { goBack, useScreenTitle, type ScreenProps } from '../../navigation';
-import { useCircle, useClient, type CircleView } from '../../store';
+import { useScreenTitle, type ScreenProps } from '../../navigation';
+import { useCircle } from '../../store';
 import { CircleGone } from '../shared/circle-gone';
 import { useCall } from '../shared/use-call';
+import { AdminActions } from './admin-actions';
 import { MemberForm } from './member-form';
 import { PairingPanel } from './pairing-panel';
 import { circlesStrings } from './strings';
-import { useCircleRequest } from './use-circle-request';
 
 export function MemberScreen({
   route,
@@ -58,87 +49,5 @@ export function MemberScreen({
         </>
       )}
     </MemberForm>
-  );
-}
-
-function AdminActions({
-  view: { circle },
-  member,
-}: {
-  view: CircleView;
-  member: Member;
-}): ReactElement {
-  const t = useStrings(circlesStrings);
-  const { write } = useClient();
-  const request = useCircleRequest(circle.id);
-  const confirm = useConfirm();
-  const { run } = useAction();
-  const name = member.displayName;
-  const hasAccount = member.access === 'account';
-
-  async function handOver(): Promise<void> {
-    const question = {
-      title: t('member.handOverTitle', { name }),
-      message: t('member.handOverMessage'),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('member.handOver') })))
-      return;
-    await request('PATCH', '', { adminMemberId: member.id });
-    goBack();
-  }
-
-  async function remove(): Promise<void> {
-    const effects = [
-      member.isCaredFor && t('member.removeRelative'),
-      t('member.removeMessage'),
-    ];
-    const question = {
-      title: t('member.removeTitle', { name }),
-      message: effects.filter(Boolean).join(' '),
-    };
-    if (
-      !(await confirm({
-        ...question,
-        confirmLabel: t('member.remove'),
-        destructive: true,
-      }))
-    )
-      return;
-    await write(circle.id, {
-      method: 'DELETE',
-      kind: 'members',
-      id: member.id,
-    });
-    goBack();
-  }
-
-  // Without an account of their own, nobody could reach their records again.
-  async function erase(): Promise<void> {
-    const isMeant = await confirm({
-      title: t('member.removeTitle', { name }),
-      message: t('member.eraseMessage'),
-      confirmLabel: t('member.erase'),
-      destructive: true,
-    });
-    if (!isMeant) return;
-    await request('DELETE', `/members/${member.id}/records`);
-    goBack();
-  }
-
-  return (
-    <Column>
-      {hasAccount && (
-        <Button
-          variant="outlined"
-          label={t('member.handOver')}
-          onPress={() => run(handOver)}
-        />
-      )}
-      <Button
-        variant="danger"
-        label={t('member.remove')}
-        onPress={() => run(hasAccount ? remove : erase)}
-      />
-    </Column>
   );
 }

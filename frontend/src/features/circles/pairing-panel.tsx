@@ -38,16 +38,10 @@ function Pairing({ member }: { member: Member }): ReactElement {
     const question = {
       title: t('pairing.endTitle'),
       message: t('pairing.endMessage', { name }),
+      confirmLabel: t('pairing.end'),
+      destructive: true,
     };
-    if (
-      isPaired &&
-      !(await confirm({
-        ...question,
-        confirmLabel: t('pairing.end'),
-        destructive: true,
-      }))
-    )
-      return;
+    if (isPaired && !(await confirm(question))) return;
     await request('DELETE', path);
     setIssued(undefined);
   }

@@ -2,7 +2,7 @@ import { foldText, type Locale } from '@family-care/domain';
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import spanishCountries from 'i18n-iso-countries/langs/es.json';
 
-export type ZoneChoice = { timeZone: string; places: string };
+type ZoneChoice = { timeZone: string; places: string };
 
 const MOST_RESULTS = 12;
 const countriesInSpanish: Record<string, string | string[]> =

@@ -7,7 +7,8 @@ import { useResource } from '../../store';
 import { catalogue } from '../pricing/catalogue';
 import { NotLoaded } from '../shared/not-loaded';
 import { pricingStrings } from '../pricing/strings';
-import { PriceSheet, usePairWords } from './price-sheet';
+import { PriceSheet } from './price-sheet';
+import { usePairWords } from './use-pair-words';
 
 export function PriceList(): ReactElement {
   const t = useStrings(pricingStrings);

@@ -1,7 +1,6 @@
 import {
   typedPricesInput,
   type PriceChange,
-  type PricePair,
   type Service,
 } from '@family-care/domain';
 import { useMemo, type ReactElement } from 'react';
@@ -17,19 +16,9 @@ import {
 } from '../../components';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import { useClient, useResource, type Resource } from '../../store';
-import { useRequestWords } from '../requests/use-request-words';
 import { sharedStrings } from '../shared/strings';
 import { coordinatorStrings } from './strings';
-
-export function usePairWords(): (prices: PricePair) => string {
-  const t = useStrings(coordinatorStrings);
-  const { total } = useRequestWords();
-  return (prices) =>
-    t('prices.pair', {
-      customer: total(prices.priceCustomer),
-      standard: total(prices.priceStandard),
-    });
-}
+import { usePairWords } from './use-pair-words';
 
 function PriceHistory({ path }: { path: string }): ReactElement | null {
   const t = useStrings(coordinatorStrings);

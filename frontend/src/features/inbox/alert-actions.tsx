@@ -41,7 +41,8 @@ export function AlertActions({
   const { write } = useClient();
   const call = useCall();
   const snackbar = useSnackbar();
-  const [handling, checkingIn] = [useAction(), useAction()];
+  const handling = useAction();
+  const checkingIn = useAction();
   const member = view?.records.members[memberId];
   if (!view || !member || member.id === view.me.id) return null;
 
@@ -64,8 +65,12 @@ export function AlertActions({
   }
 
   async function checkIn(): Promise<void> {
-    const checkIn = { id: newId(), body: { memberId } };
-    await write(circleId, { method: 'PUT', kind: 'checkIns', ...checkIn });
+    await write(circleId, {
+      method: 'PUT',
+      kind: 'checkIns',
+      id: newId(),
+      body: { memberId },
+    });
     snackbar(t('spokeToSaved', { name }));
   }
 

@@ -7,17 +7,11 @@ import {
 } from '@family-care/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  EmptyState,
-  ErrorState,
-  Gradual,
-  LoadingState,
-  Panel,
-  SegmentedSwitch,
-} from '../../components';
+import { EmptyState, Gradual, Panel, SegmentedSwitch } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useNow, type CircleView } from '../../store';
+import { NotLoaded } from '../shared/not-loaded';
 import { EntryList } from './entry-list';
 import { OwnLimitsRow } from './own-limits';
 import { PeriodBar } from './period-bar';
@@ -54,14 +48,14 @@ export function TypeHistory({
     daysBetween(previousOn ?? latestOn ?? today, today) < WEEK ? WEEK : MONTH,
   );
   const [to = today, setTo] = useState<string>();
-  const { trend, isLoading, error, retry } = useTrend({
+  const { trend, ...progress } = useTrend({
     member,
     type,
     today,
     dayCount,
     to,
   });
-  const isComplete = !isLoading && !error;
+  const isComplete = !progress.isLoading && !progress.error;
   const add = (): void =>
     goTo('MeasurementForm', {
       circleId: member.circleId,
@@ -88,8 +82,7 @@ export function TypeHistory({
         }
       >
         <PeriodBar trend={trend} today={today} onChange={setTo} />
-        {isLoading && <LoadingState />}
-        {error && <ErrorState error={error} onRetry={retry} />}
+        {!isComplete && <NotLoaded {...progress} />}
         {isComplete && trend.readings.length > 0 && (
           <TrendCard trend={trend} member={member} />
         )}

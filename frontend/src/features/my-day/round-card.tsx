@@ -31,7 +31,8 @@ function useJustTapped(): [boolean, () => void] {
 type Props = { view: CircleView; round: Round };
 
 export function RoundCard({ view, round }: Props): ReactElement {
-  const [t, common] = [useStrings(myDayStrings), useStrings(commonStrings)];
+  const t = useStrings(myDayStrings);
+  const common = useStrings(commonStrings);
   const words = useMedicineWords();
   const dayName = useDayName();
   const now = useNow();

@@ -18,6 +18,7 @@ import {
   useUnsentCount,
   type CircleView,
 } from '../../store';
+import { memberOptions } from '../shared/member-options';
 import { profileStrings } from './strings';
 
 function heirsOf({ records, me }: CircleView): Member[] {
@@ -42,18 +43,13 @@ export function DeleteAccountScreen(): ReactElement {
     defaultValues: {} as Record<string, string>,
     askBeforeDiscard: false,
     async onSubmit(successors) {
-      const question = {
+      const isMeant = await confirm({
         title: t('deletion.title'),
         message: t('deletion.message'),
-      };
-      if (
-        !(await confirm({
-          ...question,
-          confirmLabel: t('deletion.confirm'),
-          destructive: true,
-        }))
-      )
-        return;
+        confirmLabel: t('deletion.confirm'),
+        destructive: true,
+      });
+      if (!isMeant) return;
       await deleteAccount(successors);
       snackbar(t('deletion.done'));
     },
@@ -75,10 +71,7 @@ export function DeleteAccountScreen(): ReactElement {
       {hasUnsent && <Notice tone="warning" title={t('deletion.unsent')} />}
       {ownCircles.map((view) => {
         const { id, name } = view.circle;
-        const options = heirsOf(view).map((heir) => ({
-          value: heir.id,
-          label: heir.displayName,
-        }));
+        const options = memberOptions(heirsOf(view));
         const paired = currentMembers(view.records).some(
           ({ id, access }) => id !== view.me.id && access === 'paired',
         );

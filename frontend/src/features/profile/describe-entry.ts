@@ -1,4 +1,4 @@
-import { type Change } from '@family-care/domain';
+import type { Change } from '@family-care/domain';
 import type { Format, TextKey } from '../../i18n';
 import type { CircleView, NotSavedEntry } from '../../store';
 import type { ReadingWords } from '../measurements/wording';

@@ -58,15 +58,13 @@ function EntryPanel({ entry }: { entry: NotSavedEntry }): ReactElement {
     queuedAt && t('entered', { when: format.dayAndTime(queuedAt) });
 
   async function discard(): Promise<void> {
-    const question = { title: t('discardTitle'), message: t('discardMessage') };
-    if (
-      await confirm({
-        ...question,
-        confirmLabel: t('discard'),
-        destructive: true,
-      })
-    )
-      await dismissNotSaved(key);
+    const isMeant = await confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      destructive: true,
+    });
+    if (isMeant) await dismissNotSaved(key);
   }
 
   return (

@@ -12,6 +12,7 @@ import {
 } from '@family-care/domain';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   ChoiceChips,
   ChoiceField,
@@ -26,7 +27,8 @@ import {
   useAppForm,
 } from '../../components';
 import { useStrings } from '../../i18n';
-import { newId, useClient } from '../../store';
+import { newId, useClient, useNow } from '../../store';
+import { memberOptions } from '../shared/member-options';
 import { useZoneHint } from '../shared/use-zone-hint';
 import { withRelative, type Subject } from '../shared/with-relative';
 import { JustSent } from './just-sent';
@@ -38,10 +40,11 @@ const presets = ['water', 'medicines', 'eat', 'walk', 'call'] as const;
 function ReminderForm({ view, member: first }: Subject): ReactElement {
   const t = useStrings(remindersStrings);
   const zoneHint = useZoneHint();
-  const { write, now } = useClient();
+  const { write } = useClient();
+  const now = useNow();
   const [nextId, setNextId] = useState(newId);
   const [sentId, setSentId] = useState('');
-  const [soon] = useState(() => Math.ceil(now() / HOUR + 0.1) * HOUR);
+  const soon = Math.ceil(now / HOUR + 0.1) * HOUR;
   const memberOf = (id: string): Member => view.records.members[id] ?? first;
 
   const form = useAppForm({
@@ -78,7 +81,10 @@ function ReminderForm({ view, member: first }: Subject): ReactElement {
     },
   });
 
-  const { toMemberId, text, isLater, date } = form.watch();
+  const [toMemberId, text, isLater, date] = useWatch({
+    control: form.control,
+    name: ['toMemberId', 'text', 'isLater', 'date'],
+  });
   const member = memberOf(toMemberId);
   const name = member.displayName;
   const sent = view.records.reminders[sentId];
@@ -102,10 +108,7 @@ function ReminderForm({ view, member: first }: Subject): ReactElement {
         form={form}
         name="toMemberId"
         label={t('to')}
-        options={[...new Set([...relatives, first])].map((each) => ({
-          value: each.id,
-          label: each.displayName,
-        }))}
+        options={memberOptions([...new Set([...relatives, first])])}
       />
       {member.access === 'none' && (
         <Notice
@@ -148,7 +151,7 @@ function ReminderForm({ view, member: first }: Subject): ReactElement {
             form={form}
             name="date"
             label={t('date')}
-            min={localDate(member, now())}
+            min={localDate(member, now)}
           />
           <TimeField
             form={form}

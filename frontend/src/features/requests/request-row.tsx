@@ -34,12 +34,13 @@ type Props = {
 
 export function RequestRow({ request, children, ...row }: Props): ReactElement {
   const t = useStrings(requestsStrings);
+  const locale = useLocale();
   const words = useRequestWords();
   const { status, serviceName, priceQuoted } = request;
   return (
     <RowCard
       {...row}
-      title={`${serviceName[useLocale()]} · ${words.beneficiary(request)}`}
+      title={`${serviceName[locale]} · ${words.beneficiary(request)}`}
       detail={words.when(request)}
     >
       {children}

@@ -19,7 +19,7 @@ export type Section = {
   rows: { title: string; details: string[] }[];
 };
 
-export type SummaryText = {
+type SummaryText = {
   period: string;
   currentAt: string;
   sections: Section[];

@@ -6,10 +6,10 @@ import {
   taskInput,
   zoneAt,
   type Task,
-  type TaskPlan,
 } from '@family-care/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   Button,
   ChoiceField,
@@ -34,14 +34,8 @@ import { useNames } from '../shared/use-names';
 import { useZoneHint } from '../shared/use-zone-hint';
 import { DoersField } from './doers-field';
 import { tasksStrings } from './strings';
+import { blankTask, taskBody, taskValues } from './task-values';
 import { useRepeats } from './use-repeats';
-
-type Values = Pick<TaskPlan, 'title' | 'recurrence' | 'assigneeIds'> & {
-  memberId: string;
-  weekdays: number[];
-  dueTime: string;
-  date: string;
-};
 
 type Props = { view: CircleView; memberId?: string; task?: Task };
 
@@ -73,40 +67,9 @@ function TaskForm({
     record: task,
     askBeforeDiscard: !isDeleted,
     schema: taskInput,
-    blank: {
-      memberId: settledId ?? '',
-      title: '',
-      recurrence: 'none',
-      weekdays: [],
-      dueTime: '',
-      date: today,
-      assigneeIds: [],
-    },
-    valuesOf: (saved): Values => ({
-      memberId: saved.memberId,
-      title: saved.title,
-      recurrence: saved.recurrence,
-      weekdays: saved.weekdays ?? [],
-      dueTime: saved.dueTime ?? '',
-      date: (saved.recurrence === 'none' && saved.date) || today,
-      assigneeIds: saved.assigneeIds.filter((id) =>
-        members.some((member) => member.id === id),
-      ),
-    }),
-    toInput: (values) => ({
-      ...values,
-      memberId: values.memberId || undefined,
-      assigneeIds: values.assigneeIds.slice(
-        0,
-        values.recurrence === 'none' ? 1 : undefined,
-      ),
-      date:
-        values.recurrence === 'none'
-          ? values.date
-          : task?.recurrence === values.recurrence
-            ? task.date
-            : null,
-    }),
+    blank: blankTask({ memberId: settledId ?? '', today }),
+    valuesOf: (saved) => taskValues(saved, { members, today }),
+    toInput: (values) => taskBody(values, task),
     describe: (saved) => ({
       [t('form.title')]: saved.title,
       [t('labels.repeats')]: repeats(saved),
@@ -125,7 +88,10 @@ function TaskForm({
       goBack();
     },
   });
-  const { recurrence, memberId: chosenId } = form.watch();
+  const [recurrence, chosenId] = useWatch({
+    control: form.control,
+    name: ['recurrence', 'memberId'],
+  });
   const isOneOff = recurrence === 'none';
 
   // After the render that drops the question about unsaved text.

@@ -5,7 +5,7 @@ import type {
   TrendPoint,
 } from '@family-care/domain';
 
-export type ChartSize = { width: number; fontSize: number };
+type ChartSize = { width: number; fontSize: number };
 
 export type Dot = TrendPoint & { x: number; y: number };
 

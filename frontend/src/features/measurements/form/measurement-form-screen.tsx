@@ -1,17 +1,10 @@
 import { lastUnit, measurementTypes, readingsOf } from '@family-care/domain';
 import { useState, type ReactElement } from 'react';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Panel,
-  RowCard,
-  Screen,
-  Text,
-} from '../../../components';
+import { EmptyState, Panel, RowCard, Screen, Text } from '../../../components';
 import { useStrings } from '../../../i18n';
 import type { RouteParams } from '../../../navigation';
 import { useHistory } from '../../../store';
+import { NotLoaded } from '../../shared/not-loaded';
 import { useKept } from '../../shared/use-kept';
 import { withRelative, type Subject } from '../../shared/with-relative';
 import { measurementsStrings } from '../strings';
@@ -64,7 +57,7 @@ function Correction({ view, member, params }: Props): ReactElement {
   const { circleId, memberId, readingId = '', date } = params;
   const t = useStrings(measurementsStrings);
   const [isOld] = useState(!view.records.measurements[readingId]);
-  const { records, isLoading, error, retry } = useHistory(
+  const { records, ...progress } = useHistory(
     { circleId, kind: 'measurements' },
     isOld ? { memberId, from: date, to: date } : null,
   );
@@ -81,9 +74,9 @@ function Correction({ view, member, params }: Props): ReactElement {
     );
   return (
     <Screen>
-      {isLoading && <LoadingState />}
-      {error && <ErrorState error={error} onRetry={retry} />}
-      {!isLoading && !error && <EmptyState title={t('form.gone')} />}
+      <NotLoaded {...progress}>
+        <EmptyState title={t('form.gone')} />
+      </NotLoaded>
     </Screen>
   );
 }

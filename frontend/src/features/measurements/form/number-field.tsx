@@ -1,4 +1,5 @@
 import type { ReactElement, RefObject } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import {
   FieldFrame,
@@ -30,7 +31,7 @@ export function NumberField({
   onType = String,
 }: Props): ReactElement {
   const { value, onChange, onBlur, ref, error } = useField({ form, name });
-  const unit = form.watch('unit');
+  const unit = useWatch({ control: form.control, name: 'unit' });
   const unitName = useReadingWords().unit(unit);
   return (
     <FieldFrame label={label} error={error}>

@@ -2,6 +2,7 @@ import { localDate, zoneAt, type Member } from '@family-care/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   Column,
   DateField,
@@ -28,6 +29,8 @@ export function TimeFields({
   const client = useClient();
   const now = useNow();
   const zoneHint = useZoneHint();
+  const isOfNow =
+    useWatch({ control: form.control, name: 'date' }) === undefined;
 
   function reveal(): void {
     const { date, time } = wallTimeOf(member, client.now());
@@ -35,7 +38,7 @@ export function TimeFields({
     form.setValue('time', time);
   }
 
-  if (form.watch('date') === undefined) {
+  if (isOfNow) {
     return (
       <RowCard
         icon={Clock}

@@ -7,6 +7,7 @@ import {
   type Reading,
 } from '@family-care/domain';
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useAppForm, useSnackbar, type AppForm } from '../../../components';
 import { useFormat, useStrings } from '../../../i18n';
 import { goBack } from '../../../navigation';
@@ -95,6 +96,12 @@ export function useReadingForm({
     },
   });
 
+  // Going back waits for the render in which the form is clean again.
+  function close(): void {
+    form.reset(form.getValues());
+    setClosed(true);
+  }
+
   async function saveAsNote(reading: Reading): Promise<void> {
     const at = takenAt(form.getValues());
     const text = t('form.note', {
@@ -111,16 +118,12 @@ export function useReadingForm({
     close();
   }
 
-  // Going back waits for the render in which the form is clean again.
-  function close(): void {
-    form.reset(form.getValues());
-    setClosed(true);
-  }
   useEffect(() => {
     if (isClosed) goBack();
   }, [isClosed]);
 
-  const isStillRefused = refused?.typed === typedText(form.watch());
+  const typed = useWatch({ control: form.control, compute: typedText });
+  const isStillRefused = refused?.typed === typed;
   return {
     form,
     close,
