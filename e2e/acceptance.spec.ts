@@ -1,4 +1,5 @@
 import {
+  anasCircle,
   familyWithBen,
   familyWithGrandma,
   pairedFamily,
@@ -12,7 +13,7 @@ import {
 import { button, field, fillSignUp, shown } from './testing/screens';
 import {
   addPolicyNumber,
-  atDesk,
+  openDesk,
   confirmAtDesk,
   confirmed,
   expectOwnPrice,
@@ -41,8 +42,7 @@ test('2. the admin adds Grandma, whose card appears with zeros', async ({
   server,
   openPhone,
 }) => {
-  const ana = await server.signUp('Ana');
-  await ana.call('POST', '/circles', { name: 'Home' });
+  const { ana } = await anasCircle(server);
   const phone = await openPhone({ as: ana });
   await button(phone, 'Add a relative').click();
   await field(phone, 'Name').fill('Grandma');
@@ -169,10 +169,7 @@ test('8. the standard price shows until a coordinator verifies the policy, then 
   await field(phone, 'Address').fill('Calle Mayor 1');
   await addPolicyNumber(phone, 'pol-123');
 
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await desk.getByRole('tab', { name: 'Policies (1)' }).click();
   await expectAccessible(desk);
   await screenshot(desk, 'desk-policies');
@@ -225,10 +222,7 @@ test('10. a confirmed request is on the calendar, read-only, and its requester i
   const phone = await openPhone({ as: ana, path: '/app/requests' });
   await expect(button(phone, /^Podiatry.*Pending/)).toBeVisible();
 
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await expect(desk.getByRole('heading', { level: 2 })).toHaveText([
     /Friday 15 January/,
     /Wednesday 20 January/,

@@ -1,24 +1,19 @@
+import { anasCircle, familyWithBen, familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, test } from './testing/fixtures';
-import { answer, button, field, fillSignUp, tab } from './testing/screens';
-
-async function anasCircle(server) {
-  const ana = await server.signUp('Ana');
-  const circle = await ana.call('POST', '/circles', { name: 'Home' });
-  return { ana, circle, path: `/app/circles/${circle.id}` };
-}
-
-async function withBen(server) {
-  const family = await anasCircle(server);
-  const ben = await server.signUp('Ben');
-  await ben.call('POST', '/circles/join', { code: family.circle.inviteCode });
-  return { ...family, ben };
-}
+import {
+  answer,
+  button,
+  field,
+  fillSignUp,
+  shown,
+  tab,
+} from './testing/screens';
 
 test('an invite link takes a guest through sign-up into the circle', async ({
   server,
   openPhone,
 }) => {
-  const { ana, path } = await anasCircle(server);
+  const { ana, circlePage: path } = await anasCircle(server);
   const admin = await openPhone({
     as: ana,
     path,
@@ -41,7 +36,7 @@ test('a renewed code replaces the old one, and is read however it is typed', asy
   server,
   openPhone,
 }) => {
-  const { ana, circle, path } = await anasCircle(server);
+  const { ana, circle, circlePage: path } = await anasCircle(server);
   const admin = await openPhone({ as: ana, path });
   await button(admin, 'New code').click();
   await answer(admin, 'New code');
@@ -63,7 +58,7 @@ test('the admin finds a working code after the last has run out', async ({
   server,
   openPhone,
 }) => {
-  const { ana, circle, path } = await anasCircle(server);
+  const { ana, circle, circlePage: path } = await anasCircle(server);
   server.clock.set('2027-01-20T07:00:00Z');
   const admin = await openPhone({ as: ana, path });
   await expect(admin.getByText(/Works until Wed 27 Jan/)).toBeVisible();
@@ -74,7 +69,7 @@ test('a relative is added, her phone is paired, and the pairing is ended', async
   server,
   openPhone,
 }) => {
-  const { ana, circle, path } = await anasCircle(server);
+  const { ana, circle, circlePage: path } = await anasCircle(server);
   const admin = await openPhone({ as: ana, path });
   await button(admin, 'Add a relative').click();
   await field(admin, 'Name').fill('Grandma');
@@ -109,11 +104,47 @@ test('a relative is added, her phone is paired, and the pairing is ended', async
   await expect(button(hers, 'Create account')).toBeVisible();
 });
 
+test('a relative with an account claims her own place with a pairing code', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, grandma, path, circlePage, addMedicine } =
+    await familyWithGrandma(server);
+  await addMedicine();
+  const admin = await openPhone({ as: ana, path: circlePage });
+  await button(admin, /^Grandma/).click();
+  await button(admin, 'Make a pairing code').click();
+  const code = await admin.getByText(/^\w{5}-\w{5}$/).innerText();
+
+  const rosa = await server.signUp('Rosa');
+  const hers = await openPhone({ as: rosa });
+  await field(hers, 'Invite code').fill(code.toLowerCase());
+  await button(hers, 'Join circle').click();
+  await expect(hers).toHaveURL(/my-day/);
+  await expect(shown(hers, 'Enalapril')).toBeVisible();
+  await expect(button(admin, 'Make admin')).toBeVisible();
+  await expect(shown(admin, code)).toHaveCount(0);
+  const members = await ana.call('GET', `${path}/members`);
+  expect(members).toHaveLength(2);
+  expect(members).toContainEqual(
+    expect.objectContaining({
+      id: grandma.id,
+      userId: rosa.user.id,
+      isCaredFor: true,
+    }),
+  );
+
+  const stranger = await openPhone({ as: await server.signUp('Eve') });
+  await field(stranger, 'Invite code').fill(code);
+  await button(stranger, 'Join circle').click();
+  await expect(stranger.getByRole('alert')).toHaveText('Code not found');
+});
+
 test('the admin hands the circle over, and can then leave', async ({
   server,
   openPhone,
 }) => {
-  const { ana, ben, path } = await withBen(server);
+  const { ana, ben, circlePage: path } = await familyWithBen(server);
   const [anas, bens] = [
     await openPhone({ as: ana, path }),
     await openPhone({ as: ben, path }),
@@ -135,7 +166,7 @@ test('a removed member loses the circle at once', async ({
   server,
   openPhone,
 }) => {
-  const { ana, ben, path } = await withBen(server);
+  const { ana, ben, circlePage: path } = await familyWithBen(server);
   const [anas, bens] = [
     await openPhone({ as: ana, path }),
     await openPhone({ as: ben, path }),

@@ -28,13 +28,18 @@ test('from sign-up to a recorded dose, by keyboard alone', async ({
 
   await press(button(page, 'Create account'));
   await type('Name', 'Ana');
-  await type('Email', 'ana@example.com');
-  await type('Phone', '+34 600 123 456');
-  await type('Password', PASSWORD);
+  for (const [label, text] of [
+    ['Email', 'ana@example.com'],
+    ['Phone', '+34 600 123 456'],
+    ['Password', PASSWORD],
+  ]) {
+    await page.keyboard.press('Enter');
+    await expect(field(page, label)).toBeFocused();
+    await page.keyboard.type(text);
+  }
   await press(button(page, 'Create account'));
 
-  await type('Circle name', 'Ortega');
-  await press(button(page, 'Create circle'));
+  await type('Circle name', 'Ortega\n');
   await press(button(page, 'Add a relative'));
   await type('Name', 'Carmen');
   await press(page.getByRole('switch', { name: 'Lives alone' }), 'Space');
@@ -57,4 +62,6 @@ test('from sign-up to a recorded dose, by keyboard alone', async ({
   await expect(page.getByText('No tasks yet')).toBeVisible();
   await press(button(page, 'Back'));
   await expect(button(page, /^Doses today 1 taken/)).toBeVisible();
+  await press(tab(page, 'Profile'), 'Space');
+  await expect(page.getByText('Personal data')).toBeVisible();
 });

@@ -1,29 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, test } from './testing/fixtures';
 import { measurementsRow } from './testing/reading-steps';
 import { button, field, tab } from './testing/screens';
 
-async function family(server) {
-  const { ana, circle, grandma } = await familyWithGrandma(server);
-  const route = `/circles/${circle.id}/measurements`;
-  return {
-    ana,
-    path: `/app/circles/${circle.id}/relatives/${grandma.id}`,
-    saved: () => ana.call('GET', route),
-    add: (reading) =>
-      ana.call('PUT', `${route}/${randomUUID()}`, {
-        memberId: grandma.id,
-        ...reading,
-      }),
-  };
-}
-
 test('a blood pressure is four taps from Home, besides its digits', async ({
   server,
   openPhone,
 }) => {
-  const { ana, saved } = await family(server);
+  const { ana, readings } = await familyWithGrandma(server);
   const phone = await openPhone({ as: ana });
   await measurementsRow(phone).tap();
   await button(phone, 'Add a reading').tap();
@@ -32,17 +16,17 @@ test('a blood pressure is four taps from Home, besides its digits', async ({
   await expect(field(phone, 'Upper (systolic)')).toBeFocused();
   await phone.keyboard.type('12882');
   await button(phone, 'Save').tap();
-  await expect.poll(saved).toMatchObject([{ value1: 128, value2: 82 }]);
+  await expect.poll(readings).toMatchObject([{ value1: 128, value2: 82 }]);
 });
 
 test("offline and from another zone, a reading is timed on the relative's clock", async ({
   server,
   openPhone,
 }) => {
-  const { ana, path, saved } = await family(server);
+  const { ana, page, readings } = await familyWithGrandma(server);
   const phone = await openPhone({
     as: ana,
-    path: `${path}/reading?type=weight`,
+    path: `${page}/reading?type=weight`,
     timezoneId: 'America/Mexico_City',
   });
   await field(phone, 'Value').fill('68000');
@@ -66,7 +50,7 @@ test("offline and from another zone, a reading is timed on the relative's clock"
 
   await phone.context().setOffline(false);
   await expect
-    .poll(saved)
+    .poll(readings)
     .toMatchObject([{ value1: 71.5, takenAt: '2027-01-12T05:30:00.000Z' }]);
 });
 
@@ -74,13 +58,14 @@ test('the chart answers a tap, and steps back past what the phone keeps', async 
   server,
   openPhone,
 }) => {
-  const { ana, path, add } = await family(server);
+  const { ana, page, grandma, put } = await familyWithGrandma(server);
   for (const [date, value1] of [
     ['2026-11-20', 210],
     ['2027-01-06', 64],
     ['2027-01-11', 120],
   ]) {
-    await add({
+    await put('measurements', {
+      memberId: grandma.id,
       type: 'glucose',
       unit: 'mg/dL',
       value1,
@@ -89,7 +74,7 @@ test('the chart answers a tap, and steps back past what the phone keeps', async 
   }
   const phone = await openPhone({
     as: ana,
-    path: `${path}?tab=measurements`,
+    path: `${page}?tab=measurements`,
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },
   });

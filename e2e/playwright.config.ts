@@ -1,9 +1,12 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findBrowser } from './testing/find-browser';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // Each runs a server and a browser. Playwright's own count includes cores that a container can't use.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   // A journey that passes only on its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -1,4 +1,4 @@
-import { pairedFamily } from './testing/family';
+import { benJoins, pairedFamily } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
 import { setNotifications } from './testing/reminder-steps';
 
@@ -8,12 +8,12 @@ test("a reminder is scheduled on the relative's clock, and arrives then", async 
 }) => {
   const { ana, grandma, reminderPath, path } = await pairedFamily(server);
   const sender = await openPhone({
-    ...{ as: ana, path: reminderPath, viewport: { width: 320, height: 900 } },
-    ...{
-      timezoneId: 'America/Mexico_City',
-      locale: 'es-ES',
-      colorScheme: 'dark',
-    },
+    as: ana,
+    path: reminderPath,
+    viewport: { width: 320, height: 900 },
+    timezoneId: 'America/Mexico_City',
+    locale: 'es-ES',
+    colorScheme: 'dark',
   });
   await sender.getByRole('radio', { name: 'Bebe agua' }).click();
   await sender.getByRole('radio', { name: 'Más tarde' }).click();
@@ -43,8 +43,7 @@ test('caregivers are alerted, and see who is on it', async ({
   openPhone,
 }) => {
   const { ana, circle, memberId, put } = await pairedFamily(server);
-  const ben = await server.signUp('Ben');
-  await ben.call('POST', '/circles/join', { code: circle.inviteCode });
+  const ben = await benJoins(server, circle);
   const medicine = { memberId, dose: '5 mg', times: ['09:00'] };
   const days = { startDate: '2027-01-13' };
   await put('medications', { ...medicine, ...days, name: 'Enalapril' });
@@ -62,8 +61,11 @@ test('caregivers are alerted, and see who is on it', async ({
 
   const hers = await openPhone({ as: ana });
   const his = await openPhone({
-    ...{ as: ben, path: '/app/inbox', viewport: { width: 320, height: 1300 } },
-    ...{ locale: 'es-ES', colorScheme: 'dark' },
+    as: ben,
+    path: '/app/inbox',
+    viewport: { width: 320, height: 1300 },
+    locale: 'es-ES',
+    colorScheme: 'dark',
   });
   await expect(
     hers.getByRole('button', { name: /^Inbox, \d unread/ }),

@@ -1,8 +1,8 @@
 import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
-import { button, field, shown } from './testing/screens';
+import { answer, button, field, shown } from './testing/screens';
 import {
-  atDesk,
+  openDesk,
   confirmed,
   openService,
   sendRequest,
@@ -21,10 +21,7 @@ test('a new time is proposed, accepted from another zone, and then cancelled', a
     path: `/app/requests/${id}`,
     timezoneId: 'America/Mexico_City',
   });
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await button(desk, /^Podiatry/).click();
   await expect(shown(desk, 'Do they have diabetes?')).toBeVisible();
   await screenshot(desk, 'desk-request');
@@ -44,7 +41,7 @@ test('a new time is proposed, accepted from another zone, and then cancelled', a
     shown(phone, 'The visit is on the family calendar.'),
   ).toBeVisible();
   await button(phone, 'Cancel request').click();
-  await button(phone, 'Cancel request').last().click();
+  await answer(phone, 'Cancel request');
   await expect(shown(phone, 'You cancelled this request.')).toBeVisible();
 
   await desk.reload();
@@ -58,10 +55,7 @@ test('the second of two coordinators is told that the request has changed', asyn
 }) => {
   const { ask } = await familyWithGrandma(server);
   const request = await ask();
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await button(desk, /^Podiatry/).click();
   await button(desk, 'Decline').click();
   await field(desk, 'Reason').fill('Nobody is free');

@@ -6,10 +6,10 @@ import {
   screenshot,
   test,
 } from './testing/fixtures';
-import { button, field, shown } from './testing/screens';
+import { answer, button, field, shown } from './testing/screens';
 import {
   addPolicyNumber,
-  atDesk,
+  openDesk,
   expectOwnPrice,
   sendRequest,
 } from './testing/service-steps';
@@ -65,10 +65,7 @@ test('a refused policy says why, and can be put right or removed', async ({
   const { ana } = await familyWithGrandma(server);
   const phone = await openPhone({ as: ana, path: '/app/services' });
   await addPolicyNumber(phone, 'POL-12');
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await desk.getByRole('tab', { name: 'Policies' }).click();
   await button(desk, 'Refuse the policy of Ana').click();
   await field(desk, 'Reason').fill('A digit is missing.');
@@ -81,7 +78,7 @@ test('a refused policy says why, and can be put right or removed', async ({
   await button(phone, 'Remove policy number').scrollIntoViewIfNeeded();
   await screenshot(phone, 'services-profile');
   await button(phone, 'Remove policy number').click();
-  await button(phone, 'Remove policy number').last().click();
+  await answer(phone, 'Remove policy number');
   await expect(button(phone, 'Add policy number')).toBeVisible();
 });
 
@@ -96,10 +93,7 @@ test('a price that a coordinator changes under an open form is shown, and asked 
   });
   await expect(shown(phone, /Sample price/)).toBeVisible();
 
-  const desk = await openPhone({
-    as: await server.signUpCoordinator(),
-    ...atDesk,
-  });
+  const desk = await openDesk(server, openPhone);
   await desk.getByRole('tab', { name: 'Prices' }).click();
   await screenshot(desk, 'desk-prices');
   await button(desk, /^Podiatry/).click();
@@ -135,12 +129,11 @@ test('offline, the catalogue still opens, and the form keeps what was typed', as
   ).toBeVisible();
 
   await phone.context().setOffline(false);
-  await expect(async () => {
-    await sendRequest(phone, {});
-    await expect(button(phone, /^Podiatry.*Pending/)).toBeVisible({
-      timeout: 1000,
-    });
-  }).toPass();
+  await expect(() =>
+    phone.evaluate(async () => void (await fetch('/requests/contact'))),
+  ).toPass();
+  await sendRequest(phone, {});
+  await expect(button(phone, /^Podiatry.*Pending/)).toBeVisible();
   expect(await ana.call('GET', '/requests')).toMatchObject([
     { address: 'Calle Mayor 1' },
   ]);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, test } from './testing/fixtures';
 import { printedPage } from './testing/printing';
@@ -40,17 +39,11 @@ test('markup, quotes and emoji are shown and printed as typed', async ({
 }) => {
   const name = `<b>Té</b> "forte" & 'co' 💊 </td><img src=x>`;
   const allergies = `Nuts <all> &amp; "shellfish" 🦐`;
-  const { ana, circle, grandma } = await familyWithGrandma(server);
-  await ana.call('PUT', `/circles/${circle.id}/medications/${randomUUID()}`, {
-    memberId: grandma.id,
-    name,
-    dose: '5 mg',
-    times: ['09:00'],
-    startDate: '2027-01-01',
-  });
+  const { ana, page, addMedicine } = await familyWithGrandma(server);
+  await addMedicine({ name });
   const phone = await openPhone({
     as: ana,
-    path: `/app/circles/${circle.id}/relatives/${grandma.id}/summary`,
+    path: `${page}/summary`,
   });
   await button(phone, 'Edit allergies, conditions and contacts').tap();
   await field(phone, 'Allergies').fill(allergies);

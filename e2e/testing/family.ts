@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { JourneyServer } from './fixtures';
 
-/** Ana, who looks after Grandma in Madrid, in the circle "Home". */
-export async function familyWithGrandma(server: JourneyServer, details = {}) {
+/** Ana, alone in the circle "Home". */
+export async function anasCircle(server: JourneyServer) {
   const ana = await server.signUp('Ana');
   const circle = await ana.call('POST', '/circles', { name: 'Home' });
   const path = `/circles/${circle.id}`;
@@ -11,6 +11,20 @@ export async function familyWithGrandma(server: JourneyServer, details = {}) {
     body: object,
     { id = randomUUID(), by = ana } = {},
   ) => by.call('PUT', `${path}/${kind}/${id}`, body);
+  return { ana, circle, path, put, circlePage: `/app${path}` };
+}
+
+/** Signs Ben up as a second caregiver. */
+export async function benJoins(server: JourneyServer, { inviteCode }) {
+  const ben = await server.signUp('Ben');
+  await ben.call('POST', '/circles/join', { code: inviteCode });
+  return ben;
+}
+
+/** Ana, who looks after Grandma in Madrid. */
+export async function familyWithGrandma(server: JourneyServer, details = {}) {
+  const family = await anasCircle(server);
+  const { ana, circle, path, put } = family;
   const grandma = await put('members', {
     displayName: 'Grandma',
     isCaredFor: true,
@@ -18,13 +32,11 @@ export async function familyWithGrandma(server: JourneyServer, details = {}) {
   });
 
   return {
-    ana,
-    circle,
+    ...family,
     grandma,
-    path,
-    put,
     page: `/app${path}/relatives/${grandma.id}`,
     doses: (query = '') => ana.call('GET', `${path}/doses${query}`),
+    readings: () => ana.call('GET', `${path}/measurements`),
     addMedicine: (fields = {}) =>
       put('medications', {
         memberId: grandma.id,
@@ -51,9 +63,7 @@ export async function familyWithGrandma(server: JourneyServer, details = {}) {
 /** The same, with Ben as a second caregiver. */
 export async function familyWithBen(server: JourneyServer) {
   const family = await familyWithGrandma(server);
-  const ben = await server.signUp('Ben');
-  await ben.call('POST', '/circles/join', { code: family.circle.inviteCode });
-  return { ...family, ben };
+  return { ...family, ben: await benJoins(server, family.circle) };
 }
 
 /** Here Grandma lives alone, and `grandma` is her paired phone's user. */

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, type Person } from './fixtures';
+import { expect, type JourneyServer, type Person } from './fixtures';
 import { button, field, shown } from './screens';
 
 /** Confirms through the API, for 10:00 in Madrid on 20 January. */
@@ -73,3 +73,11 @@ export const atDesk = {
   isMobile: false,
   hasTouch: false,
 };
+
+/** A new coordinator, in the queue on a wide screen. */
+export async function openDesk(
+  server: JourneyServer,
+  openPhone,
+): Promise<Page> {
+  return openPhone({ as: await server.signUpCoordinator(), ...atDesk });
+}
