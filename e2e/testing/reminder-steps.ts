@@ -25,7 +25,7 @@ export async function setNotifications(
 }
 
 /** From the Send reminder screen. */
-export async function sendReminder(sender: Page, text: string) {
+async function sendReminder(sender: Page, text: string) {
   await sender.getByRole('textbox', { name: 'Message' }).fill(text);
   await sender.getByRole('button', { name: 'Send now' }).click();
   await expect(sender.getByText(/^Reminder for /)).toBeVisible();

@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 import { useHistory } from '../../store';
 
-export type Period = { dayCount: number; to: string };
+type Period = { dayCount: number; to: string };
 
 type Loaded = Omit<ReturnType<typeof useHistory>, 'records'> & { trend: Trend };
 
