@@ -65,19 +65,22 @@ function firstDayOfSchedule(
   if (latest && alreadyHas(latest, scheduleOf(wanted))) {
     return latest.scheduleFrom;
   }
-  const date = localDate(member, now);
-  const instants = [
-    ...slotsOn({ medication, member, date }).map(({ at }) => at),
-    ...timesOn(wanted, date).map((time) =>
-      localInstant(member, { date, time }),
-    ),
-  ];
+  const isAllAhead = (date: string): boolean =>
+    [
+      ...slotsOn({ medication, member, date }).map(({ at }) => at),
+      ...timesOn(wanted, date).map((time) =>
+        localInstant(member, { date, time }),
+      ),
+    ].every((at) => at > now);
+  const today = localDate(member, now);
   const entries = Object.values(records.doses).filter(
     (entry) => entry.medicationId === medication.id,
   );
-  const recorded = standingEntries(entries).some((e) => e.date === date);
-  const allAhead = instants.every((at) => at > now);
-  return allAhead && !recorded ? date : shiftDate(date, 1);
+  const recorded = standingEntries(entries).some((e) => e.date === today);
+  let date = recorded ? shiftDate(today, 1) : today;
+  // On the eve of a zone to the east, tomorrow's times may have passed too.
+  while (!isAllAhead(date)) date = shiftDate(date, 1);
+  return date;
 }
 
 export const medicationRule: RecordRule<Medication, MedicationInput> = {

@@ -47,16 +47,25 @@ export function endOfLocalDay(member: Zoned, date: string): number {
   });
 }
 
-/** A new zone counts from tomorrow, and earlier days keep theirs. */
+/**
+ * A new zone counts from tomorrow, and earlier days keep theirs. To the east it
+ * may be tomorrow already, and a day that has begun is never moved: its doses
+ * would be missed before anybody could give them.
+ */
 export function withZone(member: Zoned, timeZone: string, now: number): Zoned {
   const { pastZones } = member;
   if (timeZone === member.timeZone) return { timeZone, pastZones };
-  const today = localDate(member, now);
+  const hasBegun = (date: string): boolean =>
+    [timeZone, zoneOn(member, date)].some(
+      (zone) => dateInZone(now, zone) >= date,
+    );
+  let until = localDate(member, now);
+  while (hasBegun(shiftDate(until, 1))) until = shiftDate(until, 1);
   return {
     timeZone,
     pastZones: [
-      ...pastZones.filter(({ until }) => until < today),
-      { until: today, timeZone: zoneOn(member, today) },
+      ...pastZones.filter((past) => past.until < until),
+      { until, timeZone: zoneOn(member, until) },
     ],
   };
 }
