@@ -40,6 +40,14 @@ test.each([
   ['electricista', 'handyman'],
   ['pañales', 'hourly-care'],
   ['desorientada', 'occupational-therapy'],
+  ['swollen feet', 'podiatry'],
+  ['limpieza general', 'home-cleaning'],
+  ['struggles with buttons', 'occupational-therapy'],
+  ['walking aids', 'occupational-therapy'],
+  ['smoke alarm', 'total-protection'],
+  ['prótesis de rodilla', 'home-physiotherapy'],
+  ['the doctor recommended physio', 'home-physiotherapy'],
+  ['tiene una herida y está triste', 'psychology'],
 ])('"%s" finds %s first', (query, id) => {
   expect(find(query)[0]).toBe(id);
 });
@@ -54,10 +62,38 @@ test('a known word is not read as a typo of another', () => {
   expect(find('my father chokes on his food')).toEqual(['speech-therapy']);
 });
 
-test.each(['médico', 'medico a domicilio', 'cortar el pelo', 'cut her hair'])(
-  '"%s" is not on offer, so it finds nothing',
-  (query) => expect(find(query)).toEqual([]),
+test.each([
+  'médico',
+  'medico a domicilio',
+  'cortar el pelo',
+  'cut her hair',
+  'hearing aid',
+  'Hearing aids',
+  'panic button',
+  'wound dressing',
+  'flu jab',
+  'transport to hospital',
+  'dog walking',
+  'weight loss',
+  'music therapy',
+  'day centre',
+  'botón de pánico',
+  'vacuna de la gripe',
+  'limpieza de oídos',
+  'alquiler de silla de ruedas',
+  'pérdida de peso',
+  'seguridad social',
+])('"%s" is not on offer, so it finds nothing', (query) =>
+  expect(find(query)).toEqual([]),
 );
+
+test('a catalogue that does offer such a thing finds it', () => {
+  const searchWords = { en: ['hearing aid'], es: ['audífono'] };
+  const hearing = { ...catalogue[0], id: 'hearing', searchWords };
+  const findThere = serviceFinder([...catalogue, hearing]);
+  expect(findThere('hearing aids')[0]).toBe(hearing);
+  expect(findThere('audifonos')).toEqual([hearing]);
+});
 
 test('a whole word is not read as the beginning of another', () => {
   expect(find('foot pain')).not.toContain('custom-quote');

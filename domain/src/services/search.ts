@@ -1,29 +1,38 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchResult } from 'minisearch';
 import { foldText } from '../input/fields';
 import type { Wording } from '../input/wording';
 import type { CatalogueEntry } from './service';
-
-// Compared before accents are dropped, or "uña" would be the article "una".
-const fillerWords = new Set(
-  `a about after an and any are as at be been but by can cannot cant do does
-  doesn for from get gets got had has have he her him his how i if in is it its
-  keeps me my no not of on or our out own s she since so some someone t that the
-  their them they this to too up very was we when who with won
-  bad cut cortar cortarse need needs want wants help home house trouble problem problems service
-  father mother dad mum mom grandma grandpa husband wife
-  al algo alguien bien como con cuando de del desde el ella en es esta está
-  estoy ha hace han hay la las le lo los mal mas más mi mis mucho muy para pero
-  por que qué se sin su sus tengo tiene un una y ya puede puedo cuesta
-  necesita necesito quiero ayuda casa domicilio problema problemas servicio
-  padre madre papá mamá abuelo abuela marido mujer`.split(/\s+/),
-);
+import {
+  fillerWords,
+  linkWords,
+  otherTrades,
+  vagueWords,
+} from './search-words';
 
 const MOST_QUERY_CHARACTERS = 200;
 const SHARE_OF_BEST_SCORE = 0.35;
 
+const fillers = new Set(fillerWords);
+const vague = new Set(vagueWords.map(toTerm));
+
 function toTerm(word: string): string | null {
-  if (fillerWords.has(word.toLowerCase())) return null;
+  if (fillers.has(word.toLowerCase())) return null;
   return foldText(word).replace(/(...)s$/, '$1');
+}
+
+function wordsOf(text: string): string[] {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function termsOf(text: string): string[] {
+  return wordsOf(text).flatMap((word) => toTerm(word) ?? []);
+}
+
+/** Where `phrase` begins among `terms`, or -1. */
+function placeOf(phrase: string[], terms: string[]): number {
+  return terms.findIndex((_, start) =>
+    phrase.every((term, at) => terms[start + at] === term),
+  );
 }
 
 function inBoth(...wordings: Wording[]): string {
@@ -56,6 +65,20 @@ export function serviceFinder<Entry extends CatalogueEntry>(
   services: Entry[],
 ): (query: string) => Entry[] {
   const index = indexOf(services);
+  const names = services.map(({ wording }) => termsOf(inBoth(wording.name)));
+  const listed = services
+    .flatMap(({ searchWords: { en, es } }) => [...en, ...es])
+    .map(termsOf);
+  const telling = new Set(
+    [...names, ...listed.filter(({ length }) => length === 1)]
+      .flat()
+      .filter((term) => !vague.has(term)),
+  );
+  const notOffered = otherTrades
+    .map(termsOf)
+    .filter((trade) =>
+      [...names, ...listed].every((terms) => placeOf(trade, terms) < 0),
+    );
 
   // A word that the catalogue knows is no typo and no beginning:
   // "food" must not find "foot", nor "pain" "painting".
@@ -63,13 +86,50 @@ export function serviceFinder<Entry extends CatalogueEntry>(
     return index.search(term, { processTerm: String }).length === 0;
   }
 
-  return (query) => {
-    const text = query.normalize().slice(0, MOST_QUERY_CHARACTERS).trim();
-    const hits = index.search(text, {
+  function search(text: string): SearchResult[] {
+    return index.search(text, {
       prefix: (term, position, terms) =>
         (term.length > 3 || position === terms.length - 1) && isUnknown(term),
       fuzzy: (term) => term.length > 6 && isUnknown(term) && 0.2,
     });
+  }
+
+  function isStrange(word: string | undefined): boolean {
+    return !!word && !fillers.has(word) && search(word).length === 0;
+  }
+
+  /** It names a service whatever stands beside it, as in "swollen feet". */
+  function isTelling(word: string): boolean {
+    return search(word).some(({ terms }) => terms.some((t) => telling.has(t)));
+  }
+
+  /** The words of a clause that may be about something on offer. */
+  function relevantWords(clause: string): string[] {
+    const terms = termsOf(clause);
+    // With the word on each side: "flu jab" is not about flu.
+    const foreign = notOffered.flatMap((trade) => {
+      const start = placeOf(trade, terms);
+      return start < 0
+        ? []
+        : terms.slice(Math.max(start - 1, 0), start + trade.length + 1);
+    });
+    if (foreign.length > 0) {
+      return wordsOf(clause).filter(
+        (word) => isTelling(word) && !foreign.includes(toTerm(word) ?? ''),
+      );
+    }
+    return wordsOf(clause)
+      .filter((word) => !linkWords.includes(word))
+      .filter(
+        (word, at, words) =>
+          isTelling(word) || ![words[at - 1], words[at + 1]].some(isStrange),
+      );
+  }
+
+  return (query) => {
+    const text = query.normalize().slice(0, MOST_QUERY_CHARACTERS).trim();
+    const clauses = text.split(/[,.;]|\s(?:and|but|y|pero)\s/i);
+    const hits = search(clauses.flatMap(relevantWords).join(' '));
     const [best] = hits;
     if (!best) {
       // A filler word such as "home" still finds the names that hold it.
