@@ -1,24 +1,30 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { CirclesModule } from './circles/circles.module';
 import { LiveModule } from './live/live.module';
 import { InboxModule } from './inbox/inbox.module';
 import { MeModule } from './me/me.module';
 import { MembersModule } from './members/members.module';
+import { PairingModule } from './pairing/pairing.module';
 import { RecordsModule } from './records/records.module';
 import { RequestsModule } from './requests/requests.module';
 import { OperatorModule } from './operator/operator.module';
 import { ReviewModule } from './review/review.module';
 import { UpkeepModule } from './upkeep/upkeep.module';
+import { WorkModule } from './work/work.module';
 
 @Module({
   imports: [
     // One line for each feature.
+    WorkModule,
     AuthModule,
     LiveModule,
     InboxModule,
     MeModule,
     ReviewModule,
     MembersModule,
+    CirclesModule,
+    PairingModule,
     RecordsModule,
     RequestsModule,
     OperatorModule,

@@ -15,8 +15,8 @@ import { signedOut } from '../access/caller';
 import { findCirclesOf, insertMembership } from '../db/queries/circles';
 import { lockUser } from '../db/queries/users';
 import type { UserRow } from '../db/schema/accounts';
-import type { Work } from '../records/circle-work';
-import type { LockedCircle } from '../records/locked-circle';
+import type { Work } from '../work/circle-work';
+import type { LockedCircle } from '../work/locked-circle';
 
 export type InCircle = { work: Work; circle: LockedCircle };
 

@@ -21,8 +21,8 @@ import {
 import { deletePairingCodesOf } from '../db/queries/pairing-codes';
 import type { CircleRow } from '../db/schema/circles';
 import { Clock } from '../platform/clock';
-import { CircleWork } from '../records/circle-work';
-import type { LockedCircle } from '../records/locked-circle';
+import { CircleWork } from '../work/circle-work';
+import type { LockedCircle } from '../work/locked-circle';
 import { lockActingUser, requireRoomForCircle, welcome } from './arrival';
 import { codeNotFound, hasExpired, newInvite } from './codes';
 

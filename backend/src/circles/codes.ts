@@ -2,7 +2,7 @@ import { DAY, INVITE_CODE_LENGTH, Refusal, toIso } from '@family-care/domain';
 import { randomInt } from 'node:crypto';
 import { findCircleByInvite } from '../db/queries/circles';
 import type { CircleRow } from '../db/schema/circles';
-import type { Work } from '../records/circle-work';
+import type { Work } from '../work/circle-work';
 
 /** Without 0, O, 1, I and L, which people misread. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

@@ -18,7 +18,7 @@ import {
 import { parseRows } from '../db/queries/records';
 import { findRecordsById } from '../db/queries/reviews';
 import { TimedJobs } from '../platform/timed-jobs';
-import { CircleWork, type Work } from '../records/circle-work';
+import { CircleWork, type Work } from '../work/circle-work';
 
 const MOST_LISTED = 100;
 const KEPT_FOR = 90 * DAY;

@@ -32,7 +32,7 @@ import type { UserRow } from '../db/schema/accounts';
 import { followProfile } from '../members/own-members';
 import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
-import { CircleWork } from '../records/circle-work';
+import { CircleWork } from '../work/circle-work';
 
 const wrongPassword = invalid('currentPassword', 'wrongPassword', {
   en: 'This is not your current password.',

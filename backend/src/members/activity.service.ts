@@ -6,7 +6,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import type { Caller } from '../access/caller';
-import { CircleWork } from '../records/circle-work';
+import { CircleWork } from '../work/circle-work';
 import { lockOwnMembers } from './own-members';
 
 @Injectable()

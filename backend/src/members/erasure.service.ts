@@ -16,9 +16,9 @@ import {
   findCircleIdsEverOf,
   findRecordsAbout,
 } from '../db/queries/traces';
-import { CircleWork } from '../records/circle-work';
-import { Departures } from '../records/departures';
-import type { LockedCircle } from '../records/locked-circle';
+import { CircleWork } from '../work/circle-work';
+import { Departures } from '../work/departures';
+import type { LockedCircle } from '../work/locked-circle';
 import { MembersService, pairedUserOf } from './members.service';
 
 const ownAccount = movedOn('hasAccount', {

@@ -12,10 +12,10 @@ import { newInvite } from '../circles/codes';
 import { deleteMembership } from '../db/queries/circles';
 import { deletePairingCode } from '../db/queries/pairing-codes';
 import { deleteInboxItemsFor, deleteUser } from '../db/queries/traces';
-import { CircleWork, type Work } from '../records/circle-work';
-import { Departures } from '../records/departures';
-import { judgeWrite } from '../records/judge-write';
-import { wantedOf } from '../records/wanted';
+import { CircleWork, type Work } from '../work/circle-work';
+import { Departures } from '../work/departures';
+import { judgeWrite } from '../work/judge-write';
+import { wantedOf } from '../work/wanted';
 
 /** The user who exists only as this member, having signed in by a pairing code. */
 export function pairedUserOf({ access, userId }: Member): string | null {

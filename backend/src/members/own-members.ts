@@ -1,7 +1,7 @@
 import { memberOfUser, type Member, type User } from '@family-care/domain';
 import { findCirclesOf } from '../db/queries/circles';
-import type { Work } from '../records/circle-work';
-import type { LockedCircle } from '../records/locked-circle';
+import type { Work } from '../work/circle-work';
+import type { LockedCircle } from '../work/locked-circle';
 
 type Profile = Pick<User, 'id' | 'name' | 'phone'>;
 

@@ -1,9 +1,12 @@
 import {
+  circleSchema,
   codeInput,
   localeOf,
   memberSchema,
+  PAIRING_CODE_LENGTH,
   pairingCodeSchema,
   sessionSchema,
+  type Circle,
   type Member,
   type PairingCode,
   type Session,
@@ -18,8 +21,9 @@ import {
   type Caller,
   type CircleCaller,
 } from '../access/caller';
-import { CodeGuesses } from '../circles/code-guesses';
+import { CirclesService } from '../circles/circles.service';
 import { Input, PathInput, Replies } from '../http/schemas';
+import { CodeGuesses } from './code-guesses';
 import { PairingService } from './pairing.service';
 
 const CODE_PATH = 'circles/:circleId/members/:id/pairing-code';
@@ -27,6 +31,7 @@ const CODE_PATH = 'circles/:circleId/members/:id/pairing-code';
 @Controller()
 export class PairingController {
   constructor(
+    private readonly circles: CirclesService,
     private readonly pairing: PairingService,
     private readonly guesses: CodeGuesses,
   ) {}
@@ -49,6 +54,25 @@ export class PairingController {
     @PathInput('id') memberId: string,
   ): Promise<Member> {
     return this.pairing.end(caller, memberId);
+  }
+
+  /** People type either sort of code into the same field. */
+  @Post('circles/join')
+  @HttpCode(200)
+  @Allow('account')
+  @Replies(circleSchema)
+  join(
+    @Acting() caller: Caller,
+    @Input(codeInput) { code }: z.output<typeof codeInput>,
+    @Network() network: string,
+  ): Promise<Circle> {
+    const { userId } = caller;
+    const sort = code.length === PAIRING_CODE_LENGTH ? 'pairing' : 'invite';
+    return this.guesses.attempt({ sort, network, userId }, () =>
+      sort === 'pairing'
+        ? this.pairing.join(caller, code)
+        : this.circles.join(caller, code),
+    );
   }
 
   @Post('auth/pair')

@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
-import { CodeGuesses } from '../circles/code-guesses';
+import { CirclesModule } from '../circles/circles.module';
+import { CodeGuesses } from './code-guesses';
 import { PairingController } from './pairing.controller';
 import { PairingService } from './pairing.service';
 
 @Module({
+  imports: [CirclesModule],
   controllers: [PairingController],
   providers: [CodeGuesses, PairingService],
-  exports: [PairingService],
 })
 export class PairingModule {}

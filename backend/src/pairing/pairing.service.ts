@@ -25,8 +25,8 @@ import {
 import { endSessionsOf, startSession } from '../db/queries/sessions';
 import { findUser, insertUser, toUser } from '../db/queries/users';
 import type { UserRow } from '../db/schema/accounts';
-import { CircleWork, type Work } from '../records/circle-work';
-import type { LockedCircle } from '../records/locked-circle';
+import { CircleWork, type Work } from '../work/circle-work';
+import type { LockedCircle } from '../work/locked-circle';
 import { claim } from './claim';
 
 const CODE_LIFE = DAY;

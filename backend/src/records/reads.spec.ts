@@ -10,7 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { createFamily, type TestFamily } from '../testing/test-family';
 import { useTestServer } from '../testing/test-server';
-import { CircleWork } from './circle-work';
+import { CircleWork } from '../work/circle-work';
 
 const server = useTestServer();
 let home: TestFamily;

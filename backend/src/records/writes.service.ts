@@ -18,9 +18,9 @@ import { commitChanges } from '../db/queries/commit';
 import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
 import { ReviewService } from '../review/review.service';
-import { CircleWork } from './circle-work';
-import { judgeWrite } from './judge-write';
-import type { Wanted } from './locked-circle';
+import { CircleWork } from '../work/circle-work';
+import { judgeWrite } from '../work/judge-write';
+import type { Wanted } from '../work/locked-circle';
 
 @Injectable()
 export class WritesService {

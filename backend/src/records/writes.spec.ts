@@ -4,7 +4,7 @@ import { findCircle, updateCircle } from '../db/queries/circles';
 import * as commit from '../db/queries/commit';
 import { createFamily, type TestFamily } from '../testing/test-family';
 import { useTestServer } from '../testing/test-server';
-import { CircleWork } from './circle-work';
+import { CircleWork } from '../work/circle-work';
 
 const server = useTestServer();
 let home: TestFamily;

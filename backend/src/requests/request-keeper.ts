@@ -13,7 +13,7 @@ import {
   type StoredRequest,
 } from '../db/queries/requests';
 import { findUser } from '../db/queries/users';
-import type { Work } from '../records/circle-work';
+import type { Work } from '../work/circle-work';
 import { ServicesService } from '../services/services.service';
 
 type Change = {

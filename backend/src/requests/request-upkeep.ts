@@ -7,8 +7,8 @@ import {
   lockRequests,
 } from '../db/queries/requests';
 import { TimedJobs } from '../platform/timed-jobs';
-import { CircleWork } from '../records/circle-work';
-import { Departures, type Leaving } from '../records/departures';
+import { CircleWork } from '../work/circle-work';
+import { Departures, type Leaving } from '../work/departures';
 import { RequestKeeper } from './request-keeper';
 
 /** What happens to requests with nobody acting: time passes, and people go. */

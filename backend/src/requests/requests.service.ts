@@ -26,7 +26,7 @@ import {
 } from '../db/queries/requests';
 import { lockUser } from '../db/queries/users';
 import { Clock } from '../platform/clock';
-import { CircleWork } from '../records/circle-work';
+import { CircleWork } from '../work/circle-work';
 import { ServicesService } from '../services/services.service';
 import { RequestKeeper } from './request-keeper';
 

@@ -20,7 +20,7 @@ import {
   type DueCircle,
   type Lookup,
 } from '../db/queries/reviews';
-import type { Work } from '../records/circle-work';
+import type { Work } from '../work/circle-work';
 
 const newsKinds: Kind[] = [
   'absences',

@@ -1,9 +1,8 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { TimedJobs } from '../platform/timed-jobs';
 import { AlertMailsService } from './alert-mails.service';
 import { ReviewService } from './review.service';
 
-@Global()
 @Module({
   providers: [ReviewService, AlertMailsService],
   exports: [ReviewService],

@@ -7,7 +7,7 @@ import { parseRows } from '../db/queries/records';
 import { claimCircles, findRecordsById } from '../db/queries/reviews';
 import { Clock } from '../platform/clock';
 import { Log } from '../platform/log';
-import { CircleWork } from '../records/circle-work';
+import { CircleWork } from '../work/circle-work';
 import { reviewBatch } from './review-batch';
 
 /** Small enough that a write to a claimed circle hardly waits. */

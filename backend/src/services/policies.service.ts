@@ -13,7 +13,7 @@ import { Database } from '../db/database';
 import { listPolicyHolders } from '../db/queries/policies';
 import { lockRequests, updateRequest } from '../db/queries/requests';
 import { lockUser, updateUser } from '../db/queries/users';
-import { CircleWork, type Work } from '../records/circle-work';
+import { CircleWork, type Work } from '../work/circle-work';
 
 @Injectable()
 export class PoliciesService {

@@ -1,6 +1,6 @@
 import { toIso, type Member } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
-import { CircleWork } from '../records/circle-work';
+import { CircleWork } from '../work/circle-work';
 import type { TestServer } from './test-server';
 
 /** Stores an open alert about a member, with no cause behind it. Returns its id. */

@@ -3,8 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../db/database';
 import { findCirclesWithOneOffTicksBefore } from '../db/queries/upkeep';
 import { TimedJobs } from '../platform/timed-jobs';
-import { CircleWork } from '../records/circle-work';
-import { wantedOf } from '../records/wanted';
+import { CircleWork } from '../work/circle-work';
+import { wantedOf } from '../work/wanted';
 
 /** Keeps finished one-off tasks from filling the task limit and every phone. */
 @Injectable()
