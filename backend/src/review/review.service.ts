@@ -1,6 +1,5 @@
 import { MINUTE, toIso, type Reminder } from '@family-care/domain';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import { setTimeout } from 'node:timers/promises';
 import { Database } from '../db/database';
 import { updateCircle } from '../db/queries/circles';
 import { parseRows } from '../db/queries/records';
@@ -42,11 +41,7 @@ export class ReviewService implements OnModuleDestroy {
 
   async reviewDue(dueBy: number): Promise<void> {
     while (!this.isStopping) {
-      const began = performance.now();
       if ((await this.reviewSome(dueBy)) < BATCH) return;
-      // Nothing else runs while the embedded database does, so requests get a share.
-      if (!this.database.pool)
-        await setTimeout((performance.now() - began) / 2);
     }
   }
 

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../db/database';
-import { checkpoint, vacuum } from '../db/queries/upkeep';
+import { checkpoint, discardPlans, vacuum } from '../db/queries/upkeep';
 import { TimedJobs } from '../platform/timed-jobs';
 
 /**
@@ -16,7 +16,7 @@ export class EmbeddedUpkeep {
     jobs.add({
       name: 'checkpoint',
       everyMs: 5 * MINUTE,
-      run: () => checkpoint(db),
+      run: () => checkpoint(db).then(() => discardPlans(db)),
     });
   }
 }
