@@ -21,7 +21,7 @@ export class TooManyTries extends Refusal {
       code: 'tooManyTries',
       text: {
         en: `Too many tries. Try again in ${minutes} min.`,
-        es: `Demasiados intentos. Vuelve a probar en ${minutes} min.`,
+        es: `Demasiados intentos. Vuelve a intentarlo en ${minutes} min.`,
       },
     });
   }

@@ -13,7 +13,7 @@ import { routeOf } from './request-log';
 
 const unreadable = invalid('body', 'unreadable', {
   en: 'The request could not be read.',
-  es: 'No se ha podido leer la solicitud.',
+  es: 'No se han podido leer los datos enviados.',
 });
 
 const tooLarge = new Refusal({
@@ -30,7 +30,7 @@ const unavailable = new Refusal({
   code: 'unavailable',
   text: {
     en: 'The service is not available right now. Try again in a moment.',
-    es: 'El servicio no está disponible ahora. Vuelve a probar en un momento.',
+    es: 'El servicio no está disponible ahora. Vuelve a intentarlo en un momento.',
   },
 });
 
