@@ -1,12 +1,20 @@
 import { ExpressAdapter } from '@nestjs/platform-express';
-import type { Express } from 'express';
+import type { Express, Response } from 'express';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
+import { sendJson } from './send-json';
 
-/**
- * Express swaps the prototype of every request and response, after which V8
- * runs all of Node's HTTP code slowly. These are born with the right one.
- */
 export class ExpressServer extends ExpressAdapter {
+  /** Whatever a route returns is sent as JSON. */
+  override reply(response: Response, body: unknown, status?: number): void {
+    if (status) response.status(status);
+    if (body === undefined) response.end();
+    else sendJson(response, JSON.stringify(body));
+  }
+
+  /**
+   * Express swaps the prototype of every request and response, after which V8
+   * runs all of Node's HTTP code slowly. These are born with the right one.
+   */
   override initHttpServer(): void {
     const app = this.getInstance<Express>();
     class AppRequest extends IncomingMessage {}

@@ -26,7 +26,7 @@ import { Allow } from '../access/allow';
 import { Acting, type CircleCaller } from '../access/caller';
 import { Accepts, QueryInput, Replies } from '../http/schemas';
 import { ListsService } from './lists.service';
-import { sendJson } from './send-json';
+import { sendJson } from '../http/send-json';
 import { WritesService } from './writes.service';
 
 function pathOf(kind: Kind): string {
@@ -67,17 +67,12 @@ function writer(kind: Kind): Type {
     @Allow('member')
     @Accepts(ruleOf(kind).input)
     @Replies(recordSchemas[kind])
-    async put(
+    put(
       @Acting() caller: CircleCaller,
       @Param('id') id: string,
       @Body() body: unknown = {},
-      @Res() response: Response,
-    ): Promise<void> {
-      const write = { method: 'PUT', kind, id, body } as const;
-      sendJson(
-        response,
-        JSON.stringify(await this.writes.write(caller, write)),
-      );
+    ): Promise<Stored> {
+      return this.writes.write(caller, { method: 'PUT', kind, id, body });
     }
   }
   return named(kind, Writer);

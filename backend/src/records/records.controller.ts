@@ -38,7 +38,7 @@ import {
 } from '../http/schemas';
 import { ChangesService } from './changes.service';
 import { ListsService } from './lists.service';
-import { sendJson } from './send-json';
+import { sendJson } from '../http/send-json';
 import { WritesService } from './writes.service';
 
 const changesInput = z.object({

@@ -1,9 +1,4 @@
-import {
-  Module,
-  type MiddlewareConsumer,
-  type NestModule,
-} from '@nestjs/common';
-import compression from 'compression';
+import { Module } from '@nestjs/common';
 import { PoliciesController } from '../services/policies.controller';
 import { ServicesController } from '../services/services.controller';
 import { ServicesModule } from '../services/services.module';
@@ -18,9 +13,4 @@ import { RequestsService } from './requests.service';
   controllers: [ServicesController, PoliciesController, RequestsController],
   providers: [RequestKeeper, RequestUpkeep, RequestsService],
 })
-export class RequestsModule implements NestModule {
-  /** The catalogue is some 35 kB of prose, and phones fetch it often. */
-  configure(consumer: MiddlewareConsumer): void {
-    consumer.apply(compression()).forRoutes('requests/services');
-  }
-}
+export class RequestsModule {}
