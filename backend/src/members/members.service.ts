@@ -22,6 +22,18 @@ export function pairedUserOf({ access, userId }: Member): string | null {
   return access === 'account' ? null : userId;
 }
 
+/** The item belongs to no circle, since the circle's own go with the member. */
+async function tellRemoved(
+  { work, circle }: InCircle,
+  { id, userId, access }: Member,
+): Promise<void> {
+  if (!userId || access !== 'account') return;
+  const { name, version } = circle.row;
+  const cause = `${id}:${version}`;
+  const facts = { removedFrom: name };
+  await work.deliver([{ userId, kind: 'memberLeft', cause, facts }]);
+}
+
 @Injectable()
 export class MembersService {
   constructor(
@@ -41,6 +53,9 @@ export class MembersService {
         await this.seeOut({ work, circle }, { member, erased: false });
         const news = { kind: 'memberLeft', memberId: member.id } as const;
         await tellCircle({ work, circle }, news);
+        if (member.id !== caller.memberId) {
+          await tellRemoved({ work, circle }, member);
+        }
         const pairedUser = pairedUserOf(member);
         if (pairedUser) await this.eraseUser(work, pairedUser);
       }
