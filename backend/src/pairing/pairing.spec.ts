@@ -92,6 +92,28 @@ it.each(['/circles/join', '/auth/pair'])(
   },
 );
 
+it.each(['/circles/join', '/auth/pair'])(
+  'lets a signed-in relative who never paired claim her membership through %s',
+  async (route) => {
+    const medicine = await home.addMedicine();
+    const rosa = await server.signUp({ name: 'Rosa' });
+    const code = await home.pairingCode();
+    await rosa.post(route, { code }).expect(200);
+
+    expect(await home.get('/members', rosa)).toHaveLength(3);
+    expect(await home.memberOf(rosa)).toMatchObject({
+      id: home.grandma.id,
+      isCaredFor: true,
+      access: 'account',
+    });
+    expect(await home.get('/medications', rosa)).toEqual([medicine]);
+    expect(await comingsAndGoings(server, home.ben)).toEqual([
+      `memberJoined ${home.grandma.id}`,
+    ]);
+    await pairWith(code).expect(403);
+  },
+);
+
 it('does not let a member become the relative, and keeps the code', async () => {
   const code = await home.pairingCode();
   const { body } = await home.ana.post('/circles/join', { code }).expect(409);
