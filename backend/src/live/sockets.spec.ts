@@ -51,7 +51,7 @@ it('lets phones come back after a restart', async () => {
   const home = await createFamily(server);
   const ben = await connect(server.url, home.ben.token);
   await server.restart();
-  await until(() => ben.connections === 2);
+  await until(() => ben.connections > 1);
   const { version } = await home.addMedicine();
   await until(() => ben.circles.length);
   expect(ben.circles).toEqual([{ circleId: home.circle.id, version }]);

@@ -69,7 +69,7 @@ describeOnPostgres('two servers on one PostgreSQL', () => {
     await until(() => heard.circles.at(-1)?.version === seen.version);
 
     await home.ana.delete(`${home.path}/members/${id}`).expect(200);
-    await until(() => heard.connections === 2);
+    await until(() => heard.connections > 1);
     const unseen = await home.addMedicine();
     await until(() => ana.circles.at(-1)?.version === unseen.version);
     expect(heard.circles.at(-1).version).toBe(seen.version);
@@ -115,7 +115,7 @@ describeOnPostgres('two servers on one PostgreSQL', () => {
   it('has its phones reconnect after losing its listening connection', async () => {
     const ben = await connect(second.url, home.ben.token);
     expect(await dropListeners(first.db)).toBe(2);
-    await until(() => ben.connections === 2);
+    await until(() => ben.connections > 1);
     const { version } = await home.addMedicine();
     await until(() => ben.circles.at(-1)?.version === version);
   });

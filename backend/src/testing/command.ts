@@ -1,23 +1,30 @@
+import { tryLock } from 'fs-native-extensions';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { closeSync, mkdtempSync, openSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Environment } from '../settings';
+import { until } from './test-socket';
 
 const root = join(__dirname, '../../..');
 export const dist = join(root, 'dist');
 
+/** Test files run side by side, and one must not rebuild under another. */
+async function buildAlone() {
+  const lock = openSync(join(root, 'node_modules/build.lock'), 'a');
+  try {
+    await until(() => tryLock(lock));
+    execFileSync(process.execPath, [join(root, 'scripts/build.mjs'), 'server']);
+  } finally {
+    closeSync(lock);
+  }
+}
+
 /** Runs the built `family-care` command in throwaway folders, and clears up after each test. */
 export function useCommand() {
   const cleanUps: (() => unknown)[] = [];
-  beforeAll(
-    () =>
-      void execFileSync(process.execPath, [
-        join(root, 'scripts/build.mjs'),
-        'server',
-      ]),
-  );
+  beforeAll(buildAlone);
   afterEach(async () => {
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
   });
