@@ -7,19 +7,13 @@ import {
 import { Controller, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { z } from 'zod';
 import { Allow } from '../access/allow';
-import {
-  Acting,
-  type Caller,
-  type CircleCaller,
-} from '../access/caller';
+import { Acting, type Caller, type CircleCaller } from '../access/caller';
 import { Input, Replies } from '../http/schemas';
 import { CirclesService } from './circles.service';
 
 @Controller('circles')
 export class CirclesController {
-  constructor(
-    private readonly circles: CirclesService,
-  ) {}
+  constructor(private readonly circles: CirclesService) {}
 
   @Get()
   @Allow('signedIn')
