@@ -66,3 +66,14 @@ it('puts a dose given twice before a missed one, and both before a calm day', ()
     statuses.sort(worstFirst).map(({ flags }) => flags.map((f) => f.kind)),
   ).toEqual([['doseConflict', 'missedDose'], ['missedDose'], []]);
 });
+
+it('keeps a relative in her place for two minutes after her round is recorded', () => {
+  const [due, done] = [testCircle(), testCircle()];
+  due.addMedicine();
+  const { id } = done.addMedicine();
+  done.at('01-10 09:05').put('doses', { ...nine, medicationId: id });
+  const orderAt = (time) =>
+    worstFirst(statusOf(done.at(time)), statusOf(due.at(time)));
+  expect(orderAt('01-10 09:06')).toBe(0);
+  expect(orderAt('01-10 09:07')).toBeGreaterThan(0);
+});

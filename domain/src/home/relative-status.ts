@@ -17,7 +17,7 @@ import type { Member } from '../members/member';
 import { absenceAt, localDate } from '../members/member-time';
 import { latestReadings } from '../records/cache-window';
 import type { CircleRecords } from '../records/kinds';
-import { DAY } from '../time/instants';
+import { DAY, MINUTE } from '../time/instants';
 
 /** Something that needs a person. The kinds are those of the alerts. */
 export type Concern =
@@ -36,12 +36,17 @@ const worstToLeast: Concern['kind'][] = [
 
 const DAYS_TO_LOOK_AHEAD = 31;
 
+/** Long enough to see that a round was recorded, and to undo it. */
+const KEEPS_PLACE_FOR = 2 * MINUTE;
+
 export type RelativeStatus = {
   /** Worst first. */
   flags: Concern[];
   today: DoseCounts;
   /** The rounds in their hour, recorded or not. */
   atHand: Round[];
+  /** One of those is open, or was until a moment ago. */
+  isAtRound: boolean;
   /** The first open round that isn't missed. */
   next: Round | undefined;
   absence: Absence | undefined;
@@ -87,10 +92,16 @@ export function relativeStatus(subject: Subject): RelativeStatus {
   const today = localDate(member, now);
   const doses = dosesAround(subject);
   const rounds = currentRounds(subject, doses);
+  const atHand = rounds.filter(
+    ({ at }) => at <= now && now < at + MISSED_AFTER,
+  );
+  const holdsPlace = ({ recordedAt }: Dose): boolean =>
+    recordedAt === null || now - Date.parse(recordedAt) < KEEPS_PLACE_FOR;
   return {
     flags: concernsOf(subject, doses, rounds),
     today: countDoses(doses.filter(({ date }) => date === today)),
-    atHand: rounds.filter(({ at }) => at <= now && now < at + MISSED_AFTER),
+    atHand,
+    isAtRound: atHand.some((round) => round.doses.some(holdsPlace)),
     next:
       roundsOf(doses, now).find(isStillToCome) ??
       nextRound(subject, DAYS_TO_LOOK_AHEAD),
@@ -98,12 +109,12 @@ export function relativeStatus(subject: Subject): RelativeStatus {
   };
 }
 
-function rankOf({ flags: [worst], next }: RelativeStatus): number {
+function rankOf({ flags: [worst], isAtRound }: RelativeStatus): number {
   if (worst) return worstToLeast.indexOf(worst.kind);
-  return worstToLeast.length + (next?.state === 'due' ? 0 : 1);
+  return worstToLeast.length + (isAtRound ? 0 : 1);
 }
 
-/** Sorts flagged relatives first, then those with a round due. */
+/** Sorts flagged relatives first, then those with a round due. Recording it doesn't move them at once. */
 export function worstFirst(a: RelativeStatus, b: RelativeStatus): number {
   return rankOf(a) - rankOf(b);
 }

@@ -1,33 +1,39 @@
-import { currentMembers, relativesOf } from '@family-care/domain';
+import {
+  currentMembers,
+  relativesOf,
+  type CircleRecords,
+} from '@family-care/domain';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Panel, RowCard } from '../../components';
 import { useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import type { CircleView } from '../../store';
 import { homeStrings } from './strings';
 
 /** What belongs to the whole circle rather than to one relative. */
-export function FamilyPanel({
-  view: { circle, records },
+export const FamilyPanel = memo(function FamilyPanel({
+  circleId,
+  name,
+  members: everyone,
   offersRelative,
-}: {
-  view: CircleView;
+}: Pick<CircleRecords, 'members'> & {
+  circleId: string;
+  name: string;
   /** For a circle with nobody to care for, when Home doesn't already offer it. */
   offersRelative: boolean;
 }): ReactElement {
   const t = useStrings(homeStrings);
   const format = useFormat();
-  const circleId = circle.id;
+  const records = { members: everyone };
   const members = currentMembers(records);
   const isAlone = members.filter(({ userId }) => userId).length === 1;
 
   return (
-    <Panel title={t('family.title')} name={circle.name}>
+    <Panel title={t('family.title')} name={name}>
       {offersRelative && (
         <RowCard
           icon={HeartHandshake}
@@ -59,4 +65,4 @@ export function FamilyPanel({
       )}
     </Panel>
   );
-}
+});

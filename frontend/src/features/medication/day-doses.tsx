@@ -11,6 +11,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Panel, Text } from '../../components';
 import { useStrings } from '../../i18n';
 import { useNow } from '../../store';
+import { TapGuard } from '../shared/tap-guard';
 import type { Subject } from '../shared/with-relative';
 import { AsNeededRow } from './as-needed-row';
 import { DoseRow, type OpenDose } from './dose-row';
@@ -18,7 +19,6 @@ import { DoseSheet } from './dose-sheet';
 import { RoundPanel } from './round-panel';
 import { SkipSheet } from './skip-sheet';
 import { medicationStrings } from './strings';
-import { TapGuard } from './tap-guard';
 
 type Opened = { doseId: string; sheet: Parameters<OpenDose>[1] };
 

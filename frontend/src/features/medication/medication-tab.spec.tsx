@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { testFamily } from '../../sync/testing/test-family';
 import { doing, press, renderApp, type } from '../../testing/render-app';
-import { GUARD_MS } from './tap-guard';
+import { GUARD_MS } from '../shared/tap-guard';
 
 async function openAt(now, ...medicines) {
   const family = await testFamily({ now });
