@@ -1,14 +1,14 @@
 import { localDate, sortedSet, type Concern } from '@family-care/domain';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components';
-import { useFormat, useStrings } from '../../i18n';
+import { capitalised, useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useNow } from '../../store';
 import { AlertActions } from '../inbox/alert-actions';
 import { useReadingWords } from '../measurements/use-reading-words';
 import { medicationStrings } from '../medication/strings';
 import { useMissedNote } from '../medication/use-missed-note';
-import { capitalised, useMedicineWords } from '../medication/wording';
+import { useMedicineWords } from '../medication/wording';
 import type { Subject } from '../shared/with-relative';
 import { homeStrings } from './strings';
 

@@ -1,5 +1,4 @@
 import {
-  daysBetween,
   localDate,
   localTime,
   type ChangedAspect,
@@ -11,7 +10,14 @@ import {
   type Schedule,
 } from '@family-care/domain';
 import { useMemo } from 'react';
-import { translate, useFormat, useLocale, type Format } from '../../i18n';
+import {
+  capitalised,
+  translate,
+  useFormat,
+  useLocale,
+  type Format,
+} from '../../i18n';
+import { farDay, nearDay } from '../shared/use-day-name';
 import { medicineWordingStrings } from './wording-strings';
 
 export type MedicineWords = {
@@ -27,12 +33,6 @@ export type MedicineWords = {
   /** The same without "today". */
   briefMoment: (member: Member, at: number, now: number) => string;
 };
-
-const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
-
-export function capitalised(text: string): string {
-  return text.replace(/^./, (first) => first.toUpperCase());
-}
 
 export function medicineWords(locale: Locale, format: Format): MedicineWords {
   const t = translate(medicineWordingStrings, locale);
@@ -91,8 +91,11 @@ export function medicineWords(locale: Locale, format: Format): MedicineWords {
 
   function moment(member: Member, at: number, now: number): string {
     const [date, time] = [localDate(member, at), localTime(member, at)];
-    const day = nearDays[daysBetween(localDate(member, now), date) + 1];
-    return day ? t(`day.${day}`, { time }) : `${format.day(date)}, ${time}`;
+    const today = localDate(member, now);
+    const day = nearDay(date, today);
+    return day
+      ? t(`day.${day}`, { time })
+      : `${farDay(format, { date, today })}, ${time}`;
   }
 
   return {
@@ -100,12 +103,14 @@ export function medicineWords(locale: Locale, format: Format): MedicineWords {
     moment,
     schedule(prescription, today) {
       const { startDate, endDate, everyDays } = prescription;
+      const named = (date: string): string =>
+        farDay(format, { date, today, style: 'shortDate' });
       let schedule = pattern(prescription);
       if (startDate > today || everyDays) {
-        schedule = t('from', { schedule, date: format.shortDate(startDate) });
+        schedule = t('from', { schedule, date: named(startDate) });
       }
       return endDate
-        ? t('until', { schedule, date: format.shortDate(endDate) })
+        ? t('until', { schedule, date: named(endDate) })
         : schedule;
     },
     status: (status) => t(`status.${status}`),

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row, Text } from '../../components';
+import { capitalised } from '../../i18n';
 
 type Step = { label: string; onPress: () => void; disabled?: boolean };
 
@@ -26,7 +27,7 @@ export function Stepper({
     <Row gap={0}>
       <View aria-live="polite" style={styles.words}>
         <Text variant="panelTitle" heading={2}>
-          {title.charAt(0).toUpperCase() + title.slice(1)}
+          {capitalised(title)}
         </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>

@@ -1,0 +1,31 @@
+import { createFormat } from '../../i18n/format';
+import { medicineWords } from './wording';
+
+jest.mock('../../platform/phone-settings', () => ({}));
+
+const timeZone = 'Europe/Madrid';
+const words = medicineWords('en', createFormat({ locale: 'en', timeZone }));
+
+test('a moment names its year only when that is another', () => {
+  const member = { timeZone, pastZones: [] };
+  const now = Date.parse('2027-01-12T08:00:00Z');
+  const moments = ['2027-01-11', '2027-01-04', '2022-01-13'].map((day) =>
+    words.moment(member, Date.parse(`${day}T05:00:00Z`), now),
+  );
+  expect(moments).toEqual([
+    'yesterday 06:00',
+    'Mon 4 Jan, 06:00',
+    '13 Jan 2022, 06:00',
+  ]);
+});
+
+test("a medicine's last day names its year only when that is another", () => {
+  const daily = { times: ['09:00'], startDate: '2027-01-01' };
+  const schedules = ['2027-02-01', '2028-02-01'].map((endDate) =>
+    words.schedule({ ...daily, endDate }, '2027-01-12'),
+  );
+  expect(schedules).toEqual([
+    'Every day at 09:00, until 1 Feb',
+    'Every day at 09:00, until 1 Feb 2028',
+  ]);
+});
