@@ -1,4 +1,5 @@
 import { formatEuros, type Locale } from '@family-care/domain';
+import { loadDateLanguage } from '../platform/date-languages';
 import { commonStrings } from './strings';
 import { translate } from './translate';
 
@@ -66,6 +67,7 @@ export function createFormat({
   locale: Locale;
   timeZone: string;
 }): Format {
+  loadDateLanguage(locale);
   const tag = languageTags[locale];
   const t = translate(commonStrings, locale);
 

@@ -11,11 +11,12 @@ import '@formatjs/intl-listformat/polyfill-force.js';
 import '@formatjs/intl-listformat/locale-data/en-GB.js';
 import '@formatjs/intl-listformat/locale-data/es.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-GB.js';
-import '@formatjs/intl-datetimeformat/locale-data/es.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-import { phoneTimeZone } from './phone-settings';
+import { loadDateLanguage } from './date-languages';
+import { phoneLocale, phoneTimeZone } from './phone-settings';
+
+// The first language also serves @date-fns/tz, which asks for American English.
+loadDateLanguage(phoneLocale());
 
 // Left alone, the polyfill takes the phone to be in UTC.
 (

@@ -1,0 +1,2 @@
+// Browsers know every language.
+export function loadDateLanguage(): void {}
