@@ -64,7 +64,7 @@ export function RelativeMenu({
           <RowCard
             icon={HandHeart}
             title={t('services')}
-            onPress={closeAnd(() => goTo('Services'))}
+            onPress={closeAnd(() => goTo('ServicesFor', place))}
           />
           {view.isAdmin && (
             <RowCard
