@@ -1,7 +1,7 @@
 import { isPriced, serviceCategories, type Service } from '@family-care/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { Panel, RowCard, StatusLabel } from '../../components';
+import { Gradual, Panel, RowCard, StatusLabel } from '../../components';
 import { useLocale, useStrings } from '../../i18n';
 import { useResource } from '../../store';
 import { catalogue } from '../pricing/catalogue';
@@ -21,25 +21,28 @@ export function PriceList(): ReactElement {
   const priced = value.filter(isPriced);
   return (
     <>
-      {serviceCategories.map((name) => (
-        <Panel key={name} title={t(`category.${name}`)}>
-          {priced
-            .filter(({ category }) => category === name)
-            .map((service) => (
-              <RowCard
-                key={service.id}
-                title={service.wording.name[locale]}
-                detail={`${pair(service)} · ${service.wording.unit[locale]}`}
-                pressIcon={Pencil}
-                onPress={() => setEditing(service)}
-              >
-                {service.samplePrice && (
-                  <StatusLabel tone="warning" label={t('price.sample')} />
-                )}
-              </RowCard>
-            ))}
-        </Panel>
-      ))}
+      <Gradual first={2}>
+        {' '}
+        {serviceCategories.map((name) => (
+          <Panel key={name} title={t(`category.${name}`)}>
+            {priced
+              .filter(({ category }) => category === name)
+              .map((service) => (
+                <RowCard
+                  key={service.id}
+                  title={service.wording.name[locale]}
+                  detail={`${pair(service)} · ${service.wording.unit[locale]}`}
+                  pressIcon={Pencil}
+                  onPress={() => setEditing(service)}
+                >
+                  {service.samplePrice && (
+                    <StatusLabel tone="warning" label={t('price.sample')} />
+                  )}
+                </RowCard>
+              ))}
+          </Panel>
+        ))}
+      </Gradual>{' '}
       {editing && (
         <PriceSheet service={editing} onClose={() => setEditing(undefined)} />
       )}

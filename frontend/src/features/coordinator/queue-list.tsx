@@ -1,8 +1,14 @@
-import { dateInZone, visitStart, type NamedRequest } from '@family-care/domain';
+import {
+  compareText,
+  dateInZone,
+  groupBy,
+  visitStart,
+  type NamedRequest,
+} from '@family-care/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
-import { EmptyState, Panel, Text } from '../../components';
-import { useFormat, useStrings } from '../../i18n';
+import { memo, useState, type ReactElement } from 'react';
+import { Button, EmptyState, Gradual, Panel, Text } from '../../components';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useResource } from '../../store';
 import { RequestRow } from '../requests/request-row';
@@ -10,16 +16,20 @@ import { NotLoaded } from '../shared/not-loaded';
 import { queue } from './desk';
 import { coordinatorStrings } from './strings';
 
+const PAGE = 30;
 const statusesOf = { pending: ['pending'], visits: ['proposed', 'confirmed'] };
 
 function dayOf(request: NamedRequest): string {
   return dateInZone(visitStart(request), request.timeZone);
 }
 
-function Rows({ requests }: { requests: NamedRequest[] }): ReactElement[] {
-  return requests.map((request) => (
+const QueuedRow = memo(function QueuedRow({
+  request,
+}: {
+  request: NamedRequest;
+}): ReactElement {
+  return (
     <RequestRow
-      key={request.id}
       request={request}
       onPress={() => goTo('QueuedRequest', { requestId: request.id })}
     >
@@ -29,7 +39,11 @@ function Rows({ requests }: { requests: NamedRequest[] }): ReactElement[] {
           .join(' · ')}
       </Text>
     </RequestRow>
-  ));
+  );
+});
+
+function row(request: NamedRequest): ReactElement {
+  return <QueuedRow key={request.id} request={request} />;
 }
 
 export function QueueList({
@@ -38,7 +52,9 @@ export function QueueList({
   view: keyof typeof statusesOf;
 }): ReactElement {
   const t = useStrings(coordinatorStrings);
+  const common = useStrings(commonStrings);
   const format = useFormat();
+  const [wanted, setWanted] = useState(PAGE);
   const { value, ...progress } = useResource(queue);
   if (!value) return <NotLoaded {...progress} />;
 
@@ -50,22 +66,33 @@ export function QueueList({
     ({ status, confirmedStart, proposedStart }) =>
       status === 'cancelled' && (confirmedStart ?? proposedStart),
   );
-  const days = [...new Set(shown.map(dayOf))].sort();
+  const days = [...groupBy(shown.slice(0, wanted), dayOf)].sort(([a], [b]) =>
+    compareText(a, b),
+  );
   return (
     <>
       {view === 'visits' && calledOff.length > 0 && (
         <Panel title={t('calledOff')} detail={t('calledOffHelp')}>
-          <Rows requests={calledOff} />
+          {calledOff.map(row)}
         </Panel>
       )}
       {days.length === 0 && (
         <EmptyState icon={CircleCheck} title={t(`empty.${view}`)} />
       )}
-      {days.map((day) => (
-        <Panel key={day} title={format.longDay(day)}>
-          <Rows requests={shown.filter((request) => dayOf(request) === day)} />
-        </Panel>
-      ))}
+      <Gradual first={2}>
+        {days.map(([day, requests]) => (
+          <Panel key={day} title={format.longDay(day)}>
+            {requests.map(row)}
+          </Panel>
+        ))}
+      </Gradual>
+      {shown.length > wanted && (
+        <Button
+          variant="tonal"
+          label={common('showMore')}
+          onPress={() => setWanted(wanted + PAGE)}
+        />
+      )}
     </>
   );
 }
