@@ -34,6 +34,13 @@
       #root {
         display: flex;
       }
+      /* A screen out of view keeps its layout, so going back to it is quick. */
+      @supports (content-visibility: hidden) {
+        div[aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #212121;

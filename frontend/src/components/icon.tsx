@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useColors } from '../theme';
 
 type Props = { icon: LucideIcon; color?: string; size?: number };
+
+const fixedSize = { flexShrink: 0 };
 
 /** Hidden from screen readers: the words beside it carry the meaning. */
 export const Icon = memo(function Icon({
@@ -13,8 +14,11 @@ export const Icon = memo(function Icon({
 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Drawing color={color ?? colors.secondary} size={size} />
-    </View>
+    <Drawing
+      aria-hidden
+      color={color ?? colors.secondary}
+      size={size}
+      style={fixedSize}
+    />
   );
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme';
+import { sharedStyle, space } from '../theme';
 
 type Props = ViewProps & { gap?: number };
 
@@ -9,7 +9,7 @@ export function Column({
   style,
   ...props
 }: Props): ReactElement {
-  return <View style={[{ gap }, style]} {...props} />;
+  return <View style={[sharedStyle('gap', gap), style]} {...props} />;
 }
 
 /** Side by side. With `wrap`, what doesn't fit moves to the next line. */
@@ -21,7 +21,7 @@ export function Row({
 }: Props & { wrap?: boolean }): ReactElement {
   return (
     <View
-      style={[styles.row, wrap && styles.wrap, { gap }, style]}
+      style={[styles.row, wrap && styles.wrap, sharedStyle('gap', gap), style]}
       {...props}
     />
   );

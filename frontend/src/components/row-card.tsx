@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, useColors } from '../theme';
+import { radius, sharedStyle, space, useColors } from '../theme';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
@@ -30,7 +30,7 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
   const colors = useColors();
   return (
     <View
-      style={[styles.card, { backgroundColor: colors.card }, style]}
+      style={[styles.card, sharedStyle('backgroundColor', colors.card), style]}
       {...props}
     />
   );
@@ -70,11 +70,9 @@ function Frame({
   children,
 }: Controls & { children: ReactNode }): ReactElement {
   return (
-    <Card>
-      <Row wrap gap={0}>
-        {children}
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </Row>
+    <Card style={styles.frame}>
+      {children}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
       {actions && (
         <Row wrap style={styles.actions}>
           {actions}
@@ -161,6 +159,7 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, boxShadow: '0 1px 3px #00000033' },
+  frame: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // With large text, a trailing button moves under the words rather than squeeze them.
   row: {
     flexGrow: 1,
@@ -173,5 +172,9 @@ const styles = StyleSheet.create({
   },
   grow: { flex: 1 },
   trailing: { marginLeft: 'auto', paddingRight: space.tight },
-  actions: { paddingHorizontal: space.inset, paddingBottom: space.inset },
+  actions: {
+    width: '100%',
+    paddingHorizontal: space.inset,
+    paddingBottom: space.inset,
+  },
 });

@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput as PlainInput } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import {
+  TextInput,
+  ThemeProvider,
+  type TextInputProps,
+} from 'react-native-paper';
 import { minTarget, space, useColors } from '../theme';
+import { paperTheme } from '../theme/paper-theme';
 
 export type TextBoxProps = Omit<TextInputProps, 'label' | 'theme' | 'ref'> & {
   /** For screen readers; a field shows its label above the box. */
@@ -19,18 +24,20 @@ export function TextBox({
   const colors = useColors();
   return (
     <View>
-      <TextInput
-        dense
-        aria-label={label}
-        aria-invalid={props.error}
-        style={[styles.box, { backgroundColor: colors.field }]}
-        contentStyle={[
-          styles.text,
-          props.multiline && styles.tall,
-          Boolean(trailing) && styles.clearOfTrailing,
-        ]}
-        {...props}
-      />
+      <ThemeProvider theme={paperTheme(colors)}>
+        <TextInput
+          dense
+          aria-label={label}
+          aria-invalid={props.error}
+          style={[styles.box, { backgroundColor: colors.field }]}
+          contentStyle={[
+            styles.text,
+            props.multiline && styles.tall,
+            Boolean(trailing) && styles.clearOfTrailing,
+          ]}
+          {...props}
+        />
+      </ThemeProvider>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
-import { useColors, type Colors } from '../theme';
+import { sharedStyle, useColors, type Colors } from '../theme';
 
 const sizes = StyleSheet.create({
   body: { fontSize: 16, lineHeight: 23 },
@@ -32,7 +32,12 @@ export const Text = memo(function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[sizes[variant], styles.text, { color: colors[color] }, style]}
+      style={[
+        sizes[variant],
+        styles.text,
+        sharedStyle('color', colors[color]),
+        style,
+      ]}
       {...props}
     />
   );

@@ -21,7 +21,7 @@ import { Icon } from '../components';
 import { useLocale } from '../i18n';
 import { pageFragment } from '../platform/page';
 import { useColors } from '../theme';
-import { navigationTheme } from '../theme/library-themes';
+import { navigationTheme } from '../theme/navigation-theme';
 import { AppBar } from './app-bar';
 import { crashGuard } from './crash-guard';
 import {
@@ -71,7 +71,7 @@ function Tabs({ routes, bell }: Pick<Props, 'routes' | 'bell'>): ReactElement {
           <Tab.Screen
             key={name}
             name={name}
-            component={screen as ComponentType}
+            getComponent={screen as () => ComponentType}
             options={{
               title: label,
               tabBarLabel: label,
@@ -173,7 +173,7 @@ export function Navigator({
             <Stack.Screen
               key={name}
               name={name}
-              component={screen as ComponentType}
+              getComponent={screen as () => ComponentType}
               options={({ route }) => ({
                 title: title(route.params as never),
                 headerShown,

@@ -22,7 +22,8 @@ const stagesByAccess = {
 } satisfies Record<string, Stage[]>;
 
 export type Route<Name extends RouteName> = {
-  screen: ComponentType<ScreenProps<Name>>;
+  /** A function, so that a screen's code is loaded when it is first opened. */
+  screen: () => ComponentType<ScreenProps<Name>>;
   /** After `/app/`. Params that it doesn't name go in the query. */
   path: string;
   /** `useScreenTitle` replaces it with one that needs data. */
@@ -43,7 +44,7 @@ export type Routes<Names extends RouteName> = { [Name in Names]: Route<Name> };
 
 /** Any feature's route, as the navigator sees it. */
 export type AnyRoute = Omit<Route<RouteName>, 'screen' | 'title'> & {
-  screen: unknown;
+  screen: () => unknown;
   title: (params: never) => string;
 };
 

@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export { toneColors, type Colors, type Tone } from './colors';
+export { sharedStyle } from './shared-style';
 
 export const space = {
   tight: 4,

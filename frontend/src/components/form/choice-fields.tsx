@@ -8,13 +8,16 @@ import {
 } from '../chips';
 import { SwitchRow } from '../switch-row';
 import { FieldFrame, useField, type FieldProps } from './field';
+import { memoField } from './memo-field';
 
 type ChoiceProps<Values extends FieldValues> = FieldProps<Values> & {
   options: readonly Option<unknown>[];
   multiple?: boolean;
 };
 
-export function ChoiceField<Values extends FieldValues>({
+export const ChoiceField = memoField(function ChoiceField<
+  Values extends FieldValues,
+>({
   label,
   hint,
   options,
@@ -28,26 +31,22 @@ export function ChoiceField<Values extends FieldValues>({
       {multiple ? <MultiChoiceChips {...chips} /> : <ChoiceChips {...chips} />}
     </FieldFrame>
   );
-}
+});
 
-export function WeekdaysField<Values extends FieldValues>({
-  label,
-  hint,
-  ...binding
-}: FieldProps<Values>): ReactElement {
+export const WeekdaysField = memoField(function WeekdaysField<
+  Values extends FieldValues,
+>({ label, hint, ...binding }: FieldProps<Values>): ReactElement {
   const { value, onChange, error, ref } = useField(binding);
   return (
     <FieldFrame label={label} hint={hint} error={error} ref={ref}>
       <WeekdayChips label={label} value={value ?? []} onChange={onChange} />
     </FieldFrame>
   );
-}
+});
 
-export function SwitchField<Values extends FieldValues>({
-  label,
-  hint,
-  ...binding
-}: FieldProps<Values>): ReactElement {
+export const SwitchField = memoField(function SwitchField<
+  Values extends FieldValues,
+>({ label, hint, ...binding }: FieldProps<Values>): ReactElement {
   const { value, onChange, error, ref } = useField(binding);
   return (
     <FieldFrame error={error} ref={ref}>
@@ -59,4 +58,4 @@ export function SwitchField<Values extends FieldValues>({
       />
     </FieldFrame>
   );
-}
+});

@@ -6,6 +6,7 @@ import { IconButton } from '../button';
 import { DateTimeBox } from '../date-time-box';
 import { Row } from '../layout';
 import { FieldFrame, useField, type FieldProps } from './field';
+import { memoField } from './memo-field';
 
 type Props<Values extends FieldValues> = FieldProps<Values> & {
   /** Offers a button that empties it. */
@@ -14,7 +15,7 @@ type Props<Values extends FieldValues> = FieldProps<Values> & {
   max?: string;
 };
 
-function PickedField<Values extends FieldValues>({
+const PickedField = memoField(function PickedField<Values extends FieldValues>({
   form,
   name,
   hint,
@@ -37,7 +38,7 @@ function PickedField<Values extends FieldValues>({
       </Row>
     </FieldFrame>
   );
-}
+});
 
 /** Its value is `YYYY-MM-DD`, or empty. */
 export function DateField<Values extends FieldValues>(

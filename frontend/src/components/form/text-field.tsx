@@ -6,6 +6,7 @@ import { commonStrings, useStrings } from '../../i18n';
 import { IconButton } from '../button';
 import { TextBox, type TextBoxProps } from '../text-box';
 import { FieldFrame, useField, type FieldProps } from './field';
+import { memoField } from './memo-field';
 
 const plain = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -35,7 +36,9 @@ type Props<Values extends FieldValues> = FieldProps<Values> &
     next?: Path<Values>;
   };
 
-export function TextField<Values extends FieldValues>({
+export const TextField = memoField(function TextField<
+  Values extends FieldValues,
+>({
   form,
   name,
   label,
@@ -86,4 +89,4 @@ export function TextField<Values extends FieldValues>({
       />
     </FieldFrame>
   );
-}
+});

@@ -21,33 +21,33 @@ export const authRoutes: Routes<
   'Welcome' | 'SignUp' | 'SignIn' | 'MagicLink' | 'Pair'
 > = {
   Welcome: {
-    screen: WelcomeScreen,
+    screen: () => WelcomeScreen,
     path: 'welcome',
     title: () => translate(commonStrings)('appName'),
     access: 'signedOut',
     headerShown: false,
   },
   SignUp: {
-    screen: SignUpScreen,
+    screen: () => SignUpScreen,
     path: 'sign-up',
     title: () => translate(authStrings)('createAccount'),
     access: 'signedOut',
   },
   SignIn: {
-    screen: SignInScreen,
+    screen: () => SignInScreen,
     path: 'sign-in',
     title: () => translate(authStrings)('signIn'),
     access: 'signedOut',
   },
   MagicLink: {
-    screen: MagicLinkScreen,
+    screen: () => MagicLinkScreen,
     path: 'magic-link',
     title: () => translate(authStrings)('link.title'),
     access: 'anyone',
     secret: true,
   },
   Pair: {
-    screen: PairScreen,
+    screen: () => PairScreen,
     path: 'pair',
     title: () => translate(authStrings)('pairing.title'),
     access: 'signedOut',

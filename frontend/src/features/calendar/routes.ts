@@ -23,19 +23,19 @@ declare module '../../navigation/route' {
 export const calendarRoutes: Routes<'Calendar' | 'EventDetail' | 'EventForm'> =
   {
     Calendar: {
-      screen: CalendarScreen,
+      screen: () => CalendarScreen,
       path: 'calendar',
       title: () => translate(calendarStrings)('titles.calendar'),
       tabIcon: CalendarDays,
     },
     EventDetail: {
-      screen: EventDetailScreen,
+      screen: () => EventDetailScreen,
       path: 'circles/:circleId/events/:eventId',
       parent: 'Calendar',
       title: () => translate(calendarStrings)('titles.event'),
     },
     EventForm: {
-      screen: EventFormScreen,
+      screen: () => EventFormScreen,
       path: 'circles/:circleId/event/:eventId?',
       parent: 'Calendar',
       title: ({ eventId }) =>

@@ -15,18 +15,18 @@ declare module '../../navigation/route' {
 
 export const circlesRoutes: Routes<'CircleSetup' | 'Circle' | 'MemberForm'> = {
   CircleSetup: {
-    screen: CircleSetupScreen,
+    screen: () => CircleSetupScreen,
     path: 'join/:code?',
     title: () => translate(circlesStrings)('setup.title'),
     access: 'signedIn',
   },
   Circle: {
-    screen: CircleScreen,
+    screen: () => CircleScreen,
     path: 'circles/:circleId',
     title: () => translate(circlesStrings)('title'),
   },
   MemberForm: {
-    screen: MemberScreen,
+    screen: () => MemberScreen,
     path: 'circles/:circleId/member/:memberId?',
     parent: 'Circle',
     title: ({ memberId }) =>

@@ -13,13 +13,13 @@ declare module '../../navigation/route' {
 
 export const coordinatorRoutes: Routes<'Coordinator' | 'QueuedRequest'> = {
   Coordinator: {
-    screen: CoordinatorScreen,
+    screen: () => CoordinatorScreen,
     path: 'coordinator',
     title: () => translate(coordinatorStrings)('titles.coordinator'),
     access: 'signedIn',
   },
   QueuedRequest: {
-    screen: QueuedRequestScreen,
+    screen: () => QueuedRequestScreen,
     path: 'coordinator/requests/:requestId',
     parent: 'Coordinator',
     title: () => translate(coordinatorStrings)('titles.request'),

@@ -9,7 +9,7 @@ import {
 import Activity from 'lucide-react-native/icons/activity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Column,
   Icon,
@@ -32,6 +32,35 @@ import { FlagNotice } from './flag-notice';
 import { homeStrings } from './strings';
 
 type Props = Subject & { status: RelativeStatus; namesCircle: boolean };
+
+const ReadingsAndTasks = memo(function ReadingsAndTasks({
+  done,
+  total,
+  ...place
+}: {
+  circleId: string;
+  memberId: string;
+  done: number;
+  total: number;
+}): ReactElement {
+  const t = useStrings(homeStrings);
+  return (
+    <>
+      <RowCard
+        icon={Activity}
+        title={t('measurements')}
+        onPress={() => goTo('Relative', { ...place, tab: 'measurements' })}
+      >
+        <LatestReadings {...place} />
+      </RowCard>
+      <RowCard
+        icon={ListChecks}
+        title={t('tasks', { done, total })}
+        onPress={() => goTo('Relative', { ...place, tab: 'tasks' })}
+      />
+    </>
+  );
+});
 
 export function RelativeCard({
   status,
@@ -83,20 +112,9 @@ export function RelativeCard({
         <FlagNotice key={flag.kind} {...subject} flag={flag} />
       ))}
       <DoseSummary {...subject} status={status} />
-      <RowCard
-        icon={Activity}
-        title={t('measurements')}
-        onPress={() => goTo('Relative', { ...place, tab: 'measurements' })}
-      >
-        <LatestReadings {...place} />
-      </RowCard>
-      <RowCard
-        icon={ListChecks}
-        title={t(
-          'tasks',
-          taskProgress(tasksOn({ records: view.records, member, now })),
-        )}
-        onPress={() => goTo('Relative', { ...place, tab: 'tasks' })}
+      <ReadingsAndTasks
+        {...place}
+        {...taskProgress(tasksOn({ records: view.records, member, now }))}
       />
     </Panel>
   );

@@ -12,7 +12,7 @@ declare module '../../navigation/route' {
 
 export const homeRoutes: Routes<'Home'> = {
   Home: {
-    screen: HomeScreen,
+    screen: () => HomeScreen,
     path: 'home',
     title: () => translate(homeStrings)('titles.home'),
     tabIcon: House,

@@ -13,13 +13,13 @@ declare module '../../navigation/route' {
 
 export const inboxRoutes: Routes<'Inbox' | 'PastDoses'> = {
   Inbox: {
-    screen: InboxScreen,
+    screen: () => InboxScreen,
     path: 'inbox',
     title: () => translate(inboxStrings)('titles.inbox'),
     access: 'signedIn',
   },
   PastDoses: {
-    screen: PastDosesScreen,
+    screen: () => PastDosesScreen,
     path: 'circles/:circleId/relatives/:memberId/doses/:date',
     parent: 'Inbox',
     title: () => translate(inboxStrings)('titles.pastDoses'),

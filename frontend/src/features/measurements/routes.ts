@@ -20,7 +20,7 @@ declare module '../../navigation/route' {
 
 export const measurementsRoutes: Routes<'MeasurementForm'> = {
   MeasurementForm: {
-    screen: MeasurementFormScreen,
+    screen: () => MeasurementFormScreen,
     path: 'circles/:circleId/relatives/:memberId/reading',
     parent: 'Relative',
     title: ({ readingId }) =>

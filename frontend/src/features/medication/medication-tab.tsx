@@ -74,7 +74,10 @@ export function MedicationTab({
         <>
           <DayDoses key={date} {...subject} date={date} />
           <Gradual>
-            <MedicineList {...subject} />
+            <MedicineList
+              medications={view.records.medications}
+              member={member}
+            />
           </Gradual>
         </>
       ) : (

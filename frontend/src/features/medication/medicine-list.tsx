@@ -2,23 +2,29 @@ import {
   localDate,
   medicationsOf,
   medicationState,
+  type CircleRecords,
   type Medication,
+  type Member,
 } from '@family-care/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Panel, RowCard, StatusLabel } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
-import { useNow } from '../../store';
-import type { Subject } from '../shared/with-relative';
+import { useFromNow } from '../../store';
 import { medicationStrings } from './strings';
 import { useMedicineWords } from './wording';
 
-export function MedicineList({ view, member }: Subject): ReactElement {
+type Props = Pick<CircleRecords, 'medications'> & { member: Member };
+
+export const MedicineList = memo(function MedicineList({
+  medications,
+  member,
+}: Props): ReactElement {
   const t = useStrings(medicationStrings);
   const words = useMedicineWords();
-  const today = localDate(member, useNow());
-  const place = { circleId: view.circle.id, memberId: member.id };
-  const all = medicationsOf(view.records, member.id);
+  const today = useFromNow((now) => localDate(member, now));
+  const place = { circleId: member.circleId, memberId: member.id };
+  const all = medicationsOf({ medications }, member.id);
   const current = all.filter((m) => medicationState(m, today) === 'current');
   const past = all.filter((medication) => !current.includes(medication));
 
@@ -48,4 +54,4 @@ export function MedicineList({ view, member }: Subject): ReactElement {
       {past.length > 0 && <Panel title={t('list.past')}>{past.map(row)}</Panel>}
     </>
   );
-}
+});

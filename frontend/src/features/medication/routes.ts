@@ -15,13 +15,13 @@ declare module '../../navigation/route' {
 
 export const medicationRoutes: Routes<'Medication' | 'MedicationForm'> = {
   Medication: {
-    screen: MedicationScreen,
+    screen: () => MedicationScreen,
     path: 'circles/:circleId/relatives/:memberId/medicines/:medicationId',
     parent: 'Relative',
     title: () => translate(medicationStrings)('titles.medicine'),
   },
   MedicationForm: {
-    screen: MedicationFormScreen,
+    screen: () => MedicationFormScreen,
     path: 'circles/:circleId/relatives/:memberId/medicine-form',
     parent: 'Relative',
     title: ({ medicationId }) =>

@@ -11,7 +11,7 @@ declare module '../../navigation/route' {
 
 export const myDayRoutes: Routes<'MyDay'> = {
   MyDay: {
-    screen: MyDayScreen,
+    screen: () => MyDayScreen,
     path: 'my-day',
     title: () => translate(myDayStrings)('titles.myDay'),
   },

@@ -13,12 +13,12 @@ declare module '../../navigation/route' {
 
 export const notesRoutes: Routes<'Notes' | 'NoteForm'> = {
   Notes: {
-    screen: NotesScreen,
+    screen: () => NotesScreen,
     path: 'circles/:circleId/notes',
     title: () => translate(notesStrings)('titles.notes'),
   },
   NoteForm: {
-    screen: NoteFormScreen,
+    screen: () => NoteFormScreen,
     path: 'circles/:circleId/note',
     parent: 'Notes',
     title: () => translate(notesStrings)('titles.add'),

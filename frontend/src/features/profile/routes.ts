@@ -23,14 +23,14 @@ export const profileRoutes: Routes<
   'Profile' | 'Password' | 'YourData' | 'DeleteAccount' | 'NotSaved'
 > = {
   Profile: {
-    screen: ProfileScreen,
+    screen: () => ProfileScreen,
     path: 'profile',
     title: () => translate(profileStrings)('title'),
     access: 'signedIn',
     tabIcon: UserRound,
   },
   Password: {
-    screen: PasswordScreen,
+    screen: () => PasswordScreen,
     path: 'profile/password',
     title: (params) =>
       translate(profileStrings)(
@@ -40,20 +40,20 @@ export const profileRoutes: Routes<
     parse: { afterLink: (text) => text === 'true' },
   },
   YourData: {
-    screen: YourDataScreen,
+    screen: () => YourDataScreen,
     path: 'your-data',
     title: () => translate(profileStrings)('data.title'),
     access: 'anyone',
   },
   DeleteAccount: {
-    screen: DeleteAccountScreen,
+    screen: () => DeleteAccountScreen,
     path: 'profile/delete',
     parent: 'Profile',
     title: () => translate(profileStrings)('deletion.action'),
     access: 'signedIn',
   },
   NotSaved: {
-    screen: NotSavedScreen,
+    screen: () => NotSavedScreen,
     path: 'not-saved',
     title: () => translate(notSavedStrings)('title'),
     access: 'signedIn',

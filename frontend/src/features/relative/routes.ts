@@ -20,12 +20,12 @@ declare module '../../navigation/route' {
 
 export const relativeRoutes: Routes<'Relative' | 'ReviewMedicines'> = {
   Relative: {
-    screen: RelativeScreen,
+    screen: () => RelativeScreen,
     path: 'circles/:circleId/relatives/:memberId',
     title: () => translate(relativeStrings)('titles.relative'),
   },
   ReviewMedicines: {
-    screen: ReviewMedicinesScreen,
+    screen: () => ReviewMedicinesScreen,
     path: 'circles/:circleId/relatives/:memberId/review',
     parent: 'Relative',
     title: () => translate(absenceStrings)('review.title'),

@@ -11,7 +11,7 @@ declare module '../../navigation/route' {
 
 export const remindersRoutes: Routes<'SendReminder'> = {
   SendReminder: {
-    screen: SendReminderScreen,
+    screen: () => SendReminderScreen,
     path: 'circles/:circleId/relatives/:memberId/reminder',
     parent: 'Relative',
     title: () => translate(remindersStrings)('titles.sendReminder'),

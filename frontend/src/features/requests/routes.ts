@@ -24,21 +24,21 @@ export const requestsRoutes: Routes<
   'RequestService' | 'MyRequests' | 'Request'
 > = {
   RequestService: {
-    screen: RequestServiceScreen,
+    screen: () => RequestServiceScreen,
     path: 'services/:serviceId/request',
     parent: 'Service',
     title: () => translate(requestsStrings)('titles.requestService'),
     parse: { inHospital: (text) => text === 'true' },
   },
   MyRequests: {
-    screen: MyRequestsScreen,
+    screen: () => MyRequestsScreen,
     path: 'requests',
     parent: 'Services',
     title: () => translate(requestsStrings)('titles.myRequests'),
     access: 'signedIn',
   },
   Request: {
-    screen: RequestScreen,
+    screen: () => RequestScreen,
     path: 'requests/:requestId',
     parent: 'MyRequests',
     title: () => translate(requestsStrings)('titles.request'),

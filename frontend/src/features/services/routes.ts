@@ -16,7 +16,7 @@ declare module '../../navigation/route' {
 
 export const servicesRoutes: Routes<'Services' | 'ServicesFor' | 'Service'> = {
   Services: {
-    screen: ServicesScreen,
+    screen: () => ServicesScreen,
     path: 'services',
     title: () => translate(servicesStrings)('titles.services'),
     access: 'anyone',
@@ -24,13 +24,13 @@ export const servicesRoutes: Routes<'Services' | 'ServicesFor' | 'Service'> = {
   },
   // Not the tab, which would keep the relative for the next visit too.
   ServicesFor: {
-    screen: ServicesForScreen,
+    screen: () => ServicesForScreen,
     path: 'circles/:circleId/relatives/:memberId/services',
     parent: 'Relative',
     title: () => translate(servicesStrings)('titles.services'),
   },
   Service: {
-    screen: ServiceScreen,
+    screen: () => ServiceScreen,
     path: 'services/:serviceId',
     parent: 'Services',
     title: () => translate(servicesStrings)('titles.service'),

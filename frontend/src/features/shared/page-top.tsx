@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Row } from '../../components';
 import { useStrings } from '../../i18n';
@@ -10,7 +10,7 @@ import { sharedStrings } from './strings';
 import { SyncLine } from './sync-line';
 
 /** How current a list is and, on a relative's tabs, the two shortcuts. It scrolls away with the list. */
-export function PageTop({
+export const PageTop = memo(function PageTop({
   circleId,
   memberId,
 }: {
@@ -40,7 +40,7 @@ export function PageTop({
       <SyncLine circleId={circleId} />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { marginTop: -space.edge },

@@ -13,13 +13,13 @@ declare module '../../navigation/route' {
 
 export const summaryRoutes: Routes<'CareSummary' | 'CareDetails'> = {
   CareSummary: {
-    screen: CareSummaryScreen,
+    screen: () => CareSummaryScreen,
     path: 'circles/:circleId/relatives/:memberId/summary',
     parent: 'Relative',
     title: () => translate(summaryStrings)('title'),
   },
   CareDetails: {
-    screen: CareDetailsScreen,
+    screen: () => CareDetailsScreen,
     path: 'circles/:circleId/relatives/:memberId/care-details',
     parent: 'CareSummary',
     title: () => translate(summaryStrings)('details.title'),

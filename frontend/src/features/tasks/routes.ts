@@ -13,12 +13,12 @@ declare module '../../navigation/route' {
 
 export const tasksRoutes: Routes<'Tasks' | 'TaskForm'> = {
   Tasks: {
-    screen: TasksScreen,
+    screen: () => TasksScreen,
     path: 'circles/:circleId/tasks',
     title: () => translate(tasksStrings)('titles.tasks'),
   },
   TaskForm: {
-    screen: TaskFormScreen,
+    screen: () => TaskFormScreen,
     path: 'circles/:circleId/task/:taskId?',
     parent: 'Tasks',
     title: ({ taskId }) =>
