@@ -1,6 +1,7 @@
 import { MINUTE } from '@family-care/domain';
 import { ApiError, isRefusal } from '../api/api';
 import type { LiveConnection } from '../api/live';
+import type { Stop } from '../platform/capabilities';
 import { statusChanged } from '../store/status-slice';
 import { AccountRefresh } from './account-refresh';
 import { CircleCache } from './circle-cache';
@@ -9,7 +10,7 @@ import { Outbox } from './outbox';
 import { Puller } from './puller';
 import type { Scope } from './scope';
 import { Sender } from './sender';
-import type { Stop } from '../platform/capabilities';
+
 import { allOf, ignore } from './turns';
 import { Writer } from './writer';
 
@@ -85,6 +86,7 @@ export class SessionSync {
       this.pullAll().finally(() => this.refreshAccount()),
       this.account.activity(),
       this.account.seen(),
+      this.account.clock().catch(ignore),
     ]).finally(() => this.sendRequeued());
     this.failures = 0;
   }

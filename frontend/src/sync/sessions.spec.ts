@@ -205,6 +205,13 @@ describe('time', () => {
     },
   );
 
+  test('someone with no circle, such as a coordinator, follows the server’s time too', async () => {
+    const marta = await family.signUp('Marta');
+    marta.clockError = 3 * DAY;
+    await marta.client.refresh();
+    expect(marta.client.now()).toBe(family.clock.now());
+  });
+
   test('what screens show moves on each minute and on foreground', async () => {
     const { ana, clock } = family;
     await clock.advance(90_000);

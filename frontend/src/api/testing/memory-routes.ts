@@ -70,6 +70,7 @@ export function addAccountRoutes(api: MemoryApi) {
     throw refusal(401, 'wrongCredentials', 'Wrong email or password.');
   });
   api.route('POST /auth/logout', ({ token }) => void api.tokens.delete(token!));
+  api.route('GET /health', () => ({ status: 'ok', now: toIso(api.now()) }));
   api.route('GET /me', ({ user }) => user);
   api.route('PATCH /me', ({ user, body }) =>
     Object.assign(user, parseInput(profileInput, body)),
