@@ -125,6 +125,7 @@ const variants = {
     'cancelled',
     'completed',
   ].map((status) => ({ status })),
+  memberLeft: [{}, { removedFrom: 'Home' }],
   policy: [{ status: 'verified' }, { status: 'refused' }],
   medicationChange: ['added', 'changed', 'stopped', 'deleted'].map(
     (change) => ({ change }),

@@ -40,6 +40,10 @@ export function itemTitle(
       return t(`policy.${facts.status as 'verified' | 'refused'}`);
     case 'medicationChange':
       return t(`medication.${facts.change as MedicineChange}`, names);
+    case 'memberLeft':
+      return facts.removedFrom
+        ? t('removedFrom', { circle: facts.removedFrom })
+        : t(kind, names);
     case 'note':
       return t(memberId ? 'noteAbout' : 'note', names);
     default:

@@ -32,6 +32,7 @@ export const inboxStrings = defineStrings('inbox', {
     appointment: '{{actor}} put an appointment in the calendar',
     memberJoined: '{{name}} joined the circle',
     memberLeft: '{{name}} is no longer in the circle',
+    removedFrom: 'You were removed from “{{circle}}”',
     medication: {
       added: '{{actor}} added a medicine for {{name}}',
       changed: '{{actor}} changed a medicine for {{name}}',
@@ -86,6 +87,7 @@ export const inboxStrings = defineStrings('inbox', {
     appointment: '{{actor}} ha puesto una cita en el calendario',
     memberJoined: '{{name}} se ha unido al círculo',
     memberLeft: '{{name}} ya no está en el círculo',
+    removedFrom: 'Te han quitado del círculo «{{circle}}»',
     medication: {
       added: '{{actor}} ha añadido un medicamento para {{name}}',
       changed: '{{actor}} ha cambiado un medicamento de {{name}}',
