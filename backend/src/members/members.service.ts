@@ -29,7 +29,8 @@ async function tellRemoved(
 ): Promise<void> {
   if (!userId || access !== 'account') return;
   const { name, version } = circle.row;
-  const cause = `${id}:${version}`;
+  // Not the cause of the others' item: a claim may put both in one inbox.
+  const cause = `removed:${id}:${version}`;
   const facts = { removedFrom: name };
   await work.deliver([{ userId, kind: 'memberLeft', cause, facts }]);
 }

@@ -114,6 +114,16 @@ it.each(['/circles/join', '/auth/pair'])(
   },
 );
 
+it('lets her claim it after being removed as a second member', async () => {
+  await home.pair();
+  const rosa = await server.signUp({ name: 'Rosa' });
+  const { id } = await home.invite(rosa);
+  await home.ana.delete(`${home.path}/members/${id}`).expect(200);
+  const code = await home.pairingCode();
+  await rosa.post('/circles/join', { code }).expect(200);
+  expect((await home.memberOf(rosa)).id).toBe(home.grandma.id);
+});
+
 it('does not let a member become the relative, and keeps the code', async () => {
   const code = await home.pairingCode();
   const { body } = await home.ana.post('/circles/join', { code }).expect(409);
