@@ -11,23 +11,9 @@ import {
   type Member,
 } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
-import { signedOut } from '../access/caller';
 import { findCirclesOf, insertMembership } from '../db/queries/circles';
-import { lockUser } from '../db/queries/users';
 import type { UserRow } from '../db/schema/accounts';
-import type { Work } from '../work/circle-work';
-import type { LockedCircle } from '../work/locked-circle';
-
-export type InCircle = { work: Work; circle: LockedCircle };
-
-export async function lockActingUser(
-  work: Work,
-  userId: string,
-): Promise<UserRow> {
-  const user = await lockUser(work.tx, userId);
-  if (!user) throw signedOut();
-  return user;
-}
+import type { InCircle, Work } from '../work/circle-work';
 
 /** `field` is the input that a refusal names. */
 export async function requireRoomForCircle(

@@ -23,7 +23,7 @@ import type { CircleRow } from '../db/schema/circles';
 import { Clock } from '../platform/clock';
 import { CircleWork } from '../work/circle-work';
 import type { LockedCircle } from '../work/locked-circle';
-import { lockActingUser, requireRoomForCircle, welcome } from './arrival';
+import { requireRoomForCircle, welcome } from './arrival';
 import { codeNotFound, hasExpired, newInvite } from './codes';
 
 /** The user of a member who can run the circle. `field` is what a refusal names. */
@@ -62,7 +62,7 @@ export class CirclesService {
 
   create({ userId }: Caller, name: string): Promise<Circle> {
     return this.circles.transaction(async (work) => {
-      const user = await lockActingUser(work, userId);
+      const user = await work.lockActingUser(userId);
       await requireRoomForCircle(work, { userId, field: 'name' });
       const id = randomUUID();
       await insertCircle(work.tx, {
@@ -81,7 +81,7 @@ export class CirclesService {
   /** Joining a circle that one is in changes nothing. */
   join({ userId }: Caller, code: string): Promise<Circle> {
     return this.circles.transaction(async (work) => {
-      const user = await lockActingUser(work, userId);
+      const user = await work.lockActingUser(userId);
       const found = await findCircleByInvite(work.tx, code);
       const circle = found && (await work.lock(found.id));
       if (circle?.row.inviteCode !== code || hasExpired(circle.row, work.now)) {

@@ -1,4 +1,4 @@
-import { invalid, localeOf, notFound, Refusal } from '@family-care/domain';
+import { invalid, notFound, Refusal } from '@family-care/domain';
 import {
   Catch,
   HttpException,
@@ -9,6 +9,7 @@ import type { Request, Response } from 'express';
 import { TooManyTries } from '../access/guess-limiter';
 import { isOutage, isUnstorableValue } from '../db/errors';
 import { Log } from '../platform/log';
+import { languageOf } from './language';
 import { routeOf } from './request-log';
 
 const unreadable = invalid('body', 'unreadable', {
@@ -75,7 +76,6 @@ export class ErrorFilter implements ExceptionFilter {
     if (refusal instanceof TooManyTries) {
       response.setHeader('Retry-After', refusal.retryAfterSeconds);
     }
-    const locale = localeOf(request.headers['accept-language']);
-    response.status(refusal.status).json(refusal.toReply(locale));
+    response.status(refusal.status).json(refusal.toReply(languageOf(request)));
   }
 }

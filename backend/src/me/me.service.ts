@@ -13,7 +13,6 @@ import { signedOut, type Caller } from '../access/caller';
 import { GuessLimiter } from '../access/guess-limiter';
 import { passwordChangeLimits } from '../auth/auth-limits';
 import { hashNewPassword, matchesPassword } from '../auth/passwords';
-import { lockActingUser } from '../circles/arrival';
 import { Database } from '../db/database';
 import {
   endSessionsOf,
@@ -58,7 +57,7 @@ export class MeService {
     profile: z.output<typeof profileInput>,
   ): Promise<User> {
     return this.circles.transaction(async (work) => {
-      const before = await lockActingUser(work, userId);
+      const before = await work.lockActingUser(userId);
       const after = unlessDeleted(
         await updateProfile(work.tx, userId, profile),
       );

@@ -8,7 +8,7 @@ import {
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import type { Caller, CircleCaller } from '../access/caller';
-import { lockActingUser, tellCircle, type InCircle } from '../circles/arrival';
+import { tellCircle } from '../circles/arrival';
 import { successorIn } from '../circles/circles.service';
 import { deleteCircle } from '../db/queries/circles';
 import {
@@ -16,7 +16,7 @@ import {
   findCircleIdsEverOf,
   findRecordsAbout,
 } from '../db/queries/traces';
-import { CircleWork } from '../work/circle-work';
+import { CircleWork, type InCircle } from '../work/circle-work';
 import { Departures } from '../work/departures';
 import type { LockedCircle } from '../work/locked-circle';
 import { MembersService, pairedUserOf } from './members.service';
@@ -62,7 +62,7 @@ export class ErasureService {
     successors: Record<string, string>,
   ): Promise<void> {
     return this.circles.transaction(async (work) => {
-      await lockActingUser(work, userId);
+      await work.lockActingUser(userId);
       const locked = [];
       for (const id of await findCircleIdsEverOf(work.tx, userId)) {
         locked.push(await work.lock(id));

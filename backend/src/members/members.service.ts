@@ -7,12 +7,12 @@ import {
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
 import type { CircleCaller } from '../access/caller';
-import { tellCircle, type InCircle } from '../circles/arrival';
+import { tellCircle } from '../circles/arrival';
 import { newInvite } from '../circles/codes';
 import { deleteMembership } from '../db/queries/circles';
 import { deletePairingCode } from '../db/queries/pairing-codes';
 import { deleteInboxItemsFor, deleteUser } from '../db/queries/traces';
-import { CircleWork, type Work } from '../work/circle-work';
+import { CircleWork, type InCircle, type Work } from '../work/circle-work';
 import { Departures } from '../work/departures';
 import { judgeWrite } from '../work/judge-write';
 import { wantedOf } from '../work/wanted';

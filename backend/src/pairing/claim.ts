@@ -1,11 +1,12 @@
 import { memberOfUser, movedOn, type Member } from '@family-care/domain';
-import { requireRoomForCircle, seat, type InCircle } from '../circles/arrival';
+import { requireRoomForCircle, seat } from '../circles/arrival';
 import {
   deleteUser,
   findRecordsNaming,
   passOnBelongings,
 } from '../db/queries/traces';
 import type { UserRow } from '../db/schema/accounts';
+import type { InCircle } from '../work/circle-work';
 
 const alreadyMember = movedOn('alreadyMember', {
   en: 'You are already in this circle. If this code is for you, leave the circle first and then enter it again.',

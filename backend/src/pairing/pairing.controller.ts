@@ -1,18 +1,17 @@
 import {
   circleSchema,
   codeInput,
-  localeOf,
   memberSchema,
   PAIRING_CODE_LENGTH,
   pairingCodeSchema,
   sessionSchema,
   type Circle,
+  type Locale,
   type Member,
   type PairingCode,
   type Session,
 } from '@family-care/domain';
-import { Controller, Delete, HttpCode, Post, Req } from '@nestjs/common';
-import type { Request } from 'express';
+import { Controller, Delete, HttpCode, Post } from '@nestjs/common';
 import type { z } from 'zod';
 import { Allow } from '../access/allow';
 import {
@@ -22,6 +21,7 @@ import {
   type CircleCaller,
 } from '../access/caller';
 import { CirclesService } from '../circles/circles.service';
+import { Language } from '../http/language';
 import { Input, PathInput, Replies } from '../http/schemas';
 import { CodeGuesses } from './code-guesses';
 import { PairingService } from './pairing.service';
@@ -83,9 +83,8 @@ export class PairingController {
     @Acting() caller: Caller | undefined,
     @Input(codeInput) { code }: z.output<typeof codeInput>,
     @Network() network: string,
-    @Req() request: Request,
+    @Language() locale: Locale,
   ): Promise<Session> {
-    const locale = localeOf(request.headers['accept-language']);
     const userId = caller?.userId;
     const accountId = caller?.isPaired ? undefined : userId;
     return this.guesses.attempt({ sort: 'pairing', network, userId }, () =>

@@ -14,7 +14,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { Caller, CircleCaller } from '../access/caller';
-import { lockActingUser, seat, type InCircle } from '../circles/arrival';
+import { seat } from '../circles/arrival';
 import { codeNotFound, randomCode } from '../circles/codes';
 import { deleteMembership, toCircle } from '../db/queries/circles';
 import {
@@ -25,7 +25,7 @@ import {
 import { endSessionsOf, startSession } from '../db/queries/sessions';
 import { findUser, insertUser, toUser } from '../db/queries/users';
 import type { UserRow } from '../db/schema/accounts';
-import { CircleWork, type Work } from '../work/circle-work';
+import { CircleWork, type InCircle, type Work } from '../work/circle-work';
 import type { LockedCircle } from '../work/locked-circle';
 import { claim } from './claim';
 
@@ -121,7 +121,7 @@ export class PairingService {
   }): Promise<Session> {
     const { code, locale, accountId } = phone;
     return this.circles.transaction(async (work) => {
-      const account = accountId && (await lockActingUser(work, accountId));
+      const account = accountId && (await work.lockActingUser(accountId));
       const { circle, member } = await spend(work, code);
       if (account) await claim({ work, circle }, { member, user: account });
       const user =
@@ -136,7 +136,7 @@ export class PairingService {
 
   join({ userId }: Caller, code: string): Promise<Circle> {
     return this.circles.transaction(async (work) => {
-      const user = await lockActingUser(work, userId);
+      const user = await work.lockActingUser(userId);
       const { circle, member } = await spend(work, code);
       await claim({ work, circle }, { member, user });
       return toCircle(circle.row, userId);

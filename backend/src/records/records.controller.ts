@@ -6,11 +6,11 @@ import {
   completionSchema,
   dateField,
   doseSchema,
-  localeOf,
   rangeInput,
   verdictSchema,
   type Batch,
   type Dose,
+  type Locale,
   type RangeQuery,
   type Stored,
   type Verdict,
@@ -19,7 +19,6 @@ import {
   Body,
   Controller,
   Get,
-  Headers,
   HttpCode,
   Post,
   Put,
@@ -29,6 +28,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type CircleCaller } from '../access/caller';
+import { Language } from '../http/language';
 import {
   Accepts,
   Input,
@@ -76,9 +76,8 @@ export class RecordsController {
   writeBatch(
     @Acting() caller: CircleCaller,
     @Input(batchInput) { writes }: Batch,
-    @Headers() headers: Record<string, string | undefined>,
+    @Language() locale: Locale,
   ): Promise<Verdict[]> {
-    const locale = localeOf(headers['accept-language']);
     return this.writes.writeBatch(caller, { writes, locale });
   }
 

@@ -15,7 +15,7 @@ import {
   type RequestInput,
 } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
-import { signedOut, type Caller } from '../access/caller';
+import type { Caller } from '../access/caller';
 import { Database } from '../db/database';
 import {
   countOpenRequestsOf,
@@ -24,7 +24,6 @@ import {
   listQueue,
   listRequestsOf,
 } from '../db/queries/requests';
-import { lockUser } from '../db/queries/users';
 import { Clock } from '../platform/clock';
 import { CircleWork } from '../work/circle-work';
 import { ServicesService } from '../services/services.service';
@@ -77,8 +76,7 @@ export class RequestsService {
     await this.circles.transaction(async (work) => {
       const { tx, now } = work;
       // Held, so that a verification at this moment can't miss this request.
-      const requester = await lockUser(tx, caller.userId);
-      if (!requester) throw signedOut();
+      const requester = await work.lockActingUser(caller.userId);
       const circle = await work.lock(input.circleId);
       const members = Object.values(circle?.members ?? {});
 

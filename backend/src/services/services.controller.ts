@@ -1,18 +1,19 @@
 import {
   findService,
-  localeOf,
   operatorContactSchema,
   priceChangeSchema,
   pricesInput,
   serviceSchema,
+  type Locale,
   type OperatorContact,
   type PriceChange,
   type Service,
 } from '@family-care/domain';
-import { Controller, Get, Headers, Param, Put } from '@nestjs/common';
+import { Controller, Get, Param, Put } from '@nestjs/common';
 import type { z } from 'zod';
 import { Allow } from '../access/allow';
 import { Acting, type Caller } from '../access/caller';
+import { Language } from '../http/language';
 import { Input, Replies } from '../http/schemas';
 import { Settings } from '../settings';
 import { ServicesService } from './services.service';
@@ -29,10 +30,10 @@ export class ServicesController {
   @Replies(serviceSchema.array())
   list(
     @Acting() caller: Caller | undefined,
-    @Headers() headers: Record<string, string>,
+    @Language() locale: Locale,
   ): Promise<Service[]> {
     return this.services.list({
-      locale: localeOf(headers['accept-language']),
+      locale,
       customerStatus: caller?.customerStatus,
     });
   }
@@ -42,13 +43,13 @@ export class ServicesController {
   @Replies(serviceSchema)
   async setPrices(
     @Acting() caller: Caller,
-    @Headers() headers: Record<string, string>,
+    @Language() locale: Locale,
     @Param('serviceId') serviceId: string,
     @Input(pricesInput) prices: z.output<typeof pricesInput>,
   ): Promise<Service> {
     const changedBy = caller.userId;
     await this.services.setPrices({ ...prices, serviceId, changedBy });
-    return findService(await this.list(caller, headers), serviceId);
+    return findService(await this.list(caller, locale), serviceId);
   }
 
   @Get('services/:serviceId/price-changes')

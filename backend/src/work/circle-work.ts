@@ -1,13 +1,18 @@
 import { forbidden } from '@family-care/domain';
 import { Injectable } from '@nestjs/common';
+import { signedOut } from '../access/caller';
 import { Database, type Db } from '../db/database';
 import { lockCircle } from '../db/queries/circles';
 import { deliver, type Delivery } from '../db/queries/deliveries';
 import { loadRecords } from '../db/queries/records';
+import { lockUser } from '../db/queries/users';
+import type { UserRow } from '../db/schema/accounts';
 import type { InboxRow } from '../db/schema/inbox';
 import { Clock } from '../platform/clock';
 import { LiveHints } from '../platform/live-hints';
 import { LockedCircle } from './locked-circle';
+
+export type InCircle = { work: Work; circle: LockedCircle };
 
 type Notice = (hints: LiveHints) => void;
 
@@ -23,6 +28,12 @@ export class Work {
     readonly tx: Db,
     readonly now: number,
   ) {}
+
+  async lockActingUser(userId: string): Promise<UserRow> {
+    const user = await lockUser(this.tx, userId);
+    if (!user) throw signedOut();
+    return user;
+  }
 
   /** Undefined if there is no such circle. */
   async lock(circleId: string): Promise<LockedCircle | undefined> {
