@@ -4,13 +4,8 @@ import { dosesBetween } from '../medication/doses';
 import { MISSED_FLAG_LASTS, roundsOf, type Round } from '../medication/rounds';
 import { MISSED_AFTER } from '../medication/schedule';
 import type { Member } from '../members/member';
-import {
-  endOfLocalDay,
-  isPaused,
-  localDate,
-  localTime,
-  pausesOf,
-} from '../members/member-time';
+import { endOfLocalDay, localDate, localTime } from '../members/member-time';
+import { isPaused, pausesOf } from '../members/pauses';
 import { shiftDate } from '../time/dates';
 import type { Span } from '../time/instants';
 import type { Cause, Findings, ReviewContext } from './cause';

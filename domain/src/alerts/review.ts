@@ -1,4 +1,4 @@
-import { LATEST_RECORDING } from '../medication/dose-entry-rule';
+import { LATEST_RECORDING } from '../medication/recording-timing';
 import { relativesOf } from '../members/membership';
 import { windowStart } from '../records/cache-window';
 import type { Change } from '../records/kinds';

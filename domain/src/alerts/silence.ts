@@ -1,6 +1,6 @@
 import { compareText } from '../lists';
 import type { Member } from '../members/member';
-import { isPaused, pausesOf } from '../members/member-time';
+import { isPaused, pausesOf } from '../members/pauses';
 import type { CircleRecords } from '../records/kinds';
 import { DAY } from '../time/instants';
 import type { CheckIn } from '../members/check-in';

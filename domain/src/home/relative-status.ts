@@ -14,7 +14,8 @@ import {
 import { MISSED_AFTER } from '../medication/schedule';
 import type { Absence } from '../members/absence';
 import type { Member } from '../members/member';
-import { absenceAt, localDate } from '../members/member-time';
+import { localDate } from '../members/member-time';
+import { absenceAt } from '../members/pauses';
 import { latestReadings } from '../records/cache-window';
 import type { CircleRecords } from '../records/kinds';
 import { DAY, MINUTE } from '../time/instants';

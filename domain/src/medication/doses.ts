@@ -1,11 +1,7 @@
 import { compareText, groupBy } from '../lists';
 import type { Member } from '../members/member';
-import {
-  isPaused,
-  localInstant,
-  localTime,
-  pausesOf,
-} from '../members/member-time';
+import { localInstant, localTime } from '../members/member-time';
+import { isPaused, pausesOf } from '../members/pauses';
 import type { CircleRecords } from '../records/kinds';
 import { datesFrom, shiftDate } from '../time/dates';
 import { HOUR, toIso, type Span } from '../time/instants';

@@ -1,4 +1,4 @@
-import { ASK_IF_EARLIER_THAN } from './dose-entry-rule';
+import { ASK_IF_EARLIER_THAN } from './recording-timing';
 import { isJustRecorded, type Round } from './rounds';
 import { MISSED_AFTER } from './schedule';
 

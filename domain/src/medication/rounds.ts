@@ -4,7 +4,7 @@ import { localDate } from '../members/member-time';
 import { shiftDate } from '../time/dates';
 import { DAY } from '../time/instants';
 import type { Dose } from './dose-entry';
-import { ASK_IF_EARLIER_THAN } from './dose-entry-rule';
+import { ASK_IF_EARLIER_THAN } from './recording-timing';
 import { dosesBetween, type DoseRecords } from './doses';
 import { MISSED_AFTER } from './schedule';
 

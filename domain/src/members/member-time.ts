@@ -1,7 +1,5 @@
 import { shiftDate } from '../time/dates';
-import { spanCovers, type Span } from '../time/instants';
 import { dateInZone, instantOfWallTime, timeInZone } from '../time/zoned';
-import type { Absence } from './absence';
 import type { Member } from './member';
 
 type Zoned = Pick<Member, 'timeZone' | 'pastZones'>;
@@ -68,35 +66,4 @@ export function withZone(member: Zoned, timeZone: string, now: number): Zoned {
       { until, timeZone: zoneOn(member, until) },
     ],
   };
-}
-
-/** The times when nothing is due for this member. */
-export function pausesOf(
-  member: Member,
-  absences: Record<string, Absence>,
-): Span[] {
-  return [
-    ...member.uncaredSpans,
-    ...Object.values(absences).filter(({ memberId }) => memberId === member.id),
-  ];
-}
-
-export function isPaused(pauses: Span[], instant: number): boolean {
-  return pauses.some((span) => spanCovers(span, instant));
-}
-
-type Moment = {
-  absences: Record<string, Absence>;
-  memberId: string;
-  now: number;
-};
-
-export function absencesAt({ absences, memberId, now }: Moment): Absence[] {
-  return Object.values(absences).filter(
-    (absence) => absence.memberId === memberId && spanCovers(absence, now),
-  );
-}
-
-export function absenceAt(moment: Moment): Absence | undefined {
-  return absencesAt(moment)[0];
 }

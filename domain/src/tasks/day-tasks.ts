@@ -1,12 +1,7 @@
 import { compareText } from '../lists';
 import type { Member } from '../members/member';
-import {
-  endOfLocalDay,
-  isPaused,
-  localDate,
-  localInstant,
-  pausesOf,
-} from '../members/member-time';
+import { endOfLocalDay, localDate, localInstant } from '../members/member-time';
+import { isPaused, pausesOf } from '../members/pauses';
 import type { CircleRecords } from '../records/kinds';
 import { shiftDate } from '../time/dates';
 import { toIso } from '../time/instants';
