@@ -1,4 +1,5 @@
 import {
+  daysAsked,
   daysBetween,
   isDated,
   limits,
@@ -67,10 +68,7 @@ export class ListsService {
   async doses({ circleId }: CircleCaller, query: RangeQuery): Promise<Dose[]> {
     const { db } = this.database;
     const now = this.clock.now();
-    const today = utcDateOf(now);
-    const first =
-      query.from ?? (query.to && query.to < today ? query.to : today);
-    const last = query.to ?? (first > today ? first : today);
+    const { from: first, to: last } = daysAsked(query, utcDateOf(now));
     // A day for the relative's zone, and one for entries around midnight.
     const from = shiftDate(first, -2);
     const days = Math.min(daysBetween(first, last), limits.daysPerQuery);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { recordIdField } from '../input/fields';
 import { notFound } from '../input/refusal';
 import { dayOf, type RecordRule } from '../records/record-rule';
 import { alertInput, type Alert } from './alert';
 
 export const alertRule: RecordRule<Alert, z.output<typeof alertInput>> = {
   input: alertInput,
-  id: z.string().regex(/^[\w:.-]{1,200}$/),
+  id: recordIdField,
   needsReview: false,
   lastDay: ({ raisedAt }) => dayOf(raisedAt),
 

@@ -1,5 +1,6 @@
 import { groupBy } from '../lists';
 import type { Dose } from '../medication/dose-entry';
+import { givenAt } from '../medication/dose-outcome';
 import { dosesBetween } from '../medication/doses';
 import { MISSED_FLAG_LASTS, roundsOf, type Round } from '../medication/rounds';
 import { MISSED_AFTER } from '../medication/schedule';
@@ -27,7 +28,7 @@ function clash(kind: Cause['kind'], dose: Dose, member: Member): Cause {
   const { date, time } = first
     ? {
         ...first,
-        time: localTime(member, Date.parse(first.givenAt ?? first.recordedAt)),
+        time: localTime(member, givenAt(first)),
       }
     : dose;
   return {

@@ -50,6 +50,9 @@ export function keptIfAbsent<Schema extends z.ZodType>(
 
 export const idField = z.guid().toLowerCase();
 
+/** The id of any record, also of one that spells its cause or its day. */
+export const recordIdField = z.string().regex(/^[\w:.-]{1,200}$/);
+
 export const versionField = z.int().min(0);
 
 const inRange = because({

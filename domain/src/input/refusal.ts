@@ -65,3 +65,10 @@ export function notFound(): Refusal {
 export function movedOn(code: string, text: Wording): Refusal {
   return new Refusal({ status: 409, code, text });
 }
+
+export function noWeekdays(): Refusal {
+  return invalid('weekdays', 'noWeekdays', {
+    en: 'Choose at least one day.',
+    es: 'Elige al menos un día.',
+  });
+}

@@ -5,6 +5,10 @@ export function byTimeOfAction(a: DoseEntry, b: DoseEntry): number {
   return compareText(a.recordedAt, b.recordedAt) || a.version - b.version;
 }
 
+export function givenAt(entry: DoseEntry): number {
+  return Date.parse(entry.givenAt ?? entry.recordedAt);
+}
+
 /** The Taken and Skipped entries that no undo has cancelled. */
 export function standingEntries(entries: DoseEntry[]): DoseEntry[] {
   const undone = new Set(

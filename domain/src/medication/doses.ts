@@ -8,6 +8,7 @@ import { HOUR, toIso, type Span } from '../time/instants';
 import type { Dose, DoseEntry } from './dose-entry';
 import {
   byTimeOfAction,
+  givenAt,
   outcomeOf,
   seenBy,
   standingEntries,
@@ -85,10 +86,6 @@ function timedDoses(course: Course, date: string, pauses: Span[]): Dose[] {
       slot?.revision,
     );
   });
-}
-
-function givenAt(entry: DoseEntry): number {
-  return Date.parse(entry.givenAt ?? entry.recordedAt);
 }
 
 function asNeededDoses(course: Course): Dose[] {

@@ -1,5 +1,5 @@
 import { limits } from '../input/limits';
-import { invalid } from '../input/refusal';
+import { invalid, noWeekdays } from '../input/refusal';
 import type { Member } from '../members/member';
 import { localDate, localInstant } from '../members/member-time';
 import {
@@ -41,10 +41,7 @@ function checkedPrescription(input: MedicationInput): Prescription {
     });
   }
   if (weekdays?.length === 0) {
-    throw invalid('weekdays', 'noWeekdays', {
-      en: 'Choose at least one day.',
-      es: 'Elige al menos un día.',
-    });
+    throw noWeekdays();
   }
   if (weekdays && everyDays) {
     throw invalid('everyDays', 'twoPatterns', {

@@ -7,6 +7,15 @@ import { currentMembers } from '../members/membership';
 import type { CircleRecords } from './kinds';
 import { rangeInput, type RangeQuery } from './list-records';
 
+/** An end that is left out is today, or else the other end. */
+export function daysAsked(
+  query: RangeQuery,
+  today: string,
+): { from: string; to: string } {
+  const from = query.from ?? (query.to && query.to < today ? query.to : today);
+  return { from, to: query.to ?? (from > today ? from : today) };
+}
+
 /** The circle's doses in order of time. An end left out is each relative's today. */
 export function listDoses({
   records,
@@ -20,10 +29,7 @@ export function listDoses({
   return currentMembers(records)
     .filter(({ id }) => !query.memberId || id === query.memberId)
     .flatMap((member) => {
-      const today = localDate(member, now);
-      const from =
-        query.from ?? (query.to && query.to < today ? query.to : today);
-      const to = query.to ?? (from > today ? from : today);
+      const { from, to } = daysAsked(query, localDate(member, now));
       parseInput(rangeInput, { from, to });
       return dosesBetween({ records, member, from, to, now });
     })

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { isAllDay } from '../calendar/calendar-event';
-import { dateField, idField, instantField } from '../input/fields';
+import {
+  dateField,
+  idField,
+  instantField,
+  recordIdField,
+} from '../input/fields';
 import { limits } from '../input/limits';
 import { because } from '../input/parse-input';
 import { compareText } from '../lists';
@@ -41,10 +46,7 @@ export const listInput = rangeInput.safeExtend({
   /** The time of the last record of the page before. */
   before: z.union([dateField, instantField]).optional(),
   /** That record's id, so that others of the same time are not passed over. */
-  beforeId: z
-    .string()
-    .regex(/^[\w:.-]{1,200}$/)
-    .optional(),
+  beforeId: recordIdField.optional(),
   limit: z.coerce.number().int().min(1).max(limits.recordsPerPage).optional(),
 });
 export type ListQuery = z.output<typeof listInput>;

@@ -1,7 +1,7 @@
-import { compareText, groupBy } from '../lists';
+import { groupBy } from '../lists';
 import type { CircleRecords } from '../records/kinds';
 import { shiftDate, utcDateOf } from '../time/dates';
-import type { Completion, Task } from './task';
+import { byTimeOfTick, type Completion, type Task } from './task';
 
 const ARCHIVED_AFTER_DAYS = 180;
 
@@ -21,7 +21,7 @@ export function dueForArchive(
   const before = archiveBefore(now);
   const oldestFirst = Object.values(completions)
     .filter(({ oneOff, archived }) => oneOff && !archived)
-    .sort((a, b) => compareText(a.doneAt, b.doneAt) || a.version - b.version);
+    .sort(byTimeOfTick);
   const old = [...groupBy(oldestFirst, ({ taskId }) => taskId)].filter(
     ([, ticks]) =>
       ticks.every(({ date, doneAt }) => date < before && doneAt < before),

@@ -5,7 +5,7 @@ import { isPaused, pausesOf } from '../members/pauses';
 import type { CircleRecords } from '../records/kinds';
 import { shiftDate } from '../time/dates';
 import { toIso } from '../time/instants';
-import { completionId, type Completion, type Task } from './task';
+import { byTimeOfTick, completionId, type Completion, type Task } from './task';
 import { firstDayOf, nextDayOf, planOn } from './task-plan';
 import { turnsOn } from './turns';
 
@@ -48,7 +48,7 @@ function agendaOf(subject: Subject): Agenda {
   const { records, member } = subject;
   const oldestFirst = Object.values(records.completions)
     .filter(({ oneOff }) => oneOff)
-    .sort((a, b) => compareText(a.doneAt, b.doneAt) || a.version - b.version);
+    .sort(byTimeOfTick);
   return {
     ...subject,
     tasks: Object.values(records.tasks).filter((t) => t.memberId === member.id),

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { limits } from '../input/limits';
-import { invalid } from '../input/refusal';
+import { noWeekdays } from '../input/refusal';
 import { localDate } from '../members/member-time';
 import {
   alreadyHas,
@@ -18,10 +18,7 @@ type Input = z.output<typeof taskInput>;
 function checkedPlan(input: Input, defaultDate: string): TaskPlan {
   const { recurrence, weekdays, date } = input;
   if (recurrence === 'weekly' && !weekdays?.length) {
-    throw invalid('weekdays', 'noWeekdays', {
-      en: 'Choose at least one day.',
-      es: 'Elige al menos un día.',
-    });
+    throw noWeekdays();
   }
   return planOf({
     ...input,

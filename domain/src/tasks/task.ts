@@ -10,6 +10,7 @@ import {
   weekdaysField,
 } from '../input/fields';
 import { limits } from '../input/limits';
+import { compareText } from '../lists';
 import { redatedField, storedSchema } from '../records/stored';
 
 export const recurrences = ['none', 'daily', 'weekly'] as const;
@@ -77,4 +78,8 @@ export function completionId(taskId: string, date: string): string {
 export function completionKey(id: string): { taskId: string; date: string } {
   const [taskId = '', ...date] = id.split(':');
   return { taskId, date: date.join(':') };
+}
+
+export function byTimeOfTick(a: Completion, b: Completion): number {
+  return compareText(a.doneAt, b.doneAt) || a.version - b.version;
 }
