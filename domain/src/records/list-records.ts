@@ -51,9 +51,15 @@ export const listInput = rangeInput.safeExtend({
 });
 export type ListQuery = z.output<typeof listInput>;
 
-type Dating = { [K in Kind]?: (record: RecordOf<K>) => string };
+type Dating = { [K in Kind]: ((record: RecordOf<K>) => string) | null };
 
+/** Null for a kind of which only the always-current records are listed. */
 const dating: Dating = {
+  members: null,
+  absences: null,
+  medications: null,
+  doses: null,
+  tasks: null,
   checkIns: ({ recordedAt }) => recordedAt,
   measurements: ({ takenAt }) => takenAt,
   completions: ({ date }) => date,
@@ -65,7 +71,7 @@ const dating: Dating = {
 
 /** A dated kind grows with history, so it is listed in pages. */
 export function isDated(kind: Kind): boolean {
-  return kind in dating;
+  return dating[kind] !== null;
 }
 
 /** The instant or date by which a record of a dated kind is listed. */
