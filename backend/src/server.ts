@@ -28,7 +28,7 @@ const KEEP_ALIVE_MS = 75_000;
 /** How long requests under way may delay a shutdown. */
 const SHUTDOWN_GRACE_MS = 5000;
 
-export type ServerOptions = {
+type ServerOptions = {
   settings: Settings;
   clock?: Clock;
   log?: Log;

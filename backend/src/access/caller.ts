@@ -9,7 +9,7 @@ export type { Caller };
 /** The caller of a `member` or `admin` route. */
 export type CircleCaller = Caller & CircleAccess;
 
-export type CheckedRequest = Request & { caller?: Caller };
+type CheckedRequest = Request & { caller?: Caller };
 
 export function requestOf(context: ExecutionContext): CheckedRequest {
   return context.getArgByIndex(0);

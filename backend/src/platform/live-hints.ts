@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-export type HintTransport = {
+type HintTransport = {
   circleChanged(circleId: string, version: number): void;
   /** The user's open connections now hear of this circle too. */
   memberJoined(userId: string, circleId: string): void;

@@ -3,7 +3,7 @@ import { Interval } from '@nestjs/schedule';
 import { Clock } from './clock';
 import { Log } from './log';
 
-export type TimedJob = {
+type TimedJob = {
   name: string;
   /** The least time between two runs. By default a job runs each second. */
   everyMs?: number;

@@ -12,7 +12,7 @@ export type Leaving = {
   /** The circle itself is about to be erased. */
   circleEnds: boolean;
 };
-export type Erasure = { work: Work; userId: string };
+type Erasure = { work: Work; userId: string };
 
 type Hook<Event> = (event: Event) => Promise<unknown>;
 

@@ -18,13 +18,13 @@ const idTaken = movedOn('idTaken', {
   es: 'Este identificador pertenece a otro tipo de registro.',
 });
 
-export type Attempt = {
+type Attempt = {
   write: ParsedWrite;
   caller: { circleId: string; userId: string };
   now: number;
 };
 
-export type Judgement = WriteOutcome & {
+type Judgement = WriteOutcome & {
   /** The circle's version at which it was judged. */
   from: number;
   /** The record, or for a deleted one a version at which it is gone. */

@@ -20,7 +20,7 @@ export const emailField = z
   .max(254)
   .pipe(z.email());
 
-export const passwordField = z.string().min(8).max(128);
+const passwordField = z.string().min(8).max(128);
 
 export const policyNumberField = textField(40)
   .overwrite(pasted)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { locales } from '../input/wording';
 
-export const roles = ['member', 'coordinator'] as const;
+const roles = ['member', 'coordinator'] as const;
 export const customerStatuses = ['none', 'pending', 'verified'] as const;
 export type CustomerStatus = (typeof customerStatuses)[number];
 

@@ -2,7 +2,7 @@ import type { Member } from '../members/member';
 import { currentMembers } from '../members/membership';
 import type { Cause, ReviewContext } from './cause';
 
-export type MemberWithUser = Member & { userId: string };
+type MemberWithUser = Member & { userId: string };
 
 export function membersWithUser({ records }: ReviewContext): MemberWithUser[] {
   return currentMembers(records).filter(

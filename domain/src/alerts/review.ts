@@ -13,7 +13,7 @@ import { quietNotices } from './quiet-notices';
 import { recipientsOf } from './recipients';
 import { readingCauses, silenceFindings } from './wellbeing-causes';
 
-export type Review = {
+type Review = {
   /** Alerts and reminders to store, at the circle's next versions. */
   changes: Change<'alerts' | 'reminders'>[];
   notices: Notice[];

@@ -7,7 +7,7 @@ import type { CheckIn } from '../members/check-in';
 
 export const SILENCE_LIMIT = DAY;
 
-export type Silence = {
+type Silence = {
   /** The last sign of life, check-in or return home. */
   since: number;
   /** How many times the limit has been passed. From 1 on, the family is warned. */

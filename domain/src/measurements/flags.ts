@@ -13,7 +13,7 @@ export type OwnLimits = Record<keyof typeof usualLimits, number | null> | null;
 /** A value is flagged below one limit, and above another or from it on. */
 export type FlagLimits = { below?: number; above?: number; from?: number };
 
-export type Flag = 'high' | 'low';
+type Flag = 'high' | 'low';
 
 /** In the base unit, for each of a reading's values. */
 export function flagLimits(

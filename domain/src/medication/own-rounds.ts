@@ -3,7 +3,7 @@ import { isJustRecorded, type Round } from './rounds';
 import { MISSED_AFTER } from './schedule';
 
 /** A relative's `currentRounds`, by the room that each gets on her own screen. */
-export type OwnRounds = {
+type OwnRounds = {
   /** The round of the moment: the one that is due, or else the next if it is near. */
   present: Round[];
   /** Earlier ones that nobody recorded, that two people did, or that were recorded a moment ago. */

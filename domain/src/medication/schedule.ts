@@ -12,7 +12,7 @@ import type {
 export const MISSED_AFTER = HOUR;
 
 /** A dose that the schedule calls for. */
-export type Slot = {
+type Slot = {
   date: string;
   time: string;
   at: number;

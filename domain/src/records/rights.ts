@@ -1,6 +1,6 @@
-export type Viewer = { me: { userId: string | null }; isAdmin: boolean };
+type Viewer = { me: { userId: string | null }; isAdmin: boolean };
 
-export type Rights = { mayEdit: boolean; mayDelete: boolean };
+type Rights = { mayEdit: boolean; mayDelete: boolean };
 
 /** Authors edit and delete their own notes and events; the admin deletes any. */
 export function rightsOver(

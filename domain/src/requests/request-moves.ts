@@ -10,7 +10,7 @@ import {
   type ServiceRequest,
 } from './service-request';
 
-export const CANCEL_NOTICE_HOURS = 24;
+const CANCEL_NOTICE_HOURS = 24;
 
 type Party = 'requester' | 'coordinator';
 type Actor = Pick<User, 'id' | 'role'>;

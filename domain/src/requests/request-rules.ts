@@ -16,7 +16,7 @@ export function minHoursOf(
   return service.minHours ?? DEFAULT_MIN_HOURS;
 }
 
-export type BrokenRule = {
+type BrokenRule = {
   field: keyof RequestInput;
   code: string;
   text: Wording;

@@ -3,7 +3,7 @@ import { MINUTE } from '../time/instants';
 import type { RequestStatus, ServiceRequest } from './service-request';
 import { slotEnd, slotStart } from './slots';
 
-export const openStatuses = [
+const openStatuses = [
   'pending',
   'proposed',
   'confirmed',

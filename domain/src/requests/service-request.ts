@@ -23,7 +23,7 @@ export const requestStatuses = [
 ] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
 
-export const cancelCauses = [
+const cancelCauses = [
   'requester',
   'coordinator',
   'timePassed',

@@ -4,7 +4,7 @@ import type { Db } from '../database';
 import { prepared } from '../prepared';
 import { circles, memberships, type CircleRow } from '../schema/circles';
 
-export type Membership = typeof memberships.$inferSelect;
+type Membership = typeof memberships.$inferSelect;
 
 /** The circle as the API shows it to one of its members. */
 export function toCircle(row: CircleRow, userId: string): Circle {

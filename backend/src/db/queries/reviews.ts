@@ -15,7 +15,7 @@ export type DueCircle = {
 export type CircleRecordRow = StoredRow & { circleId: string; version: number };
 
 /** The longest overdue, or the named one. */
-export type Claim = { dueBy: number } & ({ most: number } | { id: string });
+type Claim = { dueBy: number } & ({ most: number } | { id: string });
 
 /** Locks due circles. A batch passes over those that another process holds. */
 export function claimCircles(tx: Db, claim: Claim): Promise<DueCircle[]> {
