@@ -83,5 +83,3 @@ export const serviceRequests = pgTable(
       .where(sql`${table.closesAt} is not null`),
   ],
 );
-
-export type RequestRow = typeof serviceRequests.$inferSelect;
