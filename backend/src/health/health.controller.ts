@@ -1,16 +1,22 @@
+import { toIso } from '@family-care/domain';
 import { Controller, Get } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { Allow } from '../access/allow';
 import { Database } from '../db/database';
+import { Clock } from '../platform/clock';
 
 @Controller('health')
 export class HealthController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
+  /** A phone that is in no circle learns the server's time here. */
   @Get()
   @Allow('anyone')
-  async check(): Promise<{ status: 'ok' }> {
+  async check(): Promise<{ status: 'ok'; now: string }> {
     await this.database.db.execute(sql`select 1`);
-    return { status: 'ok' };
+    return { status: 'ok', now: toIso(this.clock.now()) };
   }
 }
