@@ -28,8 +28,6 @@ function phone(platform) {
     testMatch: ['**/*.spec.tsx'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/phone-mocks.ts'],
     moduleNameMapper: {
-      '^@react-native-vector-icons/material-design-icons$':
-        '<rootDir>/src/theme/paper-icon.tsx',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

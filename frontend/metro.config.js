@@ -2,11 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Paper draws a few icons itself; this keeps an icon font out of the app.
-const aliases = {
-  '@react-native-vector-icons/material-design-icons':
-    require.resolve('./src/theme/paper-icon.tsx'),
-};
+// Paper asks for an icon font, though the app uses none of its icons.
+const iconFonts = /vector-icons/;
 
 // zod's entry re-exports these whole, and the app uses none of them.
 const unusedInZod = [
@@ -19,14 +16,15 @@ const unusedInZod = [
 ];
 
 function isUnused({ originModulePath }, name) {
-  return unusedInZod.includes(name) && /[\\/]zod[\\/]/.test(originModulePath);
+  const isInZod = /[\\/]zod[\\/]/.test(originModulePath);
+  return iconFonts.test(name) || (isInZod && unusedInZod.includes(name));
 }
 
 // In a browser, the same icons are drawn with no component for each stroke.
 function aliasOf(name, platform) {
   return platform === 'web' && name.startsWith('lucide-react-native/')
     ? name.replace('-native', '')
-    : (aliases[name] ?? name);
+    : name;
 }
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,25 +1,33 @@
 import type { Locale } from '@family-care/domain';
 import { getCalendars, getLocales, useLocales } from 'expo-localization';
 
-let known = { timeZone: 'UTC', at: -Infinity };
+const KEPT_FOR = 5_000;
 
-/** Asking the system is slow and every row asks, so an answer is kept for a moment. */
-export function phoneTimeZone(): string {
-  if (Math.abs(Date.now() - known.at) > 5_000)
-    known = { timeZone: getCalendars()[0].timeZone ?? 'UTC', at: Date.now() };
-  return known.timeZone;
+/** Asking the system is slow, and every row and request asks, so an answer is kept for a moment. */
+function keptBriefly<Answer>(ask: () => Answer): () => Answer {
+  let known: { answer: Answer; at: number } | undefined;
+  return () => {
+    if (!known || Math.abs(Date.now() - known.at) > KEPT_FOR)
+      known = { answer: ask(), at: Date.now() };
+    return known.answer;
+  };
 }
 
 /** The first of the phone's languages that the app speaks. */
-export function phoneLocale(): Locale {
+function firstSpoken(languages: { languageCode: string | null }[]): Locale {
   return (
-    getLocales()
+    languages
       .map(({ languageCode }) => languageCode)
       .find((code) => code === 'en' || code === 'es') ?? 'en'
   );
 }
 
+export const phoneTimeZone = keptBriefly(
+  () => getCalendars()[0].timeZone ?? 'UTC',
+);
+
+export const phoneLocale = keptBriefly(() => firstSpoken(getLocales()));
+
 export function usePhoneLocale(): Locale {
-  useLocales();
-  return phoneLocale();
+  return firstSpoken(useLocales());
 }
