@@ -37,3 +37,6 @@ it.each([
   expect(() => readSettings({ [name]: value })).toThrow(name);
   expect(() => readSettings({ [name]: value })).not.toThrow(value);
 });
+
+it('says what TRUST_PROXY takes', () =>
+  expect(() => readSettings({ TRUST_PROXY: 'true' })).toThrow('hops'));

@@ -4,23 +4,26 @@ import { z } from 'zod';
 const path = z.string().transform((value) => resolve(value));
 
 /** Express takes either a number of hops or a list of addresses and ranges. */
-const trustedProxies = z.union([
-  z.string().regex(/^\d$/).transform(Number),
-  z
-    .string()
-    .transform((list) => list.split(',').map((entry) => entry.trim()))
-    .pipe(
-      z.array(
-        z.union([
-          z.enum(['loopback', 'linklocal', 'uniquelocal']),
-          z.ipv4(),
-          z.ipv6(),
-          z.cidrv4(),
-          z.cidrv6(),
-        ]),
+const trustedProxies = z.union(
+  [
+    z.string().regex(/^\d$/).transform(Number),
+    z
+      .string()
+      .transform((list) => list.split(',').map((entry) => entry.trim()))
+      .pipe(
+        z.array(
+          z.union([
+            z.enum(['loopback', 'linklocal', 'uniquelocal']),
+            z.ipv4(),
+            z.ipv6(),
+            z.cidrv4(),
+            z.cidrv6(),
+          ]),
+        ),
       ),
-    ),
-]);
+  ],
+  'Expected a number of hops, or addresses and ranges with commas between',
+);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
