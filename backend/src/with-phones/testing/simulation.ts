@@ -123,7 +123,11 @@ export class Simulation {
     });
     const task = { memberId, title: 'Walk', recurrence: 'daily' };
     await this.asAdmin('PUT', `/tasks/${this.newId()}`, task);
-    for (const user of users.slice(1)) await this.join(user);
+    for (const user of users.slice(1)) {
+      // Members of the same age would be hinted in the order of their random ids.
+      await this.clock.advance(1);
+      await this.join(user);
+    }
     // A fifth phone is Ben's second.
     for (const user of [...users, users[1]].slice(0, count)) {
       await this.signIn(await this.addPhone(user).launch());
