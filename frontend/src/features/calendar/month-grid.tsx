@@ -4,7 +4,7 @@ import {
   weekdayOf,
   type EventOnDay,
 } from '@family-care/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tappable, Text } from '../../components';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
@@ -24,24 +24,30 @@ type Props = {
 const mostScale = 1.3;
 const markSize = 18;
 
-function DayCell({
+type CellProps = Pick<Props, 'onSelect'> & {
+  date: string;
+  events: EventOnDay[] | undefined;
+  isToday: boolean;
+  isSelected: boolean;
+  inMonth: boolean;
+};
+
+const DayCell = memo(function DayCell({
   date,
-  days,
-  today,
-  selected,
+  events = [],
+  isToday,
+  isSelected,
+  inMonth,
   onSelect,
-}: Props & { date: string }): ReactElement {
+}: CellProps): ReactElement {
   const t = useStrings(calendarStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
   const colors = useColors();
-  const events = days.get(date) ?? [];
   // Where only one mark fits, an appointment matters most.
   const marked = eventKinds
     .flatMap((kind) => events.filter(({ event }) => event.kind === kind))
     .slice(0, events.length > 2 ? 1 : 2);
-  const isToday = date === today;
-  const inMonth = monthOf(date) === monthOf(selected);
   const spoken = [
     isToday && common('today'),
     format.longDay(date),
@@ -51,10 +57,10 @@ function DayCell({
   return (
     <Tappable
       role="radio"
-      aria-checked={date === selected}
+      aria-checked={isSelected}
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onSelect(date)}
-      style={[styles.cell, date === selected && { borderColor: colors.accent }]}
+      style={[styles.cell, isSelected && { borderColor: colors.accent }]}
     >
       <View
         style={[styles.number, isToday && { backgroundColor: colors.accent }]}
@@ -67,24 +73,35 @@ function DayCell({
           {Number(date.slice(8))}
         </Text>
       </View>
-      <Row gap={2} style={styles.marks}>
-        {marked.map(({ event }) => (
-          <KindMark key={event.id} kind={event.kind} size={markSize} />
-        ))}
-        {events.length > marked.length && (
-          <Text maxFontSizeMultiplier={1} numberOfLines={1} style={styles.more}>
-            +{events.length - marked.length}
-          </Text>
-        )}
-      </Row>
+      {events.length > 0 && (
+        <Row gap={2}>
+          {marked.map(({ event }) => (
+            <KindMark key={event.id} kind={event.kind} size={markSize} />
+          ))}
+          {events.length > marked.length && (
+            <Text
+              maxFontSizeMultiplier={1}
+              numberOfLines={1}
+              style={styles.more}
+            >
+              +{events.length - marked.length}
+            </Text>
+          )}
+        </Row>
+      )}
     </Tappable>
   );
-}
+});
 
-export function MonthGrid(props: Props): ReactElement {
+export function MonthGrid({
+  weeks,
+  days,
+  today,
+  selected,
+  onSelect,
+}: Props): ReactElement {
   const format = useFormat();
   const { divider } = useColors();
-  const { weeks, selected } = props;
   return (
     <View
       role="radiogroup"
@@ -110,7 +127,15 @@ export function MonthGrid(props: Props): ReactElement {
           style={[styles.week, { borderColor: divider }]}
         >
           {week.map((date) => (
-            <DayCell key={date} date={date} {...props} />
+            <DayCell
+              key={date}
+              date={date}
+              events={days.get(date)}
+              isToday={date === today}
+              isSelected={date === selected}
+              inMonth={monthOf(date) === monthOf(selected)}
+              onSelect={onSelect}
+            />
           ))}
         </Row>
       ))}
@@ -121,12 +146,14 @@ export function MonthGrid(props: Props): ReactElement {
 const styles = StyleSheet.create({
   // Edge to edge, since seven full targets are wider than the narrowest phone.
   grid: { marginHorizontal: -space.edge },
-  week: { borderTopWidth: StyleSheet.hairlineWidth },
+  week: { alignItems: 'stretch', borderTopWidth: StyleSheet.hairlineWidth },
   weekday: { flex: 1, textAlign: 'center', paddingBottom: space.tight },
   cell: {
     flex: 1,
     minWidth: 0,
+    minHeight: 51,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: 1,
     paddingVertical: 1,
     borderWidth: 2,
@@ -141,6 +168,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  marks: { height: markSize },
   more: { fontSize: 12, lineHeight: markSize, fontWeight: '600' },
 });
