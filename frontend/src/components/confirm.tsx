@@ -18,7 +18,7 @@ import { Row } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
-export type Question = {
+type Question = {
   title: string;
   message?: string;
   confirmLabel: string;

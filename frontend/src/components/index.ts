@@ -1,10 +1,5 @@
-export { Button, IconButton, type ButtonProps } from './button';
-export {
-  ChoiceChips,
-  MultiChoiceChips,
-  WeekdayChips,
-  type Option,
-} from './chips';
+export { Button, IconButton } from './button';
+export { ChoiceChips, MultiChoiceChips, type Option } from './chips';
 export { useConfirm } from './confirm';
 export { DateTimeBox } from './date-time-box';
 export { describeFailure } from './failure';

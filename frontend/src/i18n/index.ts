@@ -8,7 +8,7 @@ import { currentLocale, i18n, translate, type Translate } from './translate';
 export { capitalised } from './capitalised';
 export type { Format } from './format';
 export { commonStrings } from './strings';
-export { translate, type TextKey, type Translate } from './translate';
+export { translate, type TextKey } from './translate';
 
 // Every row asks for these, so they are made once for all.
 const sharedTranslate = weakMapMemoize(translate);

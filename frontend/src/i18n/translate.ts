@@ -41,7 +41,7 @@ type Values<Names extends string> = [Names] extends [never]
   ? [values?: Record<string, unknown>]
   : [values: Record<Names, string | number>];
 
-export type Strings<T> = { namespace: string; en: T; es: SameKeys<T> };
+type Strings<T> = { namespace: string; en: T; es: SameKeys<T> };
 
 export type TextKey<S extends { en: unknown }> = KeyOf<Entries<S['en']>>;
 

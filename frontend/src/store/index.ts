@@ -1,7 +1,7 @@
 export { ApiError } from '../api/api';
 export { newId } from '../platform/ids';
 export type { Client } from '../sync/client';
-export type { AnyWrite, NotSavedEntry } from '../sync/outbox-entry';
+export type { NotSavedEntry } from '../sync/outbox-entry';
 export * from './hooks';
 export * from './preferences';
 export * from './provider';

@@ -20,7 +20,7 @@ import { withOutbox } from './overlay';
 import type { State } from './store';
 
 /** Two missed rounds of the once-a-minute check. */
-export const STALE_AFTER = 2.5 * MINUTE;
+const STALE_AFTER = 2.5 * MINUTE;
 
 export type CircleView = {
   circle: Circle;

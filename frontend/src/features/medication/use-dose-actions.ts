@@ -13,7 +13,7 @@ import { recordingOf, undoingOf } from './dose-writes';
 import { medicationStrings } from './strings';
 import { useMedicineWords } from './wording';
 
-export type DoseActions = {
+type DoseActions = {
   /** Records the doses of one round, or a single one, as taken. */
   take: (doses: Dose[]) => Promise<void>;
   /** Throws on failure, since a form shows it. False if the person backed out. */

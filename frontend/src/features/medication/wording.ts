@@ -20,7 +20,7 @@ import {
 import { farDay, nearDay } from '../shared/use-day-name';
 import { medicineWordingStrings } from './wording-strings';
 
-export type MedicineWords = {
+type MedicineWords = {
   /** Every day at 09:00 and 21:00 */
   pattern: (schedule: Schedule) => string;
   /** The same, with its first day while that is ahead, and its last. */

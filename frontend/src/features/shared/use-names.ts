@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStrings } from '../../i18n';
 import { sharedStrings } from './strings';
 
-export type Names = {
+type Names = {
   ofMember: (memberId: string) => string;
   ofUser: (userId: string) => string;
 };

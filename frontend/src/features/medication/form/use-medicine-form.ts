@@ -17,7 +17,7 @@ import { useMedicineWords } from '../wording';
 import { medicineFormStrings } from './strings';
 import { blankValues, bodyOf, valuesOf, type MedicineValues } from './values';
 
-export type Answer = 'taken' | 'skipped' | 'unknown';
+type Answer = 'taken' | 'skipped' | 'unknown';
 
 type MedicineForm = {
   id: string;
