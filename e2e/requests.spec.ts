@@ -2,8 +2,10 @@ import { familyWithGrandma } from './testing/family';
 import { expect, expectAccessible, screenshot, test } from './testing/fixtures';
 import { answer, button, field, shown } from './testing/screens';
 import {
-  openDesk,
+  atDesk,
+  confirmAtDesk,
   confirmed,
+  openDesk,
   openService,
   sendRequest,
 } from './testing/service-steps';
@@ -86,4 +88,38 @@ test('company in hospital asks for the hospital and room, and a quote for a desc
   await expect(
     button(phone, /^Custom quotes.*Pending.*On request/),
   ).toBeVisible();
+});
+
+test('"Book a service" on a relative\'s page chooses her, and the Services tab then chooses nobody', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, put, page } = await familyWithGrandma(server);
+  await put('members', { displayName: 'Grandpa', isCaredFor: true });
+  const phone = await openPhone({ as: ana, path: page });
+  const grandma = phone.getByRole('radio', { name: 'Grandma' });
+  await button(phone, 'More options').click();
+  await button(phone, 'Book a service').click();
+  await button(phone, /^Home cleaning/).click();
+  await expect(grandma).toBeChecked();
+
+  for (const title of ['Services for Grandma', 'Grandma', 'Home']) {
+    await button(phone, 'Back').click();
+    await expect(phone.getByRole('heading', { level: 1 })).toHaveText(title);
+  }
+  await openService(phone, 'Home cleaning');
+  await expect(grandma).not.toBeChecked();
+});
+
+test('a coordinator whose computer is a year ahead can still confirm', async ({
+  server,
+  openPhone,
+}) => {
+  const { ask } = await familyWithGrandma(server);
+  await ask();
+  const as = await server.signUpCoordinator();
+  const desk = await openPhone({ ...atDesk, as, path: 'about:blank' });
+  await desk.clock.install({ time: '2028-01-12T08:00:00Z' });
+  await desk.goto(atDesk.path);
+  await confirmAtDesk(desk, 'Podiatry');
 });
