@@ -77,7 +77,8 @@ export const circlesStrings = defineStrings('circles', {
       livesAloneHint: 'The circle is warned after 24 hours with no activity.',
       timeZone: 'Time zone',
       timeZoneHint: 'Doses and tasks follow this clock.',
-      timeZoneLater: 'Doses and tasks follow the new clock from tomorrow.',
+      timeZoneLater:
+        'Doses and tasks follow the new clock from tomorrow, or the day after if it is already tomorrow there.',
       searchZone: 'Search by city or country',
       noZone: 'Nothing found. Try a large city nearby.',
       onlyAdmin: "Only the circle's admin can change this.",
@@ -190,7 +191,7 @@ export const circlesStrings = defineStrings('circles', {
       timeZone: 'Zona horaria',
       timeZoneHint: 'Las tomas y las tareas siguen esta hora.',
       timeZoneLater:
-        'Las tomas y las tareas seguirán la nueva hora desde mañana.',
+        'Las tomas y las tareas seguirán la nueva hora desde mañana, o desde pasado mañana si allí ya es mañana.',
       searchZone: 'Busca por ciudad o país',
       noZone: 'Sin resultados. Prueba con una ciudad grande cercana.',
       onlyAdmin: 'Solo quien administra el círculo puede cambiar esto.',
