@@ -1,16 +1,19 @@
-// Each line may import from the lines above it. Folders on one line belong together.
+// Each folder may import from those above it.
 const layers = {
   'frontend/src': [
     'platform',
     'api',
     'theme',
     'i18n',
-    'store sync',
+    'state',
+    'sync',
+    'store',
     'components',
     'navigation',
     'features/shared',
     'features/measurements',
-    'features/medication features/absence',
+    'features/medication',
+    'features/absence',
     'features/tasks',
     'features/notes',
     'features/calendar',
@@ -61,14 +64,13 @@ function refusing(regex, message) {
   };
 }
 
-function rulesFor(root, lines) {
-  return lines.slice(0, -1).map((line, index) => {
-    const later = lines
+function rulesFor(root, folders) {
+  return folders.slice(0, -1).map((folder, index) => {
+    const later = folders
       .slice(index + 1)
-      .flatMap((each) => each.split(' '))
-      .map((folder) => folder.replace('features/', '(features/)?'));
+      .map((each) => each.replace('features/', '(features/)?'));
     return {
-      files: line.split(' ').map((folder) => `${root}/${folder}/**`),
+      files: [`${root}/${folder}/**`],
       rules: refusing(
         `^(\\.\\./)+(${later.join('|')})(/|$)`,
         'Imports run one way: see tooling/layers.mjs.',
@@ -78,7 +80,9 @@ function rulesFor(root, lines) {
 }
 
 export const oneWayImports = [
-  ...Object.entries(layers).flatMap(([root, lines]) => rulesFor(root, lines)),
+  ...Object.entries(layers).flatMap(([root, folders]) =>
+    rulesFor(root, folders),
+  ),
   {
     files: ['domain/src/**'],
     rules: refusing(

@@ -73,3 +73,9 @@ export function isRefusal(error: unknown): error is ApiError {
     ![401, 408, 429].includes(error.status)
   );
 }
+
+export type Request = <Reply = unknown>(
+  method: Method,
+  path: string,
+  body?: unknown,
+) => Promise<Reply>;

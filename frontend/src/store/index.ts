@@ -1,11 +1,15 @@
 export { ApiError } from '../api/api';
 export { newId } from '../platform/ids';
 export type { Client } from '../sync/client';
-export type { NotSavedEntry } from '../sync/outbox-entry';
+export type { NotSavedEntry } from '../state/outbox-entry';
 export * from './hooks';
-export * from './preferences';
+export * from '../state/preferences';
 export * from './provider';
-export { defineResource, selectResource, type Resource } from './resources';
-export * from './selectors';
-export type { State } from './store';
+export {
+  defineResource,
+  selectResource,
+  type Resource,
+} from '../state/resources';
+export * from '../state/selectors';
+export type { State } from '../state/store';
 export * from './use-fetched';

@@ -2,12 +2,12 @@ import type { RecordOf } from '@family-care/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { ApiError } from '../api/api';
-import { isPending } from '../sync/outbox-entry';
+import { isPending } from '../state/outbox-entry';
 import type { HistoryKind, HistoryQuery } from '../sync/history';
 import { useAppState, useConnection } from './hooks';
-import { layOver } from './overlay';
+import { layOver } from '../state/overlay';
 import { useClient } from './provider';
-import { selectResource, type Resource } from './resources';
+import { selectResource, type Resource } from '../state/resources';
 
 type Progress = { isLoading: boolean; error: ApiError | null; retry(): void };
 

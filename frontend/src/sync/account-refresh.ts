@@ -6,11 +6,11 @@ import {
   type User,
 } from '@family-care/domain';
 import { isRefusal } from '../api/api';
-import { accountChanged } from '../store/account-slice';
-import { selectCircles } from '../store/selectors';
+import { accountChanged } from '../state/account-slice';
+import { selectCircles } from '../state/selectors';
 import type { Puller } from './puller';
 import type { Scope } from './scope';
-import { allOf, coalesced } from './turns';
+import { allOf, coalesced } from '../platform/turns';
 
 const PRESENCE_EVERY = 30 * MINUTE;
 

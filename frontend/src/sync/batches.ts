@@ -1,5 +1,5 @@
 import { limits } from '@family-care/domain';
-import type { PendingEntry } from './outbox-entry';
+import type { PendingEntry } from '../state/outbox-entry';
 
 export type Batch = [PendingEntry, ...PendingEntry[]];
 

@@ -1,11 +1,11 @@
 import { kinds, withinWindow } from '@family-care/domain';
-import type { CachedCircle } from '../store/actions';
+import type { CachedCircle } from '../state/actions';
 import { isPartKey, readLongText, writeLongText } from './long-text';
 import type { Outbox } from './outbox';
 import { pack, unpack, type PackedRecords } from './packing';
 import type { Scope } from './scope';
 import type { KeyValueStorage, Stop } from '../platform/capabilities';
-import { insisting, takingTurns } from './turns';
+import { insisting, takingTurns } from '../platform/turns';
 
 const FORMAT = 1;
 const PREFIX = 'cache/';

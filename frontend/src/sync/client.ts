@@ -9,18 +9,19 @@ import {
   type User,
 } from '@family-care/domain';
 import type { z } from 'zod';
-import { accountChanged, resourceSet } from '../store/account-slice';
-import { preferenceSet } from '../store/device-slice';
-import type { Preference } from '../store/preferences';
-import type { Resource } from '../store/resources';
-import { selectNotSaved } from '../store/selectors';
-import type { AppStore } from '../store/store';
+import type { Request } from '../api/api';
+import { accountChanged, resourceSet } from '../state/account-slice';
+import { preferenceSet } from '../state/device-slice';
+import type { Preference } from '../state/preferences';
+import type { Resource } from '../state/resources';
+import { selectNotSaved } from '../state/selectors';
+import type { AppStore } from '../state/store';
 import { Engine } from './engine';
 import type { History } from './history';
-import type { Link, Request } from './link';
-import type { AnyWrite, PendingEntry } from './outbox-entry';
+import type { Link } from './link';
+import type { AnyWrite, PendingEntry } from '../state/outbox-entry';
 import type { Surroundings } from './surroundings';
-import { allOf, ignore } from './turns';
+import { allOf, ignore } from '../platform/turns';
 
 type Receipt = Exclude<z.input<typeof inboxReceiptInput>['receipt'], 'seen'>;
 

@@ -1,21 +1,21 @@
 import { MINUTE } from '@family-care/domain';
-import { ownFailure } from '../api/api';
+import { ownFailure, type Request } from '../api/api';
 import type { Stop } from '../platform/capabilities';
-import { accountChanged, resourceSet } from '../store/account-slice';
+import { accountChanged, resourceSet } from '../state/account-slice';
 import {
   definedResources,
   selectResource,
   type Resource,
-} from '../store/resources';
-import { statusChanged } from '../store/status-slice';
-import { openStore, type AppStore } from '../store/store';
+} from '../state/resources';
+import { statusChanged } from '../state/status-slice';
+import { openStore, type AppStore } from '../state/store';
 import { differs } from './account-refresh';
-import { Link, type Request } from './link';
+import { Link } from './link';
 import type { SessionSync } from './session-sync';
 import { Sessions } from './sessions';
 
 import type { Surroundings } from './surroundings';
-import { allOf, coalesced, ignore } from './turns';
+import { allOf, coalesced, ignore } from '../platform/turns';
 
 /** One copy of the store and its sync, from launch to close. */
 export class Engine {

@@ -8,8 +8,8 @@ import {
   type RecordOf,
   type Write,
 } from '@family-care/domain';
-import { actedAt } from '../store/overlay';
-import type { Queued } from './outbox-entry';
+import { actedAt } from '../state/overlay';
+import type { Queued } from '../state/outbox-entry';
 import { queuedKinds } from './queued-kinds';
 
 type Situation = {

@@ -1,7 +1,7 @@
 import { sessionSchema, type Session } from '@family-care/domain';
 import { z } from 'zod';
 import type { TokenStore } from '../platform/capabilities';
-import { insisting, takingTurns } from './turns';
+import { insisting, takingTurns } from '../platform/turns';
 
 type Kept = {
   session: Session | null;

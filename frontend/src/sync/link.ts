@@ -1,16 +1,10 @@
 import type { Locale } from '@family-care/domain';
-import { ApiError, hasStatus, type Method } from '../api/api';
-import { clockCompared } from '../store/device-slice';
-import { languagePreference, selectPreference } from '../store/preferences';
-import { statusChanged } from '../store/status-slice';
-import type { AppStore } from '../store/store';
+import { ApiError, hasStatus, type Method, type Request } from '../api/api';
+import { clockCompared } from '../state/device-slice';
+import { languagePreference, selectPreference } from '../state/preferences';
+import { statusChanged } from '../state/status-slice';
+import type { AppStore } from '../state/store';
 import type { Surroundings } from './surroundings';
-
-export type Request = <Reply = unknown>(
-  method: Method,
-  path: string,
-  body?: unknown,
-) => Promise<Reply>;
 
 /** Smaller differences from the server's clock aren't worth following. */
 const CLOCK_SLACK = 1000;

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../platform/capabilities';
-import { insisting } from './turns';
+import { insisting } from '../platform/turns';
 
 /** At up to three bytes a character, well under Android's 2 MB an entry. */
 export const PART_LENGTH = 400_000;

@@ -4,10 +4,10 @@ import {
   type Kind,
   type RecordOf,
 } from '@family-care/domain';
-import type { CachedCircle } from '../store/actions';
-import { actedAt } from '../store/overlay';
+import type { CachedCircle } from '../state/actions';
+import { actedAt } from '../state/overlay';
 import { queuedFrom } from './judge';
-import type { PendingEntry, Queued } from './outbox-entry';
+import type { PendingEntry, Queued } from '../state/outbox-entry';
 import { queuedKinds } from './queued-kinds';
 
 type Comparison = {

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
 import { ApiError, ownFailure } from '../api/api';
-import { languagePreference } from '../store/preferences';
+import { languagePreference } from '../state/preferences';
 import { settled } from './testing/manual-clock';
 import { testFamily, type TestFamily } from './testing/test-family';
 

@@ -1,5 +1,5 @@
 import { ownFailure } from '../api/api';
-import { entriesDropped, entriesPut } from '../store/outbox-reducer';
+import { entriesDropped, entriesPut } from '../state/outbox-reducer';
 import {
   entryText,
   isPending,
@@ -7,9 +7,9 @@ import {
   type OutboxEntry,
   type PendingEntry,
   type Queued,
-} from './outbox-entry';
+} from '../state/outbox-entry';
 import type { Scope } from './scope';
-import { ignore, insisting, takingTurns } from './turns';
+import { ignore, insisting, takingTurns } from '../platform/turns';
 
 /** One storage key for each entry, so two tabs or a background task can't overwrite each other. */
 export class Outbox {

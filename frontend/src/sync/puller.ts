@@ -6,13 +6,13 @@ import {
   type CircleRecords,
 } from '@family-care/domain';
 import { hasStatus, ownFailure } from '../api/api';
-import { circleLost, circleUpdated } from '../store/actions';
+import { circleLost, circleUpdated } from '../state/actions';
 import type { CircleCache } from './circle-cache';
 import { lostByRestore } from './lost-by-restore';
 import type { Outbox } from './outbox';
-import type { PendingEntry } from './outbox-entry';
+import type { PendingEntry } from '../state/outbox-entry';
 import type { Scope } from './scope';
-import { coalesced } from './turns';
+import { coalesced } from '../platform/turns';
 
 /** `isWhole`: the changes are the whole circle, and replace what is cached. */
 type Pulled = ChangesReply & { isWhole: boolean };

@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { State } from '../store/store';
-import type { Link, Request } from './link';
+import type { Request } from '../api/api';
+import type { State } from '../state/store';
+import type { Link } from './link';
 import type { Surroundings } from './surroundings';
 
 /**

@@ -2,9 +2,9 @@ import { writePath, type Verdict } from '@family-care/domain';
 import { ApiError, isRefusal, ownFailure } from '../api/api';
 import { inBatches, type Batch } from './batches';
 import type { Outbox } from './outbox';
-import type { OutboxEntry, PendingEntry } from './outbox-entry';
+import type { OutboxEntry, PendingEntry } from '../state/outbox-entry';
 import type { Scope } from './scope';
-import { coalesced } from './turns';
+import { coalesced } from '../platform/turns';
 
 /** A long queue updates the disk and the screen this often, not once an entry. */
 const REPORT_EVERY = 1000;

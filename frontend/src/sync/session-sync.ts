@@ -2,7 +2,7 @@ import { MINUTE } from '@family-care/domain';
 import { ApiError, isRefusal } from '../api/api';
 import type { LiveConnection } from '../api/live';
 import type { Stop } from '../platform/capabilities';
-import { statusChanged } from '../store/status-slice';
+import { statusChanged } from '../state/status-slice';
 import { AccountRefresh } from './account-refresh';
 import { CircleCache } from './circle-cache';
 import { History } from './history';
@@ -11,7 +11,7 @@ import { Puller } from './puller';
 import type { Scope } from './scope';
 import { Sender } from './sender';
 
-import { allOf, ignore } from './turns';
+import { allOf, ignore } from '../platform/turns';
 import { Writer } from './writer';
 
 const FIRST_RETRY = 1000;

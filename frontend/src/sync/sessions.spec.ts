@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from '@family-care/domain';
-import { definePreference, selectPreference } from '../store/preferences';
-import { defineResource, selectResource } from '../store/resources';
-import { selectFreshness, selectSession } from '../store/selectors';
+import { definePreference, selectPreference } from '../state/preferences';
+import { defineResource, selectResource } from '../state/resources';
+import { selectFreshness, selectSession } from '../state/selectors';
 import { settled } from './testing/manual-clock';
 import { signUpBody, testFamily, type TestFamily } from './testing/test-family';
 

@@ -1,17 +1,17 @@
 import type { Session } from '@family-care/domain';
 import { hasStatus, ownFailure, type Method } from '../api/api';
-import { accountChanged } from '../store/account-slice';
-import { sessionEnded, sessionOpened } from '../store/actions';
-import { preferenceSet } from '../store/device-slice';
-import { lostSessionPreference } from '../store/preferences';
-import type { AppStore } from '../store/store';
+import { accountChanged } from '../state/account-slice';
+import { sessionEnded, sessionOpened } from '../state/actions';
+import { preferenceSet } from '../state/device-slice';
+import { lostSessionPreference } from '../state/preferences';
+import type { AppStore } from '../state/store';
 import { eraseCaches } from './circle-cache';
 import { Keychain } from './keychain';
 import type { Link } from './link';
 import type { Scope } from './scope';
 import { SessionSync } from './session-sync';
 import type { Surroundings } from './surroundings';
-import { coalesced, ignore, takingTurns } from './turns';
+import { coalesced, ignore, takingTurns } from '../platform/turns';
 
 type Parts = {
   store: AppStore;

@@ -11,14 +11,14 @@ import {
   type Write,
 } from '@family-care/domain';
 import { ApiError, hasStatus, ownFailure } from '../api/api';
-import { selectCircle } from '../store/selectors';
+import { selectCircle } from '../state/selectors';
 import type { History } from './history';
 import { judge } from './judge';
 import type { Outbox } from './outbox';
-import type { Queued } from './outbox-entry';
+import type { Queued } from '../state/outbox-entry';
 import type { Puller } from './puller';
 import type { Scope } from './scope';
-import { ignore } from './turns';
+import { ignore } from '../platform/turns';
 
 type Wanted = Write<Kind, unknown>;
 

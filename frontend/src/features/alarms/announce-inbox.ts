@@ -9,7 +9,7 @@ import {
 } from '@family-care/domain';
 import { translate } from '../../i18n';
 import { selectCircle, selectInbox, type Client } from '../../store';
-import { ignore } from '../../sync/turns';
+import { ignore } from '../../platform/turns';
 import { itemTitle } from '../inbox/item-title';
 import type { PushChannel } from './push-channel';
 import { alarmsStrings } from './strings';

@@ -16,7 +16,7 @@ import {
   selectUser,
   type Client,
 } from '../../store';
-import { takingTurns } from '../../sync/turns';
+import { takingTurns } from '../../platform/turns';
 import { alarmChoices } from './alarm-choices';
 import {
   announceInbox,

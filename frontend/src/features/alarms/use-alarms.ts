@@ -20,7 +20,7 @@ import {
   type State,
 } from '../../store';
 import { appClient } from '../../sync/app-client';
-import { ignore } from '../../sync/turns';
+import { ignore } from '../../platform/turns';
 import { openNotification } from './open-notification';
 import type { DevicePlatform } from './push-channel';
 import { pushChannelOf, updateNotifications } from './update-notifications';

@@ -12,7 +12,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Row, RowCard, StatusLabel, Text } from '../../components';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
@@ -34,7 +34,7 @@ const icons: Partial<Record<InboxKind, LucideIcon>> = {
   memberLeft: Users,
 };
 
-export function ItemRow({
+export const ItemRow = memo(function ItemRow({
   item,
   isNew,
 }: {
@@ -77,4 +77,4 @@ export function ItemRow({
       </Row>
     </RowCard>
   );
-}
+});

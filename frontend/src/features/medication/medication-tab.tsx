@@ -6,13 +6,12 @@ import {
   shiftDate,
 } from '@family-care/domain';
 import Pill from 'lucide-react-native/icons/pill';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Column, EmptyState, Gradual, Screen } from '../../components';
 import { useStrings } from '../../i18n';
 import { goTo } from '../../navigation';
 import { useClient, useNow } from '../../store';
 import { space } from '../../theme';
-import { AbsenceNotice } from '../absence/absence-notice';
 import { PageTop } from '../shared/page-top';
 import { Stepper } from '../shared/stepper';
 import { useDayName } from '../shared/use-day-name';
@@ -23,8 +22,9 @@ import { medicationStrings } from './strings';
 
 export function MedicationTab({
   opensOn,
+  notice,
   ...subject
-}: Subject & { opensOn?: string }): ReactElement {
+}: Subject & { opensOn?: string; notice: ReactNode }): ReactElement {
   const { view, member } = subject;
   const t = useStrings(medicationStrings);
   const dayName = useDayName();
@@ -53,7 +53,7 @@ export function MedicationTab({
     <Screen add={hasAny ? add : undefined} onRefresh={refresh}>
       <Column gap={space.tight}>
         <PageTop circleId={view.circle.id} memberId={member.id} />
-        <AbsenceNotice {...subject} />
+        {notice}
         {hasAny && (
           <Stepper
             title={dayName(date, today)}

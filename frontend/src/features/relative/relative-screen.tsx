@@ -5,6 +5,7 @@ import { SegmentedSwitch } from '../../components';
 import { commonStrings, useStrings } from '../../i18n';
 import { useScreenTitle, type RouteParams } from '../../navigation';
 import { maxPageWidth, space } from '../../theme';
+import { AbsenceNotice } from '../absence/absence-notice';
 import { MeasurementsTab } from '../measurements/measurements-tab';
 import { MedicationTab } from '../medication/medication-tab';
 import { NotesTab } from '../notes/notes-tab';
@@ -52,6 +53,7 @@ function Relative({
           view={view}
           member={member}
           opensOn={params.date}
+          notice={<AbsenceNotice view={view} member={member} />}
         />
       )}
       {tab === 'measurements' && <MeasurementsTab {...place} />}

@@ -19,6 +19,13 @@ export const sharedStrings = defineStrings('shared', {
       notSaved_other: '{{count}} entries were not saved',
       review: 'Review',
     },
+    inZone: 'In {{zone}} time.',
+    elsewhere: '{{time}} in {{zone}} ({{own}} for you)',
+    changed: {
+      none: 'none',
+      line: '{{label}}: now “{{value}}”',
+      next: 'What you typed is kept. Check the form and save again.',
+    },
   },
   es: {
     formerMember: 'Antiguo miembro',
@@ -37,6 +44,13 @@ export const sharedStrings = defineStrings('shared', {
       notSaved_one: '1 registro no se ha guardado',
       notSaved_other: '{{count}} registros no se han guardado',
       review: 'Revisar',
+    },
+    inZone: 'En hora de {{zone}}.',
+    elsewhere: '{{time}} en {{zone}} ({{own}} para ti)',
+    changed: {
+      none: 'nada',
+      line: '{{label}}: ahora «{{value}}»',
+      next: 'Se conserva lo que has escrito. Revisa el formulario y guarda de nuevo.',
     },
   },
 });

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { useAppForm, type AppForm } from '../../components';
 import { useStrings } from '../../i18n';
 import { ApiError, newId } from '../../store';
-import { partStrings } from './part-strings';
+import { sharedStrings } from './strings';
 
 type Options<Item, Values, Input> = {
   /** The record to edit; without one, the form adds a record. */
@@ -36,7 +36,7 @@ export function useEditForm<
   onSubmit,
   ...options
 }: Options<Item, Values, Input>): AppForm<Values> {
-  const t = useStrings(partStrings);
+  const t = useStrings(sharedStrings);
   const [opened, setOpened] = useState(record);
   const [id] = useState(() => record?.id ?? newId());
   const [detail, setDetail] = useState<string>();

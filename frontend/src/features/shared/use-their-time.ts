@@ -1,13 +1,13 @@
 import { dateInZone, offsetAt } from '@family-care/domain';
 import { useFormat, useStrings } from '../../i18n';
 import { phoneTimeZone } from '../../platform/phone-settings';
-import { partStrings } from './part-strings';
+import { sharedStrings } from './strings';
 
 type TheirTime = (when: string, timeZone: string, text?: string) => string;
 
 /** A time on a relative's clock, with the viewer's own beside it where that differs. */
 export function useTheirTime(): TheirTime {
-  const t = useStrings(partStrings);
+  const t = useStrings(sharedStrings);
   const format = useFormat();
   return (when, timeZone, time = format.time(when, timeZone)) => {
     const at = Date.parse(when);

@@ -2,11 +2,11 @@ import { offsetAt } from '@family-care/domain';
 import { useFormat, useStrings } from '../../i18n';
 import { phoneTimeZone } from '../../platform/phone-settings';
 import { useNow } from '../../store';
-import { partStrings } from './part-strings';
+import { sharedStrings } from './strings';
 
 /** For a time field that is read on another clock than the phone's. */
 export function useZoneHint(): (timeZone: string) => string | undefined {
-  const t = useStrings(partStrings);
+  const t = useStrings(sharedStrings);
   const format = useFormat();
   const now = useNow();
   return (zone) =>

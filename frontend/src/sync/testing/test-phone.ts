@@ -1,7 +1,7 @@
 import type { Locale } from '@family-care/domain';
 import { randomUUID } from 'node:crypto';
 import { ownFailure } from '../../api/api';
-import { selectCircle, selectNotSaved } from '../../store/selectors';
+import { selectCircle, selectNotSaved } from '../../state/selectors';
 import { Client } from '../client';
 import type { Surroundings } from '../surroundings';
 import { MemoryStorage } from './memory-storage';

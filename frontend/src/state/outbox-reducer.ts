@@ -1,6 +1,6 @@
 import { compareText } from '@family-care/domain';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { OutboxEntry } from '../sync/outbox-entry';
+import type { OutboxEntry } from './outbox-entry';
 import { circleUpdated, sessionEnded, sessionOpened } from './actions';
 
 export const entriesPut = createAction<OutboxEntry[]>('outbox/entriesPut');

@@ -1,6 +1,6 @@
 import type { Circle, CircleRecords, User } from '@family-care/domain';
 import { createAction } from '@reduxjs/toolkit';
-import type { OutboxEntry } from '../sync/outbox-entry';
+import type { OutboxEntry } from './outbox-entry';
 
 /** A circle as the server had it at `circle.version`. */
 export type CachedCircle = {

@@ -1,5 +1,5 @@
 import type { User } from '@family-care/domain';
-import type { Request } from '../sync/link';
+import type { Request } from '../api/api';
 import type { State } from './store';
 
 export type Resource<Value> = {

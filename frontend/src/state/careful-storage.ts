@@ -1,6 +1,6 @@
 import type { Storage } from 'redux-persist';
 import type { KeyValueStorage } from '../platform/capabilities';
-import { insisting } from '../sync/turns';
+import { insisting } from '../platform/turns';
 
 /**
  * Makes up for two habits of redux-persist: after a failed read it saves the

@@ -14,7 +14,7 @@ import {
   isPending,
   type NotSavedEntry,
   type OutboxEntry,
-} from '../sync/outbox-entry';
+} from './outbox-entry';
 import type { CachedCircle } from './actions';
 import { withOutbox } from './overlay';
 import type { State } from './store';

@@ -5,7 +5,7 @@ import {
   type Kind,
   type RecordOf,
 } from '@family-care/domain';
-import type { PendingEntry } from '../sync/outbox-entry';
+import type { PendingEntry } from './outbox-entry';
 
 type OfKind = Record<string, RecordOf<Kind>>;
 
