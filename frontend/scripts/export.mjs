@@ -40,6 +40,8 @@ if (target === 'web')
     globDirectory: directory,
     globPatterns: ['**/*.{html,js,css,png,ico}', 'manifest.json'],
     swDest: path.join(directory, 'service-worker.js'),
+    // Under its plain address, Chrome keeps a script compiled in full from its installation.
+    dontCacheBustURLsMatching: /^_expo\//,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/($|\?|app\/)/],
     maximumFileSizeToCacheInBytes: 8_000_000,
