@@ -103,7 +103,8 @@ export class AccountRefresh {
     const { request, state, link } = this.scope;
     const now = link.now();
     this.presentAt ??= now;
-    if (now - this.presentAt < PRESENCE_EVERY) return;
+    // A correction can move the clock back.
+    if (Math.abs(now - this.presentAt) < PRESENCE_EVERY) return;
     if (!selectCircles(state()).some(({ me }) => me.isCaredFor)) return;
     await request('PUT', '/me/activity', { foreground: false });
     this.presentAt = now;

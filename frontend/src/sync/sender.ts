@@ -33,7 +33,7 @@ export class Sender {
     try {
       for (const batch of inBatches(queue)) {
         await this.send(batch, answered);
-        if (link.now() - reportedAt < REPORT_EVERY) continue;
+        if (Math.abs(link.now() - reportedAt) < REPORT_EVERY) continue;
         await this.outbox.update(answered.splice(0));
         reportedAt = link.now();
       }
