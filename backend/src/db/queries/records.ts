@@ -85,7 +85,8 @@ const byKindAndDay = prepared((db) =>
           sql.placeholder('from'),
           sql.placeholder('to'),
         ),
-        sql`${records.kind} = any(${sql.placeholder('kinds')}::text[])`,
+        // With `= any`, the planner may prefer to read the circle's whole history.
+        sql`array_position(${sql.placeholder('kinds')}::text[], ${records.kind}) is not null`,
       ),
     )
     .prepare('records_by_kind_and_day'),
